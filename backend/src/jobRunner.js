@@ -1,0 +1,31 @@
+import { Logger, parseCronItems, run, runOnce } from 'graphile-worker';
+import { importDirectory } from './importDirectory.js';
+
+// A module in jobs/ exports `runJob(context, payload)` and, if it is periodic, a crontab `schedule`.
+const jobsByName = await importDirectory(new URL('jobs/', import.meta.url));
+
+const LOG_METHODS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
+
+const createRunnerOptions = context => ({
+    pgPool: context.pool,
+    noHandleSignals: true,
+    logger: new Logger(() => (level, message) => context.logger[LOG_METHODS[level]](message)),
+    taskList: Object.fromEntries(
+        Object.entries(jobsByName).map(([name, job]) => [name, payload => job.runJob(context, payload)]),
+    ),
+});
+
+/** Runs queued and periodic jobs until `stop()`. Each job runs in one of the server processes. */
+export const startJobRunner = context =>
+    run({
+        ...createRunnerOptions(context),
+        concurrency: 2,
+        parsedCronItems: parseCronItems(
+            Object.entries(jobsByName)
+                .filter(([, job]) => job.schedule)
+                .map(([name, job]) => ({ task: name, match: job.schedule })),
+        ),
+    });
+
+/** Runs the queued jobs that are due, then resolves. */
+export const runDueJobs = context => runOnce(createRunnerOptions(context));

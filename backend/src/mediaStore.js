@@ -1,0 +1,2 @@
+/** Stores uploaded files in `directory`. */
+export const createMediaStore = directory => ({ directory });

@@ -1,0 +1,76 @@
+import { formatNumber } from '@matside/domain/numbers';
+import { ApiError, createNotFoundError, describeField } from '../errors.js';
+
+const MAX_REPORTED_ERROR_COUNT = 20;
+
+// SQLSTATE class 22: a value that passed the contract but does not fit its column, such as year 0000.
+const DATA_EXCEPTION_PATTERN = /^22...$/;
+
+const describeViolation = ({ errorCode = '', message }) => {
+    const limit = formatNumber(Number(/\d+/.exec(message)?.[0]));
+    const messagesByKeyword = {
+        required: 'This is required',
+        minLength: 'This is required',
+        maxLength: `Use ${limit} characters or fewer`,
+        minItems: `Add at least ${limit}`,
+        maxItems: `Use ${limit} or fewer`,
+    };
+    return messagesByKeyword[errorCode.split('.')[0]] ?? 'Check this value';
+};
+
+const toContractProblem = (error, request) => {
+    const violations = error.errors.slice(0, MAX_REPORTED_ERROR_COUNT).map(violation => {
+        const [, location, ...fieldPath] = violation.path.split('/');
+        return { ...violation, field: fieldPath.join('.') || location, input: request[location] };
+    });
+    return {
+        status: 400,
+        code: 'validation_failed',
+        detail: violations
+            .map(({ field, input, message }) => `${describeField(field, input)} ${message}`)
+            .join('; '),
+        message: 'Some of this couldn’t be saved. Check it and try again.',
+        errors: Object.fromEntries(
+            violations.map(violation => [violation.field, describeViolation(violation)]),
+        ),
+    };
+};
+
+const toProblem = (error, request) => {
+    if (error instanceof ApiError) {
+        return error.problem;
+    }
+    if (error.status === 400 && error.errors) {
+        return toContractProblem(error, request);
+    }
+    if (error.status === 413) {
+        return {
+            status: 413,
+            code: 'too_large',
+            detail: error.message,
+            message: 'That’s too large to send.',
+        };
+    }
+    if (error.status < 500 || DATA_EXCEPTION_PATTERN.test(error.code)) {
+        const message = 'We couldn’t read that. Check it and try again.';
+        return { status: error.status ?? 400, code: 'bad_request', detail: error.message, message };
+    }
+    request.log.error({ err: error }, 'Request failed');
+    const message = 'Something went wrong on our side. Try again in a moment.';
+    return { status: 500, code: 'internal_error', detail: 'See the server log', message };
+};
+
+export const handleUnknownRoute = request => {
+    throw createNotFoundError('Route', `${request.method} ${request.path}`);
+};
+
+export const handleError = (error, request, response, next) => {
+    if (response.headersSent) {
+        return next(error);
+    }
+    const problem = { errors: {}, ...toProblem(error, request) };
+    if (problem.retryAfterSeconds) {
+        response.set('Retry-After', problem.retryAfterSeconds);
+    }
+    response.status(problem.status).type('application/problem+json').send(JSON.stringify(problem));
+};

@@ -1,0 +1,32 @@
+import express from 'express';
+import { middleware as createOpenApiValidator } from 'express-openapi-validator';
+import { isValidTimezone } from '@matside/domain/timezones';
+import { getUploadOptions } from './uploads.js';
+
+// Express parses the query string on every read, which would discard the validator's coercion.
+const cacheQuery = (request, _response, next) => {
+    Object.defineProperty(request, 'query', { value: request.query, configurable: true, writable: true });
+    next();
+};
+
+// PostgreSQL stores neither NUL nor a lone surrogate.
+const rejectUnstorableText = (key, value) => {
+    if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
+        throw new SyntaxError(`${key} contains a NUL character or a lone surrogate`);
+    }
+    return value;
+};
+
+export const createRequestValidators = (contract, config) => [
+    express.json({ limit: '1mb', reviver: rejectUnstorableText }),
+    cacheQuery,
+    ...createOpenApiValidator({
+        apiSpec: structuredClone(contract),
+        ajvFormats: { mode: 'full' },
+        formats: { timezone: { type: 'string', validate: isValidTimezone } },
+        validateRequests: { allErrors: true, removeAdditional: true },
+        validateResponses: config.shouldValidateResponses ?? false,
+        validateSecurity: false,
+        fileUploader: getUploadOptions(config),
+    }),
+];

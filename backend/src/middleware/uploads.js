@@ -1,0 +1,2 @@
+/** Returns the multer options for multipart operations. */
+export const getUploadOptions = () => false;

@@ -1,0 +1,44 @@
+import sql from 'sql-template-tag';
+import { queryRows } from './database.js';
+import { defineUserTable } from './userTable.js';
+
+const RECENT_COMPLETED_COUNT = 5;
+
+const selectDayIndexes = status => sql`
+    ARRAY(SELECT day_index FROM scheduled_items
+        WHERE enrollment_id = enrollments.id AND status = ${status} ORDER BY day_index)`;
+
+export const enrollmentTable = defineUserTable({
+    name: 'enrollments',
+    fields: ['planId', 'assignedBy', 'status', 'startDate', 'pausedOn', 'createdAt'],
+    derivedColumns: sql`
+        (SELECT title FROM plans WHERE plans.id = plan_id) AS plan_title,
+        ${selectDayIndexes('done')} AS done_day_indexes,
+        ${selectDayIndexes('missed')} AS missed_day_indexes,
+        ${selectDayIndexes('pending')} AS pending_day_indexes`,
+    sortField: 'createdAt',
+});
+
+export const listOpenEnrollments = (database, userId, planId) =>
+    enrollmentTable.listAll(database, userId, {
+        condition: sql`plan_id = ${planId} AND status <> 'completed'`,
+    });
+
+export const listCurrentEnrollments = (database, userId) =>
+    enrollmentTable.listAll(database, userId, {
+        condition: sql`status <> 'completed' OR id = ANY (ARRAY(
+            SELECT id FROM enrollments WHERE user_id = ${userId} AND status = 'completed'
+            ORDER BY created_at DESC LIMIT ${RECENT_COMPLETED_COUNT}))`,
+    });
+
+/** A started enrollment is completed exactly while it has no pending item. */
+export const refreshEnrollmentStatuses = (database, enrollmentIds) =>
+    queryRows(
+        database,
+        sql`UPDATE enrollments SET status = CASE
+                WHEN NOT EXISTS (SELECT FROM scheduled_items WHERE enrollment_id = enrollments.id AND status = 'pending')
+                    THEN 'completed'
+                WHEN paused_on IS NOT NULL THEN 'paused'
+                ELSE 'active' END
+            WHERE id = ANY (${enrollmentIds}) AND status <> 'assigned'`,
+    );

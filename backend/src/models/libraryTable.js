@@ -1,0 +1,67 @@
+import sql, { empty, join, raw } from 'sql-template-tag';
+import { queryRow, queryRows, toAssignments, toColumnList, toColumnValues } from './database.js';
+import { decodeCursor, toPage } from './paging.js';
+
+/**
+ * Defines the statements that exercises, workouts and plans share.
+ * @param {object} definition
+ * @param {string} definition.name
+ * @param {string[]} definition.fields The columns that are particular to the table, in camelCase.
+ * @param {string[]} [definition.jsonFields] Those of `fields` that are jsonb.
+ * @param {(user) => object} definition.isVisibleTo Returns an `sql` condition on a row of the table.
+ */
+export const defineLibraryTable = ({ name, fields, jsonFields = [], isVisibleTo }) => {
+    const table = raw(name);
+    const allFields = ['id', 'ownerCoachId', ...fields, 'isBuiltIn', 'isArchived'];
+    const columns = toColumnList(allFields);
+
+    return {
+        name,
+        columns,
+
+        /** Returns null when the id is taken. */
+        insert: (database, record) => {
+            const values = toColumnValues(record, allFields, jsonFields);
+            return queryRow(
+                database,
+                sql`INSERT INTO ${table} (${toColumnList(Object.keys(values))})
+                    VALUES (${join(Object.values(values))})
+                    ON CONFLICT (id) DO NOTHING
+                    RETURNING ${columns}`,
+            );
+        },
+
+        /** Sets the fields that `changes` defines. */
+        update: (database, id, changes) =>
+            queryRow(
+                database,
+                sql`UPDATE ${table}
+                    SET ${toAssignments(toColumnValues(changes, allFields, jsonFields))}, updated_at = clock_timestamp()
+                    WHERE id = ${id}
+                    RETURNING ${columns}`,
+            ),
+
+        find: (database, id) => queryRow(database, sql`SELECT ${columns} FROM ${table} WHERE id = ${id}`),
+
+        listByIds: (database, ids) =>
+            queryRows(database, sql`SELECT ${columns} FROM ${table} WHERE id = ANY (${ids})`),
+
+        listVisibleByIds: (database, user, ids) =>
+            queryRows(
+                database,
+                sql`SELECT ${columns} FROM ${table} WHERE id = ANY (${ids}) AND (${isVisibleTo(user)})`,
+            ),
+
+        listVisiblePage: async (database, user, { limit, cursor }) => {
+            const position = decodeCursor(cursor);
+            const rows = await queryRows(
+                database,
+                sql`SELECT ${columns} FROM ${table}
+                    WHERE (${isVisibleTo(user)}) ${position ? sql`AND id > ${position.id}` : empty}
+                    ORDER BY id
+                    LIMIT ${limit + 1}`,
+            );
+            return toPage(rows, limit, 'id');
+        },
+    };
+};

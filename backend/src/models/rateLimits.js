@@ -1,0 +1,8 @@
+import sql from 'sql-template-tag';
+import { queryRows } from './database.js';
+
+export const deleteRateLimitsByPrefix = (database, keyPrefix) =>
+    queryRows(database, sql`DELETE FROM rate_limits WHERE starts_with(key, ${keyPrefix})`);
+
+export const deleteExpiredRateLimits = (database, now) =>
+    queryRows(database, sql`DELETE FROM rate_limits WHERE expire < ${now}`);

@@ -1,0 +1,64 @@
+import { validateExercise, validatePlan, validateWorkout } from '@matside/domain/library';
+import { estimateMinutes } from '@matside/domain/workouts';
+import { assertFound, assertValid, createIdTakenError } from '../errors.js';
+import { exerciseTable, planTable, workoutTable } from '../models/library.js';
+
+export const getVisibleContent = async (database, user, table, id) => {
+    const [record] = await table.listVisibleByIds(database, user, [id]);
+    return assertFound(record, `${table.name} record`, id);
+};
+
+const assertAllVisible = async (database, user, table, ids, field) => {
+    const records = await table.listVisibleByIds(database, user, ids);
+    const unknownId = ids.find(id => !records.some(record => record.id === id));
+    if (unknownId) {
+        assertValid({ [field]: 'Something in here is no longer available' }, { [field]: unknownId });
+    }
+};
+
+const BLOCK_DEFAULTS = { sets: 1, reps: null, seconds: null, rounds: null };
+
+// Each kind's `prepare` validates a coach's input and returns the fields to store.
+
+export const EXERCISES = {
+    table: exerciseTable,
+    prepare: async (_database, _coach, input) => {
+        assertValid(validateExercise(input), input);
+        return { ...input, name: input.name.trim() };
+    },
+};
+
+export const WORKOUTS = {
+    table: workoutTable,
+    prepare: async (database, coach, input) => {
+        assertValid(validateWorkout(input, coach.units), input);
+        const blocks = input.blocks.map(block => ({ ...BLOCK_DEFAULTS, ...block }));
+        const exerciseIds = blocks.map(block => block.exerciseId);
+        await assertAllVisible(database, coach, exerciseTable, exerciseIds, 'blocks');
+        return { ...input, title: input.title.trim(), blocks, estMinutes: estimateMinutes(blocks) };
+    },
+};
+
+export const PLANS = {
+    table: planTable,
+    prepare: async (database, coach, input) => {
+        assertValid(validatePlan(input), input);
+        const workoutIds = input.days.map(day => day.workoutId);
+        await assertAllVisible(database, coach, workoutTable, workoutIds, 'days');
+        const days = input.days.toSorted(
+            (first, second) => first.week - second.week || first.day - second.day,
+        );
+        return { ...input, title: input.title.trim(), days };
+    },
+};
+
+export const addContent = async ({ pool }, coach, { table, prepare }, input) => {
+    const fields = await prepare(pool, coach, input);
+    const record =
+        (await table.insert(pool, { ...fields, ownerCoachId: coach.id })) ??
+        (await table.find(pool, input.id));
+    if (record.ownerCoachId !== coach.id) {
+        throw createIdTakenError(input.id);
+    }
+    return record;
+};
