@@ -1,0 +1,3 @@
+const AppErrorBoundary = ({ children }) => children;
+
+export default AppErrorBoundary;

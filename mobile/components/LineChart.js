@@ -1,0 +1,3 @@
+const LineChart = () => null;
+
+export default LineChart;

@@ -1,0 +1,9 @@
+import { FlatList } from 'react-native';
+import useScrollContentProps from '../src/hooks/useScrollContentProps';
+
+/** A virtualized screen body, spaced like ScreenScrollView. `refresh` is from useRefresh. */
+const ScreenList = ({ refresh, contentStyle, ...listProps }) => (
+    <FlatList {...refresh} {...useScrollContentProps(contentStyle)} {...listProps} />
+);
+
+export default ScreenList;

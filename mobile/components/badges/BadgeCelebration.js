@@ -1,0 +1,3 @@
+const BadgeCelebration = () => null;
+
+export default BadgeCelebration;

@@ -1,0 +1,3 @@
+const BadgeIcon = () => null;
+
+export default BadgeIcon;

@@ -1,0 +1,3 @@
+const MessageUserButton = () => null;
+
+export default MessageUserButton;

@@ -1,0 +1,3 @@
+const MessagesButton = () => null;
+
+export default MessagesButton;

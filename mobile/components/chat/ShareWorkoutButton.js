@@ -1,0 +1,3 @@
+const ShareWorkoutButton = () => null;
+
+export default ShareWorkoutButton;

@@ -1,0 +1,3 @@
+const CheckInPrompt = () => null;
+
+export default CheckInPrompt;

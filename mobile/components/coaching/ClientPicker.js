@@ -1,0 +1,3 @@
+const ClientPicker = () => null;
+
+export default ClientPicker;

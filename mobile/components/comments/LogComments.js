@@ -1,0 +1,3 @@
+const LogComments = () => null;
+
+export default LogComments;

@@ -1,0 +1,3 @@
+const Figure = () => null;
+
+export default Figure;

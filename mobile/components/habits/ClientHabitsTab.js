@@ -1,0 +1,3 @@
+const ClientHabitsTab = () => null;
+
+export default ClientHabitsTab;

@@ -1,0 +1,3 @@
+const TodayHabits = () => null;
+
+export default TodayHabits;

@@ -1,0 +1,3 @@
+const DailyMetricsCard = () => null;
+
+export default DailyMetricsCard;

@@ -1,0 +1,3 @@
+const HistoryTab = () => null;
+
+export default HistoryTab;

@@ -1,0 +1,3 @@
+const LogSetList = () => null;
+
+export default LogSetList;

@@ -1,0 +1,3 @@
+const ExerciseBrowser = () => null;
+
+export default ExerciseBrowser;

@@ -1,0 +1,3 @@
+const ExerciseMedia = () => null;
+
+export default ExerciseMedia;

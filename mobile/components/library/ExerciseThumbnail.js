@@ -1,0 +1,3 @@
+const ExerciseThumbnail = () => null;
+
+export default ExerciseThumbnail;

@@ -1,0 +1,3 @@
+const PlanBrowser = () => null;
+
+export default PlanBrowser;

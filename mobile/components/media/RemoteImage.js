@@ -1,0 +1,3 @@
+const RemoteImage = () => null;
+
+export default RemoteImage;

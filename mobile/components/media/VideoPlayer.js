@@ -1,0 +1,3 @@
+const VideoPlayer = () => null;
+
+export default VideoPlayer;

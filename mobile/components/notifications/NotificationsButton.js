@@ -1,0 +1,3 @@
+const NotificationsButton = () => null;
+
+export default NotificationsButton;

@@ -1,0 +1,3 @@
+const ClientNutritionTab = () => null;
+
+export default ClientNutritionTab;

@@ -1,0 +1,3 @@
+const DailyTotalsCard = () => null;
+
+export default DailyTotalsCard;

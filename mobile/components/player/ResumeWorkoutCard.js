@@ -1,0 +1,3 @@
+const ResumeWorkoutCard = () => null;
+
+export default ResumeWorkoutCard;

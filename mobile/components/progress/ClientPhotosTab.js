@@ -1,0 +1,3 @@
+const ClientPhotosTab = () => null;
+
+export default ClientPhotosTab;

@@ -1,0 +1,3 @@
+const ClientProgressTab = () => null;
+
+export default ClientProgressTab;

@@ -1,0 +1,3 @@
+const ReminderPermissionBanner = () => null;
+
+export default ReminderPermissionBanner;

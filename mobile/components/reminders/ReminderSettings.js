@@ -1,0 +1,3 @@
+const ReminderSettings = () => null;
+
+export default ReminderSettings;

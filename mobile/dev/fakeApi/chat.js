@@ -1,0 +1,3 @@
+const attachFakeChat = () => {};
+
+module.exports = { attachFakeChat };

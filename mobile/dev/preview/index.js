@@ -1,0 +1,18 @@
+// The entry point of the browser preview: the real app, with fakes for what only a phone has.
+import { AppRegistry } from 'react-native';
+import App from '../../App';
+import { createFakeServices } from '../fakes';
+
+const apiUrl = new URLSearchParams(location.search).get('api') ?? 'http://127.0.0.1:3000';
+const services = createFakeServices({ apiUrl, storage: localStorage });
+
+addEventListener('online', () => services.networkMonitor.setOnline(true));
+addEventListener('offline', () => services.networkMonitor.setOnline(false));
+
+// The e2e tests, and a developer in the console, control the fakes through this.
+window.fakeServices = services;
+
+const Root = () => <App services={services} />;
+
+AppRegistry.registerComponent('Matside', () => Root);
+AppRegistry.runApplication('Matside', { rootTag: document.getElementById('root') });

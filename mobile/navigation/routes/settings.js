@@ -1,0 +1,5 @@
+export default {
+    shared: {
+        Settings: () => require('../../screens/shared/SettingsScreen').default,
+    },
+};

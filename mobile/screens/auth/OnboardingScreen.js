@@ -1,0 +1,131 @@
+import { checkCode, validateProfile } from '@matside/domain/accounts';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import ActionFooter from '../../components/ActionFooter';
+import AppText from '../../components/AppText';
+import UnitsField from '../../components/auth/UnitsField';
+import Button from '../../components/Button';
+import CodeField from '../../components/CodeField';
+import HeroCard from '../../components/HeroCard';
+import IconTile from '../../components/IconTile';
+import LinkButton from '../../components/LinkButton';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
+import Logo from '../../components/Logo';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import TextField from '../../components/TextField';
+import useCoachConsent from '../../src/hooks/useCoachConsent';
+import useFormState from '../../src/hooks/useFormState';
+import { finishOnboarding } from '../../src/store/account/actions';
+import { signOut } from '../../src/store/sessionActions';
+import { radii, spacing, useAppTheme } from '../../src/theme';
+
+const ROLE_SWITCHES = {
+    client: {
+        title: 'I’m a coach',
+        subtitle: 'Enter your invite code',
+        icon: 'ribbon-outline',
+        nextRole: 'coach',
+    },
+    coach: {
+        title: 'I’m here to train',
+        subtitle: 'Continue as a client',
+        icon: 'barbell-outline',
+        nextRole: 'client',
+    },
+};
+
+const OnboardingScreen = () => {
+    const dispatch = useDispatch();
+    const { colors } = useAppTheme();
+    const askCoachConsent = useCoachConsent();
+    const [role, setRole] = useState('client');
+    const { icon, nextRole, ...roleSwitchText } = ROLE_SWITCHES[role];
+
+    const form = useFormState({
+        initialValues: { displayName: '', units: 'metric', connectCode: '', inviteCode: '' },
+        parse: ({ connectCode, inviteCode, ...profile }) => ({
+            ...profile,
+            ...(role === 'coach' ? { inviteCode } : { connectCode }),
+        }),
+        validate: profile => ({
+            ...validateProfile(profile),
+            connectCode: profile.connectCode && checkCode(profile.connectCode),
+            inviteCode: profile.inviteCode?.trim() === '' && 'Enter your invite code',
+        }),
+        onSubmit: async profile => {
+            if (!profile.connectCode || (await askCoachConsent(profile.connectCode))) {
+                await dispatch(finishOnboarding(profile));
+            }
+        },
+    });
+
+    return (
+        <Screen>
+            <ScreenScrollView contentStyle={styles.content}>
+                <Row isSpread>
+                    <HeroCard discStyle={styles.hiddenDisc} style={styles.logoTile}>
+                        <View>
+                            <Logo size={28} color={colors.onHero} />
+                        </View>
+                    </HeroCard>
+                    <LinkButton
+                        label="Sign out"
+                        color="onSurfaceVariant"
+                        onPress={() => dispatch(signOut())}
+                    />
+                </Row>
+                <View style={styles.titles}>
+                    <AppText role="heading" variant="display">
+                        Let’s set you up
+                    </AppText>
+                    <AppText color="onSurfaceVariant">Three quick things and you’re in.</AppText>
+                </View>
+                <TextField
+                    label="What should we call you?"
+                    autoComplete="given-name"
+                    {...form.getFieldProps('displayName')}
+                />
+                <UnitsField {...form.getFieldProps('units')} />
+                {role === 'coach' ? (
+                    <TextField
+                        label="Your invite code"
+                        hint="It comes from whoever runs your Matside server."
+                        autoCapitalize="characters"
+                        autoCorrect={false}
+                        {...form.getFieldProps('inviteCode')}
+                    />
+                ) : (
+                    <CodeField
+                        label="Your coach’s connect code"
+                        isOptional
+                        hint="No code yet? You can still browse plans."
+                        {...form.getFieldProps('connectCode')}
+                    />
+                )}
+                <ListCard>
+                    <ListRow
+                        {...roleSwitchText}
+                        leading={<IconTile icon={icon} tone="accent" />}
+                        onPress={() => setRole(nextRole)}
+                    />
+                </ListCard>
+            </ScreenScrollView>
+            <ActionFooter error={form.formError}>
+                <Button label="Continue" isFlexible isLoading={form.isSubmitting} onPress={form.submit} />
+            </ActionFooter>
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    content: { gap: spacing.xxl, paddingHorizontal: spacing.xxl, paddingTop: spacing.xl },
+    logoTile: { padding: spacing.sm, borderRadius: radii.input },
+    hiddenDisc: { width: 0 },
+    titles: { gap: spacing.sm },
+});
+
+export default OnboardingScreen;

@@ -1,0 +1,19 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While the caller is mounted, Android's back button calls `onPress` in place of navigating. */
+const useBackButton = onPress => {
+    const handlePress = useEffectEvent(() => {
+        onPress();
+        return true;
+    });
+
+    useEffect(() => {
+        if (Platform.OS === 'android') {
+            const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
+            return () => subscription.remove();
+        }
+    }, []);
+};
+
+export default useBackButton;

@@ -1,0 +1,80 @@
+import { collectErrors, hasErrors } from '@matside/domain/validation';
+import { useRef, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+
+/**
+ * Holds a form's values and its errors by field. What was typed stays when validation or saving fails.
+ * @param {object} options
+ * @param {object} options.initialValues
+ * @param {object} [options.initialErrors]
+ * @param {(values) => object} [options.parse] Converts typed text to the input of `validate` and `onSubmit`.
+ * @param {(input) => object} [options.validate] Returns messages by field name.
+ * @param {(input) => Promise} options.onSubmit A rejection shows beside its fields, or else as `formError`.
+ */
+const useFormState = ({
+    initialValues,
+    initialErrors = {},
+    parse = values => values,
+    validate,
+    onSubmit,
+}) => {
+    const [startValues] = useState(initialValues);
+    const [values, setValues] = useState(initialValues);
+    const [errors, setErrors] = useState(initialErrors);
+    const [formError, setFormError] = useState(null);
+    const [isSubmitting, setIsSubmitting] = useState(false);
+    // State updates too late to stop a second tap in the same frame.
+    const isSubmittingRef = useRef(false);
+
+    const setValue = (field, value) => {
+        setValues(previous => ({ ...previous, [field]: value }));
+        setErrors(({ [field]: _clearedError, ...otherErrors }) => otherErrors);
+    };
+
+    const showErrors = (fieldErrors, message) => {
+        const isShownBesideField = Object.keys(fieldErrors).some(field => field.split('.')[0] in values);
+        setErrors(fieldErrors);
+        setFormError(isShownBesideField ? null : (message ?? Object.values(fieldErrors)[0] ?? null));
+    };
+
+    const submit = async () => {
+        const input = parse(values);
+        const fieldErrors = collectErrors(validate?.(input) ?? {});
+        showErrors(fieldErrors);
+        if (hasErrors(fieldErrors) || isSubmittingRef.current) {
+            return;
+        }
+        isSubmittingRef.current = true;
+        setIsSubmitting(true);
+        try {
+            await onSubmit(input);
+        } catch (error) {
+            showErrors(
+                error.errors ?? {},
+                error.errors ? error.message : 'We couldn’t save that. Try again.',
+            );
+        } finally {
+            isSubmittingRef.current = false;
+            setIsSubmitting(false);
+        }
+    };
+
+    return {
+        values,
+        errors,
+        formError,
+        isSubmitting,
+        isDirty: !shallowEqual(values, startValues),
+        setValue,
+        setValues,
+        submit,
+        /** Returns `value`, `error` and `onChange`, which every field component takes. */
+        getFieldProps: field => ({
+            value: values[field],
+            error: errors[field],
+            onChange: value => setValue(field, value),
+        }),
+    };
+};
+
+export default useFormState;

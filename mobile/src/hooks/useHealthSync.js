@@ -1,0 +1,3 @@
+const useHealthSync = () => {};
+
+export default useHealthSync;

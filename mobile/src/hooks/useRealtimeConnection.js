@@ -1,0 +1,3 @@
+const useRealtimeConnection = () => {};
+
+export default useRealtimeConnection;

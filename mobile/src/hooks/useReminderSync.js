@@ -1,0 +1,3 @@
+const useReminderSync = () => {};
+
+export default useReminderSync;

@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+
+export const SnackbarContext = createContext(null);
+
+/** Returns `showSnackbar(message, action)`, where the optional `action` is `{ label, onPress }`. */
+const useSnackbar = () => useContext(SnackbarContext);
+
+export default useSnackbar;

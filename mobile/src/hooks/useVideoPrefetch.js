@@ -1,0 +1,3 @@
+const useVideoPrefetch = () => {};
+
+export default useVideoPrefetch;

@@ -1,0 +1,3 @@
+export const collections = [];
+
+export const writeTypes = {};

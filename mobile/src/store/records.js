@@ -1,0 +1,92 @@
+// The user's own data as the server last reported it: collections, and plain values such as `user`.
+import { createNextState, createSelector, createSlice, current, isDraft, lruMemoize } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { shallowEqual } from 'react-redux';
+import { applyWrites, collectionsByName } from './features';
+import { selectUserId, sessionClosed, sessionOpened } from './session';
+import { saveEntries } from './storage';
+import { selectWrites } from './writeQueue';
+
+const initialState = {
+    user: null,
+    ...Object.fromEntries(
+        Object.values(collectionsByName).map(({ name, getInitialState }) => [name, getInitialState()]),
+    ),
+};
+
+const recordsSlice = createSlice({
+    name: 'records',
+    initialState,
+    reducers: {
+        recordsReceived: (records, { payload: { values, coveredWrites } }) => {
+            // Applied first, so that a change to a record outside the received ranges is kept.
+            applyWrites(records, coveredWrites);
+            for (const [name, value] of Object.entries(values)) {
+                if (collectionsByName[name]) {
+                    collectionsByName[name].replaceRange(records, value);
+                } else {
+                    const storedValue = isDraft(records[name]) ? current(records[name]) : records[name];
+                    records[name] = copyWithStructuralSharing(storedValue, value);
+                }
+            }
+        },
+    },
+    extraReducers: builder =>
+        builder
+            .addCase(sessionOpened, (_state, { payload }) => ({ ...initialState, ...payload.records }))
+            .addCase(sessionClosed, () => initialState),
+});
+
+/** Stores and persists `values`, which has the shape of a snapshot or of a part of one. */
+export const receiveRecords =
+    (values, coveredWrites = []) =>
+    async (dispatch, getState, { services }) => {
+        const previousRecords = getState().records;
+        dispatch(recordsSlice.actions.recordsReceived({ values, coveredWrites }));
+        const changedEntries = Object.entries(getState().records).filter(
+            ([name, value]) => value !== previousRecords[name],
+        );
+        await saveEntries(
+            services.keyValueStore,
+            selectUserId(getState()),
+            'records',
+            Object.fromEntries(changedEntries),
+        );
+    };
+
+// Acknowledging a write changes neither its position nor its payload, so it recomputes nothing.
+const selectAppliedWrites = createSelector(
+    [selectWrites],
+    writes => writes.filter(write => write.status !== 'failed'),
+    {
+        memoize: lruMemoize,
+        memoizeOptions: {
+            resultEqualityCheck: (first, second) =>
+                shallowEqual(
+                    first.map(write => write.payload),
+                    second.map(write => write.payload),
+                ),
+        },
+    },
+);
+
+/** The stored records with the queued writes applied. Screens read the user's data through this. */
+export const selectRecords = createSelector(
+    [state => state.records, selectAppliedWrites],
+    (records, writes) => createNextState(records, draft => applyWrites(draft, writes)),
+);
+
+/** Returns selectors for the records of a collection: by id, and as an unordered list. */
+export const createCollectionSelectors = ({ name }) => {
+    const selectEntities = state => selectRecords(state)[name].entities;
+    return {
+        selectEntities,
+        selectById: (state, id) => selectEntities(state)[id],
+        selectAll: createSelector([selectEntities], entities => Object.values(entities)),
+    };
+};
+
+/** False until the first snapshot of this user has arrived on this phone. */
+export const selectHasSnapshot = state => state.records.libraryVersion !== undefined;
+
+export default recordsSlice.reducer;

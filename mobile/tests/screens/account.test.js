@@ -1,0 +1,31 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { setUpFakeApi } from '../support/fakeApi';
+import { createSignedInServices, launchApp } from '../support/phone';
+
+const api = setUpFakeApi();
+
+const launchSignedOutApp = async () => {
+    const services = await createSignedInServices(api);
+    await services.tokenStore.clear();
+    launchApp(services);
+    await screen.findByText('Welcome back');
+};
+
+test('an invalid email gets a message beside the field and stays typed', async () => {
+    await launchSignedOutApp();
+
+    await userEvent.type(screen.getByLabelText('Email'), 'nora@');
+    await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+
+    expect(screen.getByText('Enter an email address like name@example.com')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('nora@');
+});
+
+test('signing out asks first', async () => {
+    launchApp(await createSignedInServices(api));
+    await userEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+    expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
+});
