@@ -1,0 +1,28 @@
+import { fileURLToPath } from 'node:url';
+import { loadDemoData } from '../../backend/dev/demo/index.js';
+import { test as baseTest } from '../support/fixtures.js';
+
+const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
+const SETTLE_MILLISECONDS = 700;
+
+export const test = baseTest.extend({
+    /** The demo users by lower-case name, with the API methods of a test user. */
+    demoUsers: [
+        async ({ server }, use) => {
+            const users = await loadDemoData(server.context);
+            await use(
+                Object.fromEntries(Object.entries(users).map(([name, user]) => [name, server.actAs(user)])),
+            );
+        },
+        { scope: 'worker', timeout: 300_000 },
+    ],
+
+    /** `capture(phone, name)` writes screenshots/<theme>-<size>/<name>.png once animations have settled. */
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads fixture names from this pattern
+    capture: async ({}, use, testInfo) => {
+        await use(async ({ page }, name) => {
+            await page.waitForTimeout(SETTLE_MILLISECONDS);
+            await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${testInfo.project.name}/${name}.png` });
+        });
+    },
+});
