@@ -2,6 +2,7 @@ import BackgroundTasks from '../components/BackgroundTasks';
 import BadgeCelebration from '../components/badges/BadgeCelebration';
 import builderRoutes from './routes/builder';
 import coachingRoutes from './routes/coaching';
+import deviceRoutes from './routes/devices';
 import libraryRoutes from './routes/library';
 import mediaRoutes from './routes/media';
 import nutritionRoutes from './routes/nutrition';
@@ -23,6 +24,7 @@ const FEATURE_ROUTES = [
     progressRoutes,
     socialRoutes,
     mediaRoutes,
+    deviceRoutes,
     settingsRoutes,
 ];
 

@@ -15,6 +15,8 @@ import { createTokenStore } from './tokenStore';
 /** The services of `App` for the preview and the tests. What a phone would keep goes in `storage`. */
 export const createFakeServices = ({ apiUrl, storage }) => ({
     apiUrl,
+    privacyUrl: 'https://example.com/privacy',
+    termsUrl: 'https://example.com/terms',
     clock: { now: () => Date.now(), getTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone },
     crashReporter: createCrashReporter(),
     cuePlayer: createCuePlayer(),
