@@ -1,1 +1,5 @@
-export default {};
+export default {
+    shared: {
+        Camera: () => require('../../screens/shared/CameraScreen').default,
+    },
+};

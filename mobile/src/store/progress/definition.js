@@ -1,3 +1,5 @@
-export const collections = [];
+import * as progressCollections from './collections';
+
+export const collections = Object.values(progressCollections);
 
 export const writeTypes = {};
