@@ -18,6 +18,7 @@ export const defineLibraryTable = ({ name, fields, jsonFields = [], isVisibleTo 
     return {
         name,
         columns,
+        isVisibleTo,
 
         /** Returns null when the id is taken. */
         insert: (database, record) => {

@@ -1,1 +1,5 @@
-export default {};
+export default {
+    shared: {
+        ImageViewer: () => require('../../screens/shared/ImageViewerScreen').default,
+    },
+};

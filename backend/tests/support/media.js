@@ -1,0 +1,18 @@
+import sharp from 'sharp';
+import supertest from 'supertest';
+import { getBody } from './training.js';
+
+/** Returns a sharp pipeline for a plain image. */
+export const createImage = ({ width = 60, height = 80 } = {}) =>
+    sharp({ create: { width, height, channels: 3, background: '#6D35F2' } });
+
+/** Resolves to the response. `content` is a buffer or a file path. */
+export const postFile = async (server, user, content, { field = 'file', query = '', ...part } = {}) =>
+    supertest(server.url)
+        .post(`/media${query}`)
+        .auth(await user.getAccessToken(), { type: 'bearer' })
+        .attach(field, content, { filename: 'upload', ...part });
+
+/** Returns the media key. */
+export const uploadImage = async (server, user) =>
+    (await getBody(postFile(server, user, await createImage().jpeg().toBuffer()))).key;
