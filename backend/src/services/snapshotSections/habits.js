@@ -1,0 +1,16 @@
+import { addDays } from '@matside/domain/dates';
+import { HABIT_HISTORY_DAY_COUNT } from '@matside/domain/habits';
+import { habitTable, listUserCounts } from '../../models/habits.js';
+import { addCurrentStreak } from '../streaks.js';
+
+export const getSection = async ({ pool }, user, today) => {
+    const from = addDays(today, 1 - HABIT_HISTORY_DAY_COUNT);
+    const [habits, checks] = await Promise.all([
+        habitTable.listAll(pool, user.id),
+        listUserCounts(pool, user.id, from),
+    ]);
+    return {
+        habits: { items: habits.map(habit => addCurrentStreak(habit, today)) },
+        habitChecks: { items: checks, from },
+    };
+};

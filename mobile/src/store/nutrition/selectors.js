@@ -1,0 +1,29 @@
+import { sumNutrients } from '@matside/domain/nutrition';
+import { createSelector } from '@reduxjs/toolkit';
+import { createCollectionSelectors, selectRecords } from '../records';
+import { meals } from './definition';
+
+const NO_TARGET = { kcal: null, proteinG: null };
+
+export const { selectAll: selectMeals, selectById: selectMealById } = createCollectionSelectors(meals);
+
+export const selectMealsOnDate = createSelector([selectMeals, (_state, date) => date], (allMeals, date) =>
+    allMeals.filter(meal => meal.date === date),
+);
+
+export const selectTotalsOnDate = createSelector([selectMealsOnDate], sumNutrients);
+
+export const selectNutritionTarget = state => selectRecords(state).nutritionTarget ?? NO_TARGET;
+
+/** The latest entry of each food that the user logged by hand, newest first. */
+export const selectRecentFoods = createSelector(
+    [selectMeals, state => selectRecords(state).recentFoods],
+    (allMeals, serverFoods = []) => {
+        const entries = [...serverFoods, ...allMeals.filter(meal => meal.source === 'manual')].sort(
+            (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
+        );
+        const foodsByName = new Map(entries.map(entry => [entry.name.toLowerCase(), entry]));
+        const latestEntries = new Set(foodsByName.values());
+        return entries.filter(entry => latestEntries.has(entry)).reverse();
+    },
+);
