@@ -60,7 +60,6 @@ export const createPushGateway = storage => {
                 scheduled: [...loadState().scheduled.filter(({ id }) => id !== reminder.id), reminder],
             }),
         cancel,
-        cancelAll: async () => saveState({ scheduled: [], delivered: [], timerCues: [] }),
         scheduleTimerCues: async timerCues => saveState({ timerCues }),
         cancelTimerCues: async () => saveState({ timerCues: [] }),
         subscribe: listener => {

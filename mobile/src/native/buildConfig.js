@@ -1,4 +1,28 @@
-import { Platform } from 'react-native';
+import { NativeModules } from 'react-native';
 
-// 10.0.2.2 is the Android emulator's alias for its host.
-export const apiUrl = Platform.select({ android: 'http://10.0.2.2:3000', default: 'http://localhost:3000' });
+const DEV_API_PORT = 3000;
+
+/** The machine that served the bundle also runs the dev API, for a simulator, an emulator and a device. */
+const getDevApiUrl = () => {
+    const { scriptURL } = NativeModules.SourceCode.getConstants();
+    const host = /^https?:\/\/([^:/]+)/.exec(scriptURL)?.[1] ?? 'localhost';
+    return `http://${host}:${DEV_API_PORT}`;
+};
+
+const getApiUrl = (configuredUrl, isDebug) => {
+    if (isDebug) {
+        return configuredUrl || getDevApiUrl();
+    }
+    if (!configuredUrl?.startsWith('https://')) {
+        throw new Error(`A release build requires an https address: MATSIDE_API_URL=${configuredUrl}`);
+    }
+    return configuredUrl;
+};
+
+/** Completes the values of buildSettings.js. Only a debug build can lack the legal addresses. */
+export const resolveBuildConfig = (settings, isDebug) => ({
+    apiUrl: getApiUrl(settings.apiUrl, isDebug).replace(/\/$/, ''),
+    sentryDsn: settings.sentryDsn || null,
+    privacyUrl: settings.privacyUrl || null,
+    termsUrl: settings.termsUrl || null,
+});
