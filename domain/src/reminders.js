@@ -19,7 +19,7 @@ export const formatLeadTime = minutes => {
 
 // An id includes the timestamp, so a reminder that moves is a new one and its old trigger is cancelled.
 const buildItemReminder = (item, user, timezone) => {
-    const leadMinutes = item.reminderMinutes ?? user.reminderMinutes;
+    const leadMinutes = user.reminderMinutes;
     const timestamp = toTimestamp(item, timezone) - leadMinutes * MILLISECONDS_PER_MINUTE;
     return {
         id: `${item.id}/${timestamp}`,
