@@ -18,6 +18,8 @@ export const EFFORT_RANGE = { min: 1, max: 10 };
 export const MAX_SET_COUNT = 1000;
 export const MAX_NOTE_LENGTH = 2000;
 
+const TARGET_TOLERANCE_KG = 0.05;
+
 export const checkLoad = (weightKg, units) =>
     isAbsent(weightKg) ? null : checkQuantityRange(weightKg, LOAD_RANGE_KG, 'mass', units);
 
@@ -27,6 +29,25 @@ export const validateSet = ({ reps, weightKg, seconds }, units) =>
         weightKg: checkLoad(weightKg, units),
         seconds: checkOptionalIntegerRange(seconds, SET_SECONDS_RANGE, 'seconds'),
     });
+
+/** Whether a logged set reached every value of its `target`. A weight typed in rounded pounds counts. */
+export const isTargetMet = ({ reps, seconds, weightKg, target }) =>
+    (reps ?? 0) >= (target.reps ?? 0) &&
+    (seconds ?? 0) >= (target.seconds ?? 0) &&
+    (weightKg ?? 0) >= (target.weightKg ?? 0) - TARGET_TOLERANCE_KG;
+
+const getEndTime = log => new Date(log.startedAt).getTime() + log.durationSec * 1000;
+
+const isOverlap = (log, otherLog) =>
+    new Date(log.startedAt) < getEndTime(otherLog) && new Date(otherLog.startedAt) < getEndTime(log);
+
+/** Leaves out each device log that overlaps a manual one: the two record the same workout. */
+export const listDistinctLogs = logs =>
+    logs.filter(
+        log =>
+            log.source !== 'device' ||
+            !logs.some(other => other.source === 'manual' && isOverlap(log, other)),
+    );
 
 export const validateLog = (log, { now, units }) =>
     collectErrors({

@@ -1,1 +1,3 @@
-export default {};
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+
+export default { acquire: activateKeepAwake, release: deactivateKeepAwake };

@@ -1,7 +1,12 @@
 import { toLocalDate } from '@matside/domain/timezones';
 import { v4 as generateUuid } from 'uuid';
+import { getLog } from '../../api/logs';
 import { selectTimezone } from '../environment';
-import { queueWrite } from '../writeActions';
+import { loadRange } from '../snapshot';
+import { queueWrite, removeWrites } from '../writeActions';
+import { selectWriteById } from '../writeQueue';
+import { badges, logs } from './collections';
+import { selectLaterEdits } from './logSelectors';
 import { selectLogById } from './selectors';
 
 const LOG_DEFAULTS = {
@@ -34,6 +39,23 @@ export const changeLog = (log, options) => (dispatch, getState) => {
     const isSameStart = selectLogById(getState(), log.id)?.startedAt === log.startedAt;
     const date = isSameStart ? log.date : toLocalDate(log.startedAt, timezone);
     return dispatch(queueWrite('updateLog', { ...log, timezone, date }, options));
+};
+
+/** Replaces a rejected write with `log`, which includes the edits that were queued after that write. */
+export const correctLog = (log, failedWriteId) => async (dispatch, getState) => {
+    const failedWrite = selectWriteById(getState(), failedWriteId);
+    const laterEdits = selectLaterEdits(getState(), failedWrite);
+    const saveLog = failedWrite.type === 'createLog' ? addLog : changeLog;
+    await dispatch(removeWrites(laterEdits));
+    await dispatch(saveLog(log, { failedWriteId }));
+};
+
+/** Loads a log that is older than the stored history, with the other logs and the badges of its date. */
+export const loadLog = id => async dispatch => {
+    const { date } = await getLog(id);
+    await Promise.all(
+        [logs, badges].map(collection => dispatch(loadRange(collection, { from: date, to: date }))),
+    );
 };
 
 export const removeLog = ({ id, title, scheduledItemId }) =>

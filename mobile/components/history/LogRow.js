@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectToday } from '../../src/store/environment';
+import { selectLogBadges } from '../../src/store/training/logSelectors';
+import { selectWorkoutById } from '../../src/store/training/selectors';
+import { spacing } from '../../src/theme';
+import { formatCount, formatDay, formatDuration, joinDetails } from '../../src/utils/format';
+import { getCoverExerciseId } from '../../src/utils/trainingFormat';
+import IconTile from '../IconTile';
+import ExerciseThumbnail from '../library/ExerciseThumbnail';
+import ListRow from '../ListRow';
+import LogPills from './LogPills';
+
+const LogRow = ({ log }) => {
+    const navigation = useNavigation();
+    const today = useSelector(selectToday);
+    const bestCount = useSelector(state => selectLogBadges(state, log.id).length);
+    const exerciseId = useSelector(
+        state => getCoverExerciseId(selectWorkoutById(state, log.workoutId)) ?? log.sets[0]?.exerciseId,
+    );
+    return (
+        <ListRow
+            title={log.title}
+            subtitle={joinDetails(
+                formatDay(log.date, today),
+                formatDuration(log.durationSec),
+                log.sets.length > 0 && formatCount(log.sets.length, 'set'),
+            )}
+            leading={
+                exerciseId ? (
+                    <ExerciseThumbnail exerciseId={exerciseId} />
+                ) : (
+                    <View style={styles.icon}>
+                        <IconTile icon="pulse" tone="accent" size={44} />
+                    </View>
+                )
+            }
+            onPress={() => navigation.navigate('LogDetail', { logId: log.id })}
+        >
+            <LogPills log={log} bestCount={bestCount} style={styles.pills} />
+        </ListRow>
+    );
+};
+
+const styles = StyleSheet.create({
+    icon: { width: 56, alignItems: 'center' },
+    pills: { marginTop: spacing.xxs },
+});
+
+export default LogRow;

@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import ActionFooter from '../../components/ActionFooter';
+import Button from '../../components/Button';
+import ShareWorkoutButton from '../../components/chat/ShareWorkoutButton';
+import EffortCard from '../../components/history/EffortCard';
+import LogPills from '../../components/history/LogPills';
+import MissingLog from '../../components/history/MissingLog';
+import SummaryExerciseList from '../../components/player/SummaryExerciseList';
+import SummaryHero, { HERO_OVERLAP } from '../../components/player/SummaryHero';
+import Screen from '../../components/Screen';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import SectionHeader from '../../components/SectionHeader';
+import StatRow from '../../components/StatRow';
+import { selectUnits } from '../../src/store/account/selectors';
+import { selectLogBadges, selectLogEnrollment } from '../../src/store/training/logSelectors';
+import { selectLogById } from '../../src/store/training/selectors';
+import { spacing } from '../../src/theme';
+import { formatCount } from '../../src/utils/format';
+import { listLogStats } from '../../src/utils/logFormat';
+
+const formatPlanProgress = ({ doneDayIndexes, missedDayIndexes, pendingDayIndexes }) => {
+    const totalCount = doneDayIndexes.length + missedDayIndexes.length + pendingDayIndexes.length;
+    return `${doneDayIndexes.length} of ${formatCount(totalCount, 'workout')}`;
+};
+
+const WorkoutSummaryScreen = ({ navigation, route: { params } }) => {
+    const units = useSelector(selectUnits);
+    const log = useSelector(state => selectLogById(state, params.logId));
+    const badges = useSelector(state => selectLogBadges(state, params.logId));
+    const enrollment = useSelector(state => log && selectLogEnrollment(state, log));
+    if (!log) {
+        return <MissingLog logId={params.logId} status="missing" />;
+    }
+    return (
+        <Screen isFullBleed hasHeroTop>
+            <ScreenScrollView contentStyle={styles.content}>
+                <SummaryHero badges={badges} units={units} />
+                <StatRow stats={listLogStats(log, units)} style={styles.stats} />
+                <EffortCard log={log} />
+                <SectionHeader
+                    title={`${log.title} complete`}
+                    aside={enrollment && formatPlanProgress(enrollment)}
+                />
+                <LogPills log={log} />
+                {log.sets.length > 0 && <SummaryExerciseList log={log} badges={badges} units={units} />}
+            </ScreenScrollView>
+            <ActionFooter>
+                <ShareWorkoutButton log={log} />
+                <Button label="Done" isFlexible onPress={() => navigation.popToTop()} />
+            </ActionFooter>
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    content: { paddingTop: 0 },
+    stats: { marginTop: -HERO_OVERLAP - spacing.md },
+});
+
+export default WorkoutSummaryScreen;

@@ -1,0 +1,35 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { selectWriteById, selectWrites } from '../writeQueue';
+import { selectBadges, selectEnrollmentById, selectScheduledItemById } from './selectors';
+
+const NO_BADGES = [];
+
+const selectBestBadgesByLogId = createSelector([selectBadges], badges => {
+    const badgesByLogId = {};
+    for (const badge of badges.filter(({ kind }) => kind === 'personalBest')) {
+        badgesByLogId[badge.logId] = [...(badgesByLogId[badge.logId] ?? []), badge];
+    }
+    return badgesByLogId;
+});
+
+export const selectLogBadges = (state, logId) => selectBestBadgesByLogId(state)[logId] ?? NO_BADGES;
+
+/** Returns the enrollment whose scheduled workout the log completed, if it is still stored. */
+export const selectLogEnrollment = (state, log) =>
+    selectEnrollmentById(state, selectScheduledItemById(state, log.scheduledItemId)?.enrollmentId);
+
+/** Returns the unsent edits of a log that were queued after its rejected write. */
+export const selectLaterEdits = (state, failedWrite) =>
+    selectWrites(state).filter(
+        ({ type, payload, sequence, status }) =>
+            type === 'updateLog' &&
+            status !== 'acknowledged' &&
+            payload.id === failedWrite.payload.id &&
+            sequence > failedWrite.sequence,
+    );
+
+/** Returns the log of a rejected write, as the user last edited it. */
+export const selectRejectedLog = (state, failedWriteId) => {
+    const failedWrite = selectWriteById(state, failedWriteId);
+    return failedWrite && (selectLaterEdits(state, failedWrite).at(-1) ?? failedWrite).payload;
+};
