@@ -90,6 +90,12 @@ export const suggestProteinFoods = (foods, remaining) => {
         .slice(0, MAX_SUGGESTION_COUNT);
 };
 
+/** Returns the type that follows the last one logged, or `snack` after dinner. */
+export const getNextMealType = meals => {
+    const lastIndex = Math.max(-1, ...meals.map(meal => MEAL_TYPES.indexOf(meal.mealType)));
+    return MEAL_TYPES[lastIndex + 1] ?? 'snack';
+};
+
 /** Returns the totals of each of `dates`, and their average over the dates that have a meal. */
 export const summarizeDays = (meals, dates) => {
     const days = dates.map(date => {

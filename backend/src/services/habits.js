@@ -16,6 +16,7 @@ import {
     saveHabitCheck,
 } from '../models/habits.js';
 import { getAccessibleRecord, getClientConnections, getOwnRecord, getSubject } from './access.js';
+import { createNotifications } from './notifications.js';
 import { getToday, insertOnce, notifyParticipants } from './records.js';
 import { addCurrentStreak, refreshStreaks } from './streaks.js';
 
@@ -39,6 +40,11 @@ const insertHabit = async (database, context, caller, fields) => {
             `userId=${user.id} already has the limit of ${MAX_HABIT_COUNT} habits`,
             `${user.id === caller.id ? 'You have' : `${user.displayName} has`} ${MAX_HABIT_COUNT} habits already. Deleting an archived one makes room.`,
         );
+    }
+    if (isNew && record.assignedBy) {
+        await createNotifications(database, [
+            { userId: user.id, kind: 'habitAssigned', subjectId: record.id, subjectTitle: record.title },
+        ]);
     }
     return addCurrentStreak(record, getToday(context, user));
 };
