@@ -1,0 +1,91 @@
+import { HIGH_PLANK, LUNGE, OVERHEAD_ARM, SPLIT_STANCE, SQUAT, STAND, standAt, TIPTOE } from './basePoses.js';
+import { aimArm, aimLeg, aimTorso, alternateSides, holdPose, passThrough, plantFoot, reachPoint, swapSides } from './poses.js';
+
+const TAKE_OFF = passThrough({ ...TIPTOE, nearArm: aimArm(20, -5), nearLeg: aimLeg(80, 100, 30, 0) });
+
+const SPLIT_TAKE_OFF = passThrough({ ...LUNGE, root: [-41, -78], farLeg: SPLIT_STANCE.farLeg });
+const SPLIT_FLIGHT = passThrough({
+    ...SPLIT_STANCE,
+    root: [-40, -110],
+    nearArm: aimArm(92, 5),
+    nearLeg: reachPoint([-38, -22], 40),
+    farLeg: reachPoint([-38, -22], 40),
+});
+
+// The hips are a little higher than in a held plank, so that a knee can pass under them.
+const RAISED_PLANK = { ...HIGH_PLANK, root: [79, -49.5], torso: aimTorso(-14, -9.5, -16) };
+
+const BURPEE_STAND = standAt(79.5);
+const CROUCH = { ...HIGH_PLANK, root: [66, -57], torso: aimTorso(-9, 3, -12), nearLeg: plantFoot(90, 30) };
+const ONE_FOOT_BACK = {
+    ...HIGH_PLANK,
+    root: [75, -54],
+    torso: aimTorso(-9, -4, -14),
+    farLeg: CROUCH.nearLeg,
+};
+const FEET_IN_FLIGHT = passThrough({
+    ...HIGH_PLANK,
+    root: [75, -68],
+    torso: aimTorso(7, 12, 0),
+    nearLeg: reachPoint([38, -20], 72),
+});
+const BURPEE_TAKE_OFF = passThrough({
+    ...BURPEE_STAND,
+    root: [77, -94],
+    torso: aimTorso(-78, -80, -86),
+    nearArm: aimArm(35, 20),
+    nearLeg: CROUCH.nearLeg,
+});
+
+export default {
+    squatJump: {
+        rootJoint: 'ball',
+        moveSeconds: 0.3,
+        stillIndex: 2,
+        poses: [
+            holdPose({ ...SQUAT, nearArm: aimArm(140, 128), nearLeg: aimLeg(25, 118, 0) }, 0.35),
+            TAKE_OFF,
+            { ...STAND, root: [12.5, -26], nearArm: aimArm(-48, -68), nearLeg: aimLeg(88, 96, 52, 44) },
+            TAKE_OFF,
+        ],
+    },
+    splitJump: {
+        moveSeconds: 0.22,
+        hasFists: true,
+        stillIndex: 0,
+        poses: alternateSides([holdPose(LUNGE, 0.25), SPLIT_TAKE_OFF, SPLIT_FLIGHT, swapSides(SPLIT_TAKE_OFF)]),
+    },
+    mountainClimber: {
+        moveSeconds: 0.42,
+        stillIndex: 0,
+        poses: alternateSides([
+            { ...RAISED_PLANK, nearLeg: aimLeg(38, 176, 100, 70), farLeg: RAISED_PLANK.nearLeg },
+        ]),
+    },
+    stepBackBurpee: {
+        moveSeconds: 0.65,
+        stillIndex: 2,
+        poses: [
+            holdPose({ ...BURPEE_STAND, nearLeg: plantFoot(90) }, 0.3),
+            CROUCH,
+            ONE_FOOT_BACK,
+            holdPose(RAISED_PLANK, 0.4),
+            ONE_FOOT_BACK,
+            CROUCH,
+        ],
+    },
+    burpee: {
+        moveSeconds: 0.32,
+        stillIndex: 1,
+        poses: [
+            holdPose(CROUCH, 0.1),
+            FEET_IN_FLIGHT,
+            holdPose(HIGH_PLANK, 0.3),
+            FEET_IN_FLIGHT,
+            holdPose(CROUCH, 0.1),
+            BURPEE_TAKE_OFF,
+            { ...BURPEE_STAND, root: [80, -116], nearArm: OVERHEAD_ARM, nearLeg: reachPoint([86, -20], 50) },
+            BURPEE_TAKE_OFF,
+        ],
+    },
+};
