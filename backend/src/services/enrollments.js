@@ -12,25 +12,29 @@ import { planTable, workoutTable } from '../models/library.js';
 import { deletePendingItems, listEnrollmentItems } from '../models/scheduledItems.js';
 import { getAccessibleRecord, getSubject } from './access.js';
 import { getVisibleContent } from './library.js';
+import { notifyOfAssignments } from './planAssignments.js';
 import { getToday, insertOnce, notifyParticipants } from './records.js';
 import { storeItems } from './schedule.js';
 
 /** Enrolls the caller, or assigns the plan to a client. A client who has the plan open keeps that enrollment. */
 export const enrollInPlan = async (context, caller, { id, planId, userId }) => {
     const user = await getSubject(context.pool, caller, userId);
-    await getVisibleContent(context.pool, caller, planTable, planId);
+    const plan = await getVisibleContent(context.pool, caller, planTable, planId);
     const assignedBy = user.id === caller.id ? null : caller.id;
     const enrollment = await withUserTransaction(context.pool, user.id, async database => {
         const [openEnrollment] = await listOpenEnrollments(database, user.id, planId);
         if (assignedBy && openEnrollment) {
             return openEnrollment;
         }
-        const { record } = await insertOnce(database, enrollmentTable, {
+        const { record, isNew } = await insertOnce(database, enrollmentTable, {
             id,
             userId: user.id,
             planId,
             assignedBy,
         });
+        if (isNew && assignedBy) {
+            await notifyOfAssignments(database, plan, [record]);
+        }
         return record;
     });
     notifyParticipants(context, caller, user);

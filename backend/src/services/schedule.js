@@ -17,6 +17,7 @@ import {
     scheduledItemTable,
 } from '../models/scheduledItems.js';
 import { getAccessibleRecord, getSubject } from './access.js';
+import { createNotifications } from './notifications.js';
 import { getToday, insertOnce, notifyParticipants } from './records.js';
 
 const getDueFields = (item, user) => ({
@@ -61,16 +62,30 @@ export const scheduleActivity = async (context, caller, { userId, ...input }) =>
     const localDateTime = input.dueAt && toLocalDateTime(input.dueAt, user.timezone);
     const activity = { time: user.preferredWorkoutTime, ...localDateTime, ...input };
     assertValid(validateActivity(activity, getToday(context, user)), activity);
-    const { record } = await insertOnce(context.pool, scheduledItemTable, {
-        ...activity,
-        ...getDueFields(activity, user),
-        userId: user.id,
-        kind: 'activity',
-        refId: activity.id,
-        title: activity.title.trim(),
+    const item = await withUserTransaction(context.pool, user.id, async database => {
+        const { record, isNew } = await insertOnce(database, scheduledItemTable, {
+            ...activity,
+            ...getDueFields(activity, user),
+            userId: user.id,
+            kind: 'activity',
+            refId: activity.id,
+            title: activity.title.trim(),
+        });
+        if (isNew && user.id !== caller.id) {
+            await createNotifications(database, [
+                {
+                    userId: user.id,
+                    kind: 'activityScheduled',
+                    subjectId: record.id,
+                    subjectTitle: record.title,
+                    text: record.notes,
+                },
+            ]);
+        }
+        return record;
     });
     notifyParticipants(context, caller, user);
-    return record;
+    return item;
 };
 
 /** Runs `changeItem(database, user, item)` in the transaction of the item's user, and returns the item. */
