@@ -33,8 +33,16 @@ paths:
 schemas:
   NotificationKind:
     type: string
-    description: The subject is, in this order, a plan, habit, activity, log, log, check-in or check-in.
-    enum: [planAssigned, habitAssigned, activityScheduled, logComment, personalBest, checkIn, checkInReply]
+    description: The kind determines what `subjectId` identifies.
+    enum:
+      - planAssigned # a plan
+      - habitAssigned # a habit
+      - activityScheduled # a scheduled item
+      - logComment # a log
+      - personalBest # a log
+      - checkIn # a check-in
+      - checkInReply # a check-in
+      - clientConnected # a client
   Notification:
     type: object
     required: [id, kind, clientId, senderName, subjectId, subjectTitle, excerpt, createdAt, isRead]

@@ -1,5 +1,10 @@
 import { logSummaryTable } from '../models/logSummaries.js';
-import { changeClientNote, getClientDetail, getClientOfCoach, summarizeClients } from '../services/clients.js';
+import {
+    changeClientNote,
+    getClientDetail,
+    getClientOfCoach,
+    summarizeClients,
+} from '../services/clients.js';
 import { endConnection } from '../services/coachConnections.js';
 import { assignPlanToClients } from '../services/planAssignments.js';
 

@@ -34,7 +34,13 @@ export const recordCheckIn = async (context, user, input) => {
         });
         if (isNew && record.connectionId) {
             await createNotifications(database, [
-                { userId: coachId, clientId: user.id, kind: 'checkIn', subjectId: record.id, text: record.note },
+                {
+                    userId: coachId,
+                    clientId: user.id,
+                    kind: 'checkIn',
+                    subjectId: record.id,
+                    text: record.note,
+                },
             ]);
         }
         return record;

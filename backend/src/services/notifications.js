@@ -43,3 +43,8 @@ export const notifyCoachOfBests = async (database, client, badges) => {
         ]);
     }
 };
+
+export const notifyCoachOfConnection = (database, { clientId, coachId }) =>
+    createNotifications(database, [
+        { userId: coachId, clientId, kind: 'clientConnected', subjectId: clientId },
+    ]);

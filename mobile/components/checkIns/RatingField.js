@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { radii, sizes, useThemedStyles } from '../../src/theme';
+import AppText from '../AppText';
+import FieldFrame from '../FieldFrame';
+import Row from '../Row';
+import Touchable from '../Touchable';
+
+/** A rating from 1 to the number of `ratingLabels`. */
+const RatingField = ({ label, ratingLabels, value, error, onChange }) => {
+    const styles = useThemedStyles(createStyles);
+    const scaleHint = `1 is “${ratingLabels[0]}”, ${ratingLabels.length} is “${ratingLabels.at(-1)}”`;
+    return (
+        <FieldFrame label={label} hint={value ? ratingLabels[value - 1] : scaleHint} error={error}>
+            <Row role="radiogroup" aria-label={label}>
+                {ratingLabels.map((ratingLabel, index) => {
+                    const rating = index + 1;
+                    const isSelected = rating === value;
+                    return (
+                        <Touchable
+                            key={rating}
+                            role="radio"
+                            aria-label={`${rating}, ${ratingLabel}`}
+                            aria-checked={isSelected}
+                            onPress={() => onChange(rating)}
+                            style={[styles.option, error && styles.invalid, isSelected && styles.selected]}
+                        >
+                            <AppText variant="numeral" color={isSelected ? 'onPrimary' : 'onSurface'}>
+                                {rating}
+                            </AppText>
+                        </Touchable>
+                    );
+                })}
+            </Row>
+        </FieldFrame>
+    );
+};
+
+const createStyles = ({ colors }) =>
+    StyleSheet.create({
+        option: {
+            flex: 1,
+            minHeight: sizes.control,
+            alignItems: 'center',
+            justifyContent: 'center',
+            borderRadius: radii.input,
+            borderWidth: 1,
+            borderColor: colors.border,
+            backgroundColor: colors.surface,
+        },
+        invalid: { borderColor: colors.danger },
+        selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+    });
+
+export default RatingField;

@@ -1,0 +1,54 @@
+import { useSelector } from 'react-redux';
+import { selectPlans } from '../../src/store/training/selectors';
+import { formatPlanSummary } from '../../src/utils/trainingFormat';
+import CheckMark from '../CheckMark';
+import IconTile from '../IconTile';
+import ListCard from '../ListCard';
+import ListRow from '../ListRow';
+import Pill from '../Pill';
+import SectionHeader from '../SectionHeader';
+import SnapshotContent from '../SnapshotContent';
+
+const comparePlans = (first, second) =>
+    first.isBuiltIn - second.isBuiltIn || first.title.localeCompare(second.title);
+
+/** Lists the coach's own plans, then the built-in ones. Once one is chosen, shows that one alone. */
+const PlanPicker = ({ value, onChange }) => {
+    const plans = useSelector(selectPlans);
+    const shownPlans = plans
+        .filter(plan => (value ? plan.id === value : !plan.isArchived))
+        .sort(comparePlans);
+    return (
+        <>
+            <SectionHeader
+                title="Plan"
+                action={value && { label: 'Change', onPress: () => onChange(null) }}
+            />
+            <SnapshotContent>
+                <ListCard role="radiogroup" aria-label="Plan">
+                    {shownPlans.map(plan => (
+                        <ListRow
+                            key={plan.id}
+                            role="radio"
+                            aria-checked={plan.id === value}
+                            title={plan.title}
+                            titleAccessory={plan.isBuiltIn && <Pill label="Built-in" />}
+                            subtitle={formatPlanSummary(plan)}
+                            leading={
+                                <IconTile
+                                    icon="calendar-outline"
+                                    tone={plan.isBuiltIn ? 'neutral' : 'primary'}
+                                />
+                            }
+                            trailing={<CheckMark isChecked={plan.id === value} color="primary" />}
+                            hasChevron={false}
+                            onPress={() => onChange(plan.id)}
+                        />
+                    ))}
+                </ListCard>
+            </SnapshotContent>
+        </>
+    );
+};
+
+export default PlanPicker;

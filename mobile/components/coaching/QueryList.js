@@ -1,0 +1,71 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import useRefresh from '../../src/hooks/useRefresh';
+import { spacing, useAppTheme } from '../../src/theme';
+import EmptyState from '../EmptyState';
+import OfflineBanner from '../OfflineBanner';
+import QueryContent from '../QueryContent';
+import ScreenList from '../ScreenList';
+import CardSegment from './CardSegment';
+
+const listItems = ({ currentData, error }) => {
+    if (!currentData || (error && !error.isRetryable)) {
+        return [];
+    }
+    return currentData.pages ? currentData.pages.flatMap(page => page.items) : currentData;
+};
+
+/**
+ * A virtualized screen body for a query of an array, or an infinite query of pages, with all its states.
+ * The rows share one card, unless each is a card itself (`hasCardRows`). `emptyState` is EmptyState props.
+ */
+const QueryList = ({ query, header, emptyState, hasCardRows, renderRow, ...listProps }) => {
+    const { colors } = useAppTheme();
+    const refresh = useRefresh(query.refetch);
+    const items = listItems(query);
+
+    const renderItem = ({ item, index }) =>
+        hasCardRows ? (
+            <View style={styles.spaced}>{renderRow(item)}</View>
+        ) : (
+            <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+                {renderRow(item)}
+            </CardSegment>
+        );
+
+    return (
+        <ScreenList
+            data={items}
+            renderItem={renderItem}
+            refresh={refresh}
+            contentStyle={styles.content}
+            onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+            ListHeaderComponent={
+                <>
+                    <OfflineBanner message="This may be out of date." />
+                    {header}
+                </>
+            }
+            ListHeaderComponentStyle={styles.header}
+            ListEmptyComponent={
+                <View>
+                    <QueryContent query={query}>{() => <EmptyState {...emptyState} />}</QueryContent>
+                </View>
+            }
+            ListFooterComponent={
+                query.isFetchingNextPage ? (
+                    <ActivityIndicator color={colors.primary} style={styles.spinner} />
+                ) : null
+            }
+            {...listProps}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    content: { gap: 0, paddingTop: 0 },
+    header: { gap: spacing.md, paddingBottom: spacing.md },
+    spaced: { paddingBottom: spacing.md },
+    spinner: { padding: spacing.lg },
+});
+
+export default QueryList;

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import AppText from '../../components/AppText';
+import CheckInReviewForm from '../../components/checkIns/CheckInReviewForm';
+import EmptyState from '../../components/EmptyState';
+import QueryContent from '../../components/QueryContent';
+import Screen from '../../components/Screen';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import Skeleton from '../../components/Skeleton';
+import StackHeader from '../../components/StackHeader';
+import { useUnreviewedCheckInsQuery } from '../../src/store/coaching/checkInQueries';
+import { formatCount, joinDetails } from '../../src/utils/format';
+
+/** Steps through the unreviewed check-ins, oldest first. `checkInId` or `clientId` chooses the first one. */
+const CheckInReviewScreen = ({ navigation, route }) => {
+    const { checkInId, clientId } = route.params ?? {};
+    // A refetch on return to the app could replace the check-in that the coach is replying to.
+    const query = useUnreviewedCheckInsQuery(undefined, { refetchOnFocus: false, refetchOnReconnect: false });
+    const [reviewedIds, setReviewedIds] = useState([]);
+    const [skippedIds, setSkippedIds] = useState([]);
+
+    // The cached queue may lack the requested check-in, so the first one waits for the response.
+    const isAwaitingQueue = query.isFetching && reviewedIds.length === 0;
+    const queue = (isAwaitingQueue ? [] : (query.currentData ?? [])).filter(
+        ({ id }) => !reviewedIds.includes(id) && !skippedIds.includes(id),
+    );
+    const checkIn = queue.find(({ id, userId }) => id === checkInId || userId === clientId) ?? queue[0];
+
+    const renderEnd = () => (
+        <EmptyState
+            icon="checkmark-done-outline"
+            tone="success"
+            title={skippedIds.length > 0 ? 'That’s all for now' : 'All caught up'}
+            message={
+                skippedIds.length > 0
+                    ? `${formatCount(skippedIds.length, 'skipped check-in')} will wait for you.`
+                    : 'Every check-in is reviewed.'
+            }
+            action={{ label: 'Done', onPress: navigation.goBack }}
+        />
+    );
+
+    return (
+        <Screen>
+            <StackHeader
+                title="Check-ins"
+                subtitle={
+                    <AppText aria-live="polite" variant="small" color="onSurfaceMuted">
+                        {joinDetails(
+                            reviewedIds.length > 0 && `${reviewedIds.length} reviewed`,
+                            queue.length > 0 && `${queue.length} to go`,
+                        )}
+                    </AppText>
+                }
+            />
+            {checkIn ? (
+                <CheckInReviewForm
+                    key={checkIn.id}
+                    checkIn={checkIn}
+                    onReviewed={({ id }) => setReviewedIds([...reviewedIds, id])}
+                    onSkip={() => setSkippedIds([...skippedIds, checkIn.id])}
+                />
+            ) : (
+                <ScreenScrollView>
+                    {isAwaitingQueue ? <Skeleton /> : <QueryContent query={query}>{renderEnd}</QueryContent>}
+                </ScreenScrollView>
+            )}
+        </Screen>
+    );
+};
+
+export default CheckInReviewScreen;

@@ -1,0 +1,61 @@
+import { useSelector } from 'react-redux';
+import QueryList from '../../components/coaching/QueryList';
+import NotificationRow from '../../components/notifications/NotificationRow';
+import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
+import StackHeader from '../../components/StackHeader';
+import useLiveQuery from '../../src/hooks/useLiveQuery';
+import useMinuteClock from '../../src/hooks/useMinuteClock';
+import useSnackbar from '../../src/hooks/useSnackbar';
+import { selectUser } from '../../src/store/account/selectors';
+import {
+    useMarkNotificationsReadMutation,
+    useNotificationsInfiniteQuery,
+} from '../../src/store/coaching/notificationQueries';
+import { selectUnreadNotificationCount } from '../../src/store/coaching/selectors';
+
+const EMPTY_MESSAGES = {
+    client: 'New plans, comments and replies from your coach show up here.',
+    coach: 'Check-ins, comments and new bests from your clients show up here.',
+};
+
+const NotificationListScreen = () => {
+    const query = useLiveQuery(useNotificationsInfiniteQuery());
+    const [markNotificationsRead] = useMarkNotificationsReadMutation();
+    const showSnackbar = useSnackbar();
+    const now = useMinuteClock();
+    const role = useSelector(state => selectUser(state)?.role);
+    const unreadCount = useSelector(selectUnreadNotificationCount);
+
+    const handleReadAll = () =>
+        markNotificationsRead()
+            .unwrap()
+            .catch(error => showSnackbar(error.message));
+
+    return (
+        <Screen>
+            <StackHeader title="Notifications" />
+            <QueryList
+                query={query}
+                header={
+                    unreadCount > 0 && (
+                        <SectionHeader
+                            title={`${unreadCount} unread`}
+                            action={{ label: 'Mark all as read', onPress: handleReadAll }}
+                        />
+                    )
+                }
+                emptyState={{
+                    icon: 'notifications-outline',
+                    title: 'Nothing new',
+                    message: EMPTY_MESSAGES[role],
+                }}
+                renderRow={notification => (
+                    <NotificationRow notification={notification} now={now} onRead={markNotificationsRead} />
+                )}
+            />
+        </Screen>
+    );
+};
+
+export default NotificationListScreen;
