@@ -1,9 +1,9 @@
 import { countDaysBetween } from './dates.js';
+import { checkMeasurementValue } from './measurements.js';
 import {
     checkIntegerRange,
     checkMaxLength,
     checkPastDate,
-    checkQuantityRange,
     checkRequiredText,
     collectErrors,
     isAbsent,
@@ -17,7 +17,6 @@ export const RATING_RANGE = { min: 1, max: 5 };
 const INACTIVE_DAY_COUNT = 5;
 const PLAN_ENDING_DAY_COUNT = 7;
 const CHECK_IN_INTERVAL_DAY_COUNT = 7;
-const BODY_WEIGHT_RANGE = { min: 20, max: 400 };
 
 /** Null when no scheduled item is done or missed. */
 export const getCompliancePercent = ({ doneCount, missedCount }) =>
@@ -60,7 +59,7 @@ const checkRating = (rating, emptyMessage) =>
 export const validateCheckIn = ({ date, weightKg, energy, adherence, note }, { today, units }) =>
     collectErrors({
         date: checkPastDate(date, today),
-        weightKg: !isAbsent(weightKg) && checkQuantityRange(weightKg, BODY_WEIGHT_RANGE, 'mass', units),
+        weightKg: !isAbsent(weightKg) && checkMeasurementValue(weightKg, 'weight', units),
         energy: checkRating(energy, 'Choose how your energy was'),
         adherence: checkRating(adherence, 'Choose how closely you followed your plan'),
         note: checkMaxLength(note, 2000),

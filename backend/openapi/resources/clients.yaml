@@ -116,6 +116,27 @@ schemas:
       enrollments: { type: array, items: { $ref: '#/components/schemas/Enrollment' } }
       todayItems: { type: array, items: { $ref: '#/components/schemas/ScheduledItem' } }
       recentLogs: { type: array, items: { $ref: '#/components/schemas/LogSummary' } }
+      tracking: { $ref: '#/components/schemas/ClientTracking' }
+  ClientTracking:
+    type: object
+    description: The latest weight, and the figures of the client's current date.
+    properties:
+      weightKg: { type: number, nullable: true }
+      goalWeightKg: { type: number, nullable: true }
+      sharedPhotoCount: { type: integer }
+      nutrition:
+        type: object
+        properties:
+          mealCount: { type: integer }
+          kcal: { type: number }
+          proteinG: { type: number }
+          targetKcal: { type: integer, nullable: true }
+          targetProteinG: { type: integer, nullable: true }
+      habits:
+        type: array
+        items:
+          type: object
+          properties: { title: { type: string }, isMet: { type: boolean }, currentStreak: { type: integer } }
   ClientNote:
     type: object
     required: [text]

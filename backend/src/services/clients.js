@@ -6,6 +6,7 @@ import { listCurrentEnrollments } from '../models/enrollments.js';
 import { logSummaryTable } from '../models/logSummaries.js';
 import { scheduledItemTable } from '../models/scheduledItems.js';
 import { getSubject } from './access.js';
+import { summarizeTracking } from './clientTracking.js';
 
 const RECENT_LOG_COUNT = 5;
 
@@ -36,11 +37,12 @@ export const getClientDetail = async (context, coach, clientId) => {
     const client = await getClientOfCoach(pool, coach, clientId);
     const [summary] = await summarizeClients(context, coach, clientId);
     const { today } = assertFound(summary, 'Client', clientId);
-    const [note, enrollments, todayItems, recentLogs] = await Promise.all([
+    const [note, enrollments, todayItems, recentLogs, tracking] = await Promise.all([
         findClientNote(pool, client.coachConnectionId),
         listCurrentEnrollments(pool, clientId),
         scheduledItemTable.listAll(pool, clientId, { from: today, to: today }),
         logSummaryTable.listPage(pool, clientId, { limit: RECENT_LOG_COUNT }),
+        summarizeTracking(pool, client, today),
     ]);
     return {
         ...summary,
@@ -51,6 +53,7 @@ export const getClientDetail = async (context, coach, clientId) => {
         enrollments,
         todayItems,
         recentLogs: recentLogs.items,
+        tracking,
     };
 };
 

@@ -9,6 +9,8 @@ import Pill from '../Pill';
 import SectionHeader from '../SectionHeader';
 import SnapshotContent from '../SnapshotContent';
 
+const isAssignable = plan => !plan.isArchived && !plan.customizedForUserId;
+
 const comparePlans = (first, second) =>
     first.isBuiltIn - second.isBuiltIn || first.title.localeCompare(second.title);
 
@@ -16,7 +18,7 @@ const comparePlans = (first, second) =>
 const PlanPicker = ({ value, onChange }) => {
     const plans = useSelector(selectPlans);
     const shownPlans = plans
-        .filter(plan => (value ? plan.id === value : !plan.isArchived))
+        .filter(plan => (value ? plan.id === value : isAssignable(plan)))
         .sort(comparePlans);
     return (
         <>

@@ -1,9 +1,7 @@
 import { formatBestValue } from '../../src/utils/trainingFormat';
 
-const getLogRoute = ({ subjectId }, user) => [
-    user.role === 'coach' ? 'ClientLog' : 'LogDetail',
-    { logId: subjectId },
-];
+const getLogRoute = ({ subjectId: logId, senderName }, user) =>
+    user.role === 'coach' ? ['ClientLog', { logId, clientName: senderName }] : ['LogDetail', { logId }];
 
 const describeBest = ({ best }, user) => {
     const description = `${best.title}: ${formatBestValue(best, user.units)}`;

@@ -6,6 +6,12 @@ export default {
     coach: {
         AssignPlan: () => require('../../screens/coach/AssignPlanScreen').default,
         CheckInReview: () => require('../../screens/coach/CheckInReviewScreen').default,
+        ClientDetail: () => require('../../screens/coach/ClientDetailScreen').default,
+        ClientLogs: () => require('../../screens/coach/ClientLogListScreen').default,
+        ClientLog: () => require('../../screens/coach/ClientLogScreen').default,
+        ClientBests: () => require('../../screens/coach/ClientBestsScreen').default,
+        ClientSchedule: () => require('../../screens/coach/ClientScheduleScreen').default,
+        ClientNote: () => require('../../screens/coach/ClientNoteScreen').default,
         ClientCheckIns: () => require('../../screens/coach/ClientCheckInsScreen').default,
     },
     shared: {

@@ -24,6 +24,13 @@ const getLogWithBests = async logId => {
     return { ...log, bests: badges.filter(badge => badge.logId === logId) };
 };
 
+const listSortedItems = async ({ isLatestFirst, ...params }) => {
+    const getSortKey = item => `${item.date} ${item.time}`;
+    const items = await listScheduledItems(params);
+    items.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+    return isLatestFirst ? items.reverse() : items;
+};
+
 // A screen that the coach returns to refetches through useLiveQuery, so only same-screen changes need a tag.
 const clientApi = remoteApi.enhanceEndpoints({ addTagTypes: ['ClientTraining'] }).injectEndpoints({
     endpoints: build => {
@@ -47,7 +54,7 @@ const clientApi = remoteApi.enhanceEndpoints({ addTagTypes: ['ClientTraining'] }
             }),
             clientBests: build.query({ query: userId => () => listPersonalBests({ userId }) }),
             clientSchedule: build.query({
-                query: range => () => listScheduledItems(range),
+                query: options => () => listSortedItems(options),
                 providesTags: ['ClientTraining'],
             }),
             assignPlan: build.mutation({ query: assignment => () => createPlanAssignments(assignment) }),

@@ -1,0 +1,61 @@
+import { formatNumber } from '@matside/domain/numbers';
+import { formatQuantity, getUnitLabel, toDisplayValue } from '@matside/domain/units';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectUnits } from '../../src/store/account/selectors';
+import { spacing } from '../../src/theme';
+import { formatCompliance, getComplianceTone } from '../../src/utils/clientFormat';
+import { joinDetails } from '../../src/utils/format';
+import { formatEnrollmentStatus, listOpenEnrollments } from '../../src/utils/planWeeks';
+import AppText from '../AppText';
+import Row from '../Row';
+import StatRow from '../StatRow';
+import UserAvatar from '../UserAvatar';
+
+const listStats = ({ compliancePercent, tracking }, units) => {
+    const { weightKg, goalWeightKg, habits } = tracking;
+    const topStreak = Math.max(0, ...habits.map(habit => habit.currentStreak));
+    return [
+        {
+            value: formatCompliance(compliancePercent),
+            label: 'Compliance',
+            color: getComplianceTone(compliancePercent),
+        },
+        {
+            value: weightKg ? formatNumber(toDisplayValue(weightKg, 'mass', units), 1) : '–',
+            unit: weightKg && getUnitLabel('mass', units),
+            label: goalWeightKg ? `Goal ${formatQuantity(goalWeightKg, 'mass', units)}` : 'Weight',
+        },
+        { value: topStreak, unit: topStreak === 1 ? 'day' : 'days', label: 'Top streak' },
+    ];
+};
+
+const ClientProfile = ({ client }) => {
+    const units = useSelector(selectUnits);
+    const [enrollment] = listOpenEnrollments(client.enrollments);
+    return (
+        <>
+            <Row gap={spacing.lg} style={styles.identity}>
+                <UserAvatar name={client.displayName} size={64} />
+                <View style={styles.names}>
+                    <AppText role="heading" variant="display" numberOfLines={2}>
+                        {client.displayName}
+                    </AppText>
+                    <AppText variant="small" color="onSurfaceVariant">
+                        {enrollment
+                            ? joinDetails(enrollment.planTitle, formatEnrollmentStatus(enrollment))
+                            : 'No plan'}
+                    </AppText>
+                </View>
+            </Row>
+            <StatRow stats={listStats(client, units)} />
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    identity: { marginBottom: spacing.xs },
+    names: { flex: 1, gap: spacing.xxs },
+});
+
+export default ClientProfile;

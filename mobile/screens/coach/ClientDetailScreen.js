@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import ActionFooter from '../../components/ActionFooter';
+import Button from '../../components/Button';
+import MessageUserButton from '../../components/chat/MessageUserButton';
+import ClientMenuButton from '../../components/coaching/ClientMenuButton';
+import ClientProfile from '../../components/coaching/ClientProfile';
+import ClientDetailTabs from '../../components/coaching/ClientDetailTabs';
+import EmptyState from '../../components/EmptyState';
+import OfflineBanner from '../../components/OfflineBanner';
+import QueryContent from '../../components/QueryContent';
+import Screen from '../../components/Screen';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import Skeleton from '../../components/Skeleton';
+import StackHeader from '../../components/StackHeader';
+import useLiveQuery from '../../src/hooks/useLiveQuery';
+import useReadReceipt from '../../src/hooks/useReadReceipt';
+import useRefresh from '../../src/hooks/useRefresh';
+import { useClientDetailQuery } from '../../src/store/coaching/clientQueries';
+
+const ClientDetailScreen = ({ navigation, route }) => {
+    const { clientId } = route.params;
+    const query = useLiveQuery(useClientDetailQuery(clientId));
+    const [refreshCount, setRefreshCount] = useState(0);
+    const refresh = useRefresh(() => {
+        setRefreshCount(refreshCount + 1);
+        return query.refetch();
+    });
+    useReadReceipt(clientId);
+    const isDisconnected = query.error?.status === 404;
+    const client = isDisconnected ? undefined : query.currentData;
+    const openAssignment = routeName => navigation.push(routeName, { clientIds: [clientId] });
+
+    return (
+        <Screen>
+            <StackHeader
+                trailing={
+                    client && (
+                        <>
+                            <MessageUserButton userId={clientId} name={client.displayName} />
+                            <ClientMenuButton client={client} />
+                        </>
+                    )
+                }
+            />
+            <ScreenScrollView refresh={refresh}>
+                <OfflineBanner message="This may be out of date." />
+                {isDisconnected ? (
+                    <EmptyState
+                        icon="person-remove-outline"
+                        tone="neutral"
+                        title="No longer your client"
+                        message="They can connect again with your code."
+                        action={{ label: 'Back to clients', onPress: () => navigation.popToTop() }}
+                    />
+                ) : (
+                    <QueryContent query={query} skeleton={<Skeleton rowCount={6} />}>
+                        {() => (
+                            <>
+                                <ClientProfile client={client} />
+                                <ClientDetailTabs client={client} refreshCount={refreshCount} />
+                            </>
+                        )}
+                    </QueryContent>
+                )}
+            </ScreenScrollView>
+            {client && (
+                <ActionFooter>
+                    <Button
+                        label="Assign habit"
+                        variant="secondary"
+                        isFlexible
+                        onPress={() => openAssignment('AssignHabit')}
+                    />
+                    <Button label="Assign plan" isFlexible onPress={() => openAssignment('AssignPlan')} />
+                </ActionFooter>
+            )}
+        </Screen>
+    );
+};
+
+export default ClientDetailScreen;

@@ -1,0 +1,26 @@
+import ClientLogRow from '../../components/coaching/ClientLogRow';
+import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
+import QueryList from '../../components/coaching/QueryList';
+import Screen from '../../components/Screen';
+import useLiveQuery from '../../src/hooks/useLiveQuery';
+import { useClientLogsInfiniteQuery } from '../../src/store/coaching/clientQueries';
+
+const ClientLogListScreen = ({ route }) => {
+    const { clientId, clientName } = route.params;
+    return (
+        <Screen>
+            <ClientScreenHeader title="Workouts" clientName={clientName} />
+            <QueryList
+                query={useLiveQuery(useClientLogsInfiniteQuery(clientId))}
+                emptyState={{
+                    icon: 'barbell-outline',
+                    title: 'No workouts yet',
+                    message: `Every workout that ${clientName} logs shows up here.`,
+                }}
+                renderRow={log => <ClientLogRow log={log} clientName={clientName} />}
+            />
+        </Screen>
+    );
+};
+
+export default ClientLogListScreen;

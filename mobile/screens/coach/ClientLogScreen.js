@@ -1,0 +1,36 @@
+import { useSelector } from 'react-redux';
+import ClientLogContent from '../../components/coaching/ClientLogContent';
+import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
+import OfflineBanner from '../../components/OfflineBanner';
+import QueryContent from '../../components/QueryContent';
+import Screen from '../../components/Screen';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import Skeleton from '../../components/Skeleton';
+import useRefresh from '../../src/hooks/useRefresh';
+import { useClientLogQuery } from '../../src/store/coaching/clientQueries';
+import { selectToday } from '../../src/store/environment';
+import { formatDay, joinDetails } from '../../src/utils/format';
+
+const ClientLogScreen = ({ route }) => {
+    const { logId, clientName } = route.params;
+    const query = useClientLogQuery(logId);
+    const refresh = useRefresh(query.refetch);
+    const today = useSelector(selectToday);
+    const log = query.currentData;
+    return (
+        <Screen>
+            <ClientScreenHeader
+                title={log?.title ?? 'Workout'}
+                clientName={joinDetails(clientName, log && formatDay(log.date, today))}
+            />
+            <ScreenScrollView refresh={refresh}>
+                <OfflineBanner message="This may be out of date." />
+                <QueryContent query={query} skeleton={<Skeleton rowCount={6} />}>
+                    {() => <ClientLogContent log={log} clientName={clientName} />}
+                </QueryContent>
+            </ScreenScrollView>
+        </Screen>
+    );
+};
+
+export default ClientLogScreen;

@@ -1,0 +1,87 @@
+import { COMPLIANCE_DAY_COUNT } from '@matside/domain/coaching';
+import { addDays } from '@matside/domain/dates';
+import { useState } from 'react';
+import ActionFooter from '../../components/ActionFooter';
+import Button from '../../components/Button';
+import ClientItemRow from '../../components/coaching/ClientItemRow';
+import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
+import QueryList from '../../components/coaching/QueryList';
+import DateTimePicker from '../../components/DateTimePicker';
+import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
+import useSnackbar from '../../src/hooks/useSnackbar';
+import { useChangeClientItemMutation, useClientScheduleQuery } from '../../src/store/coaching/clientQueries';
+import { formatDay } from '../../src/utils/format';
+
+const PERIODS = [
+    {
+        value: 'upcoming',
+        label: 'Upcoming',
+        getRange: today => ({ from: today }),
+        emptyMessage: 'Assign a plan or schedule an activity.',
+    },
+    {
+        value: 'past',
+        label: 'Last 4 weeks',
+        getRange: today => ({
+            from: addDays(today, -COMPLIANCE_DAY_COUNT),
+            to: addDays(today, -1),
+            isLatestFirst: true,
+        }),
+        emptyMessage: 'Done and missed workouts show up here.',
+    },
+];
+
+/** Dates and times are the client's. Tapping an activity edits it, and tapping a workout moves it. */
+const ClientScheduleScreen = ({ navigation, route }) => {
+    const { clientId, clientName, today } = route.params;
+    const showSnackbar = useSnackbar();
+    const [periodName, setPeriodName] = useState('upcoming');
+    const [movingItem, setMovingItem] = useState(null);
+    const period = PERIODS.find(({ value }) => value === periodName);
+    const query = useClientScheduleQuery({ userId: clientId, ...period.getRange(today) });
+    const [changeItem] = useChangeClientItemMutation();
+
+    const openActivityForm = item => navigation.push('ClientActivity', { ...route.params, item });
+    const handlePress = item => (item.kind === 'activity' ? openActivityForm(item) : setMovingItem(item));
+
+    const handleMove = async date => {
+        const { error } = await changeItem({ id: movingItem.id, date });
+        showSnackbar(error?.message ?? `${movingItem.title} moved to ${formatDay(date, today)}`);
+    };
+
+    return (
+        <Screen>
+            <ClientScreenHeader title="Schedule" clientName={clientName} />
+            <QueryList
+                query={query}
+                header={<SegmentedControl options={PERIODS} value={periodName} onChange={setPeriodName} />}
+                emptyState={{
+                    icon: 'calendar-outline',
+                    title: 'Nothing scheduled',
+                    message: period.emptyMessage,
+                }}
+                renderRow={item => (
+                    <ClientItemRow
+                        item={item}
+                        today={today}
+                        onPress={item.status === 'done' ? undefined : () => handlePress(item)}
+                    />
+                )}
+            />
+            <ActionFooter>
+                <Button label="Schedule an activity" isFlexible onPress={() => openActivityForm()} />
+            </ActionFooter>
+            <DateTimePicker
+                isOpen={Boolean(movingItem)}
+                mode="date"
+                value={movingItem?.date > today ? movingItem.date : today}
+                minDate={today}
+                onChange={handleMove}
+                onClose={() => setMovingItem(null)}
+            />
+        </Screen>
+    );
+};
+
+export default ClientScheduleScreen;
