@@ -19,6 +19,30 @@ paths:
         201:
           description: The exercise.
           content: { application/json: { schema: { $ref: '#/components/schemas/Exercise' } } }
+  /exercises/{id}:
+    put:
+      operationId: updateExercise
+      description: |
+        Changes one of the caller's exercises.
+        An omitted field keeps its value, and an archived exercise is restored.
+      x-role: coach
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ExerciseChange' } } }
+      responses:
+        200:
+          description: The exercise.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Exercise' } } }
+    delete:
+      operationId: archiveExercise
+      description: Archives the exercise. Whatever refers to it keeps working.
+      x-role: coach
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        204: { $ref: '#/components/responses/Empty' }
 schemas:
   ExerciseInput:
     type: object
@@ -38,6 +62,11 @@ schemas:
       isTimed: { type: boolean, description: 'Measured in seconds by default, not in reps.' }
       easierExerciseId: { $ref: '#/components/schemas/NullableId' }
       harderExerciseId: { $ref: '#/components/schemas/NullableId' }
+  ExerciseChange:
+    type: object
+    required: [name, category]
+    additionalProperties: false
+    properties: *exerciseFields
   Exercise:
     type: object
     required: [id, ownerCoachId, name, category, videoKey, instructions, equipment]

@@ -19,6 +19,63 @@ paths:
         201:
           description: The plan.
           content: { application/json: { schema: { $ref: '#/components/schemas/Plan' } } }
+  /plans/{id}:
+    put:
+      operationId: updatePlan
+      description: |
+        Changes one of the caller's plans, and the future pending items of the current clients who follow it.
+        An omitted field keeps its value, and an archived plan is restored.
+      x-role: coach
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PlanChange' } } }
+      responses:
+        200:
+          description: The plan.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Plan' } } }
+    delete:
+      operationId: archivePlan
+      description: Archives the plan. Whatever refers to it keeps working.
+      x-role: coach
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        204: { $ref: '#/components/responses/Empty' }
+  /plans/{id}/usage:
+    get:
+      operationId: getPlanUsage
+      x-role: coach
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        200:
+          description: How many clients an edit of the plan would affect.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PlanUsage' } } }
+  /enrollments/{id}/plan:
+    get:
+      operationId: getEnrollmentPlan
+      x-role: coach
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        200: &enrollmentPlan
+          description: The plan that this enrollment follows.
+          content: { application/json: { schema: { $ref: '#/components/schemas/EnrollmentPlan' } } }
+    put:
+      operationId: updateEnrollmentPlan
+      description: |
+        Customizes the plan for this enrollment only, without restarting it. The first call moves the
+        enrollment to a copy of its plan. A completed enrollment gets a 409.
+      x-role: coach
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PlanChange' } } }
+      responses:
+        200: *enrollmentPlan
 schemas:
   PlanDay:
     type: object
@@ -41,6 +98,11 @@ schemas:
       weeks: { type: integer }
       days: { type: array, maxItems: 364, items: { $ref: '#/components/schemas/PlanDay' } }
       isPublished: { type: boolean, description: All of the coach's clients can browse and start it. }
+  PlanChange:
+    type: object
+    required: [title, weeks, days]
+    additionalProperties: false
+    properties: *planFields
   Plan:
     type: object
     required: [id, ownerCoachId, title, weeks, days]
@@ -49,6 +111,27 @@ schemas:
       ownerCoachId: { $ref: '#/components/schemas/NullableId' }
       isBuiltIn: { type: boolean }
       isArchived: { type: boolean }
+      customizedForUserId: { $ref: '#/components/schemas/NullableId' }
+      sourcePlanId: { $ref: '#/components/schemas/NullableId' }
+  PlanUsage:
+    type: object
+    required: [clientCount]
+    properties:
+      clientCount: { type: integer }
+  EnrollmentPlan:
+    type: object
+    required: [plan, workouts, lockedDayIndexes]
+    properties:
+      plan: { $ref: '#/components/schemas/Plan' }
+      workouts:
+        type: array
+        items:
+          type: object
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            title: { type: string }
+            estMinutes: { type: integer }
+      lockedDayIndexes: { $ref: '#/components/schemas/DayIndexes' }
   PlanPage:
     type: object
     required: [items]

@@ -19,6 +19,30 @@ paths:
         201:
           description: The workout.
           content: { application/json: { schema: { $ref: '#/components/schemas/Workout' } } }
+  /workouts/{id}:
+    put:
+      operationId: updateWorkout
+      description: |
+        Changes one of the caller's workouts. A new title reaches future pending items only.
+        An omitted field keeps its value, and an archived workout is restored.
+      x-role: coach
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/WorkoutChange' } } }
+      responses:
+        200:
+          description: The workout.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Workout' } } }
+    delete:
+      operationId: archiveWorkout
+      description: Archives the workout. Whatever refers to it keeps working.
+      x-role: coach
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        204: { $ref: '#/components/responses/Empty' }
 schemas:
   Block:
     type: object
@@ -47,6 +71,11 @@ schemas:
       title: { type: string, maxLength: 80 }
       blocks: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/Block' } }
       videoKey: { $ref: '#/components/schemas/NullableId' }
+  WorkoutChange:
+    type: object
+    required: [title, blocks]
+    additionalProperties: false
+    properties: *workoutFields
   Workout:
     type: object
     required: [id, ownerCoachId, title, blocks, estMinutes]

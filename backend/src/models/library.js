@@ -50,7 +50,17 @@ export const workoutTable = defineLibraryTable({
 
 export const planTable = defineLibraryTable({
     name: 'plans',
-    fields: ['title', 'description', 'goal', 'level', 'weeks', 'days', 'isPublished'],
+    fields: [
+        'title',
+        'description',
+        'goal',
+        'level',
+        'weeks',
+        'days',
+        'isPublished',
+        'customizedForUserId',
+        'sourcePlanId',
+    ],
     jsonFields: ['days'],
     isVisibleTo: user => sql`${isBuiltInOrOwned(user)} OR ${isPlanShared(user)}`,
 });
@@ -73,8 +83,8 @@ export const getLibraryVersion = async (database, user) => {
                     (SELECT max(updated_at) FROM plans WHERE owner_coach_id = owners.id)
                 ), ':' ORDER BY owners.id) FROM owners),
                 (SELECT max(updated_at) FROM exercises WHERE owner_coach_id IS NULL),
-                (SELECT max(updated_at) FROM workouts WHERE owner_coach_id IS NULL),
-                (SELECT max(updated_at) FROM plans WHERE owner_coach_id IS NULL)
+                (SELECT max(updated_at) FROM workouts WHERE owner_coach_id IS NULL AND is_built_in),
+                (SELECT max(updated_at) FROM plans WHERE owner_coach_id IS NULL AND is_built_in)
             )) AS version`,
     );
     return row.version;

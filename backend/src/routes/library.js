@@ -1,5 +1,13 @@
 import { exerciseTable, planTable, workoutTable } from '../models/library.js';
 import { addContent, EXERCISES, PLANS, WORKOUTS } from '../services/library.js';
+import {
+    archiveContent,
+    changeExercise,
+    changePlan,
+    changeWorkout,
+    countPlanClients,
+} from '../services/libraryEdits.js';
+import { customizePlan, describeEnrollmentPlan } from '../services/planCopies.js';
 
 const createListHandler =
     table =>
@@ -13,6 +21,19 @@ const createAddHandler =
         response.status(201).json(await addContent(context, user, kind, body));
     };
 
+const createUpdateHandler =
+    changeRecord =>
+    async ({ context, user, params, body }, response) => {
+        response.json(await changeRecord(context, user, params.id, body));
+    };
+
+const createArchiveHandler =
+    kind =>
+    async ({ context, user, params }, response) => {
+        await archiveContent(context, user, kind, params.id);
+        response.status(204).end();
+    };
+
 export const listExercises = createListHandler(exerciseTable);
 export const listWorkouts = createListHandler(workoutTable);
 export const listPlans = createListHandler(planTable);
@@ -20,3 +41,20 @@ export const listPlans = createListHandler(planTable);
 export const addExercise = createAddHandler(EXERCISES);
 export const addWorkout = createAddHandler(WORKOUTS);
 export const addPlan = createAddHandler(PLANS);
+
+export const updateExercise = createUpdateHandler(changeExercise);
+export const updateWorkout = createUpdateHandler(changeWorkout);
+export const updatePlan = createUpdateHandler(changePlan);
+export const updateEnrollmentPlan = createUpdateHandler(customizePlan);
+
+export const archiveExercise = createArchiveHandler(EXERCISES);
+export const archiveWorkout = createArchiveHandler(WORKOUTS);
+export const archivePlan = createArchiveHandler(PLANS);
+
+export const getPlanUsage = async ({ context, user, params }, response) => {
+    response.json({ clientCount: await countPlanClients(context, user, params.id) });
+};
+
+export const getEnrollmentPlan = async ({ context, user, params }, response) => {
+    response.json(await describeEnrollmentPlan(context, user, params.id));
+};

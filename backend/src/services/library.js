@@ -1,7 +1,10 @@
 import { validateExercise, validatePlan, validateWorkout } from '@matside/domain/library';
+import { sortPlanDays } from '@matside/domain/planEditing';
 import { estimateMinutes } from '@matside/domain/workouts';
 import { assertFound, assertValid, createIdTakenError } from '../errors.js';
 import { exerciseTable, planTable, workoutTable } from '../models/library.js';
+import { listAllClientIds } from '../models/planUsage.js';
+import { assertAttachable } from './media.js';
 
 export const getVisibleContent = async (database, user, table, id) => {
     const [record] = await table.listVisibleByIds(database, user, [id]);
@@ -22,8 +25,9 @@ const BLOCK_DEFAULTS = { sets: 1, reps: null, seconds: null, rounds: null };
 
 export const EXERCISES = {
     table: exerciseTable,
-    prepare: async (_database, _coach, input) => {
+    prepare: async (database, coach, input) => {
         assertValid(validateExercise(input), input);
+        await assertAttachable(database, coach, input.videoKey, 'video');
         return { ...input, name: input.name.trim() };
     },
 };
@@ -32,6 +36,7 @@ export const WORKOUTS = {
     table: workoutTable,
     prepare: async (database, coach, input) => {
         assertValid(validateWorkout(input, coach.units), input);
+        await assertAttachable(database, coach, input.videoKey, 'video');
         const blocks = input.blocks.map(block => ({ ...BLOCK_DEFAULTS, ...block }));
         const exerciseIds = blocks.map(block => block.exerciseId);
         await assertAllVisible(database, coach, exerciseTable, exerciseIds, 'blocks');
@@ -41,24 +46,26 @@ export const WORKOUTS = {
 
 export const PLANS = {
     table: planTable,
-    prepare: async (database, coach, input) => {
+    /** The workouts of `currentPlan` may stay, even those that the coach cannot see. */
+    prepare: async (database, coach, input, currentPlan) => {
         assertValid(validatePlan(input), input);
-        const workoutIds = input.days.map(day => day.workoutId);
-        await assertAllVisible(database, coach, workoutTable, workoutIds, 'days');
-        const days = input.days.toSorted(
-            (first, second) => first.week - second.week || first.day - second.day,
-        );
-        return { ...input, title: input.title.trim(), days };
+        const currentIds = currentPlan?.days.map(day => day.workoutId) ?? [];
+        const addedIds = input.days.map(day => day.workoutId).filter(id => !currentIds.includes(id));
+        await assertAllVisible(database, coach, workoutTable, addedIds, 'days');
+        return { ...input, title: input.title.trim(), days: sortPlanDays(input.days) };
     },
 };
 
-export const addContent = async ({ pool }, coach, { table, prepare }, input) => {
+export const addContent = async ({ pool, realtime }, coach, { table, prepare }, input) => {
     const fields = await prepare(pool, coach, input);
     const record =
         (await table.insert(pool, { ...fields, ownerCoachId: coach.id })) ??
         (await table.find(pool, input.id));
     if (record.ownerCoachId !== coach.id) {
         throw createIdTakenError(input.id);
+    }
+    if (record.isPublished) {
+        realtime.markSnapshotStale(await listAllClientIds(pool, coach.id));
     }
     return record;
 };
