@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../src/theme';
+import AppText from './AppText';
 import BottomSheet from './BottomSheet';
 import IconTile from './IconTile';
 import ListRow from './ListRow';
 
 /** A menu. An action is `{ label, description, icon, isDestructive, onPress }`; falsy entries are left out. */
-const ActionSheet = ({ title, actions, onClose }) => (
+const ActionSheet = ({ title, message, actions, onClose }) => (
     <BottomSheet title={title} onClose={onClose}>
+        {Boolean(message) && <AppText color="onSurfaceVariant">{message}</AppText>}
         <View style={styles.rows}>
             {actions.filter(Boolean).map(({ label, description, icon, isDestructive, onPress }) => (
                 <ListRow

@@ -1,1 +1,6 @@
-export default {};
+export default {
+    client: {
+        PlanDetail: () => require('../../screens/client/PlanDetailScreen').default,
+        ActivityForm: () => require('../../screens/client/ActivityFormScreen').default,
+    },
+};

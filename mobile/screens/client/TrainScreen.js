@@ -1,10 +1,57 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import HistoryTab from '../../components/history/HistoryTab';
+import ExerciseBrowser from '../../components/library/ExerciseBrowser';
+import PlansTab from '../../components/plans/PlansTab';
 import Screen from '../../components/Screen';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import SegmentedControl from '../../components/SegmentedControl';
+import SnapshotContent from '../../components/SnapshotContent';
 import TopBar from '../../components/TopBar';
+import { selectHasSnapshot } from '../../src/store/records';
+import { spacing } from '../../src/theme';
 
-const TrainScreen = () => (
-    <Screen>
-        <TopBar title="Train" />
-    </Screen>
-);
+const SECTIONS = [
+    { value: 'plans', label: 'Plans' },
+    { value: 'exercises', label: 'Exercises' },
+    { value: 'history', label: 'History' },
+];
+
+const TrainScreen = ({ navigation, route }) => {
+    const section = route.params?.section ?? 'plans';
+    const hasSnapshot = useSelector(selectHasSnapshot);
+    const sectionContents = {
+        plans: <PlansTab />,
+        exercises: (
+            <ExerciseBrowser
+                onSelect={({ id }) => navigation.navigate('ExerciseDetail', { exerciseId: id })}
+            />
+        ),
+        history: <HistoryTab />,
+    };
+
+    return (
+        <Screen>
+            <TopBar title="Train" />
+            <SegmentedControl
+                options={SECTIONS}
+                value={section}
+                onChange={value => navigation.setParams({ section: value })}
+                style={styles.sections}
+            />
+            {hasSnapshot ? (
+                sectionContents[section]
+            ) : (
+                <ScreenScrollView>
+                    <SnapshotContent />
+                </ScreenScrollView>
+            )}
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    sections: { marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm },
+});
 
 export default TrainScreen;

@@ -1,6 +1,9 @@
+import { toTimestamp } from '@matside/domain/timezones';
 import { v4 as generateUuid } from 'uuid';
-import { selectToday } from '../environment';
+import { selectTimezone, selectToday } from '../environment';
+import { getCurrentTime } from '../time';
 import { queueWrite } from '../writeActions';
+import { addLog } from './logActions';
 
 /** `assignment` is the user's enrollment in `plan` that has the status `assigned`, if there is one. */
 export const startPlan = (plan, startDate, assignment) =>
@@ -37,5 +40,18 @@ export const skipItem = item => queueWrite('skipScheduledItem', identifyItem(ite
 
 export const addActivity = (activity, options) =>
     queueWrite('createActivity', { id: generateUuid(), ...activity }, options);
+
+/** Logs the activity at its scheduled time, or now if that is still ahead. */
+export const completeActivity = item => (dispatch, getState) => {
+    const startedAt = Math.min(toTimestamp(item, selectTimezone(getState())), dispatch(getCurrentTime()));
+    return dispatch(
+        addLog({
+            title: item.title,
+            scheduledItemId: item.id,
+            startedAt: new Date(startedAt).toISOString(),
+            durationSec: item.durationMinutes * 60,
+        }),
+    );
+};
 
 export const removeActivity = item => queueWrite('deleteActivity', identifyItem(item));

@@ -1,0 +1,103 @@
+import { addDays } from '@matside/domain/dates';
+import { addPlan, listItems, listSchedule, startPlan } from '../backend/tests/support/training.js';
+import { expect, test } from './support/fixtures.js';
+
+const openRunningPlan = async (server, openPhone) => {
+    const coach = await server.createCoach();
+    const client = await server.createClient({ coach });
+    await startPlan(coach, client, await addPlan(coach, { weeks: 1, dayNumbers: [1, 4] }), server.getToday());
+    const phone = await openPhone(client);
+    await expect(phone.getByRole('button', 'Start workout')).toBeVisible();
+    return { client, phone };
+};
+
+const expectDayOffsets = (server, client, dayCounts) =>
+    expect
+        .poll(async () => (await listSchedule(client)).map(item => item.date))
+        .toEqual(dayCounts.map(dayCount => addDays(server.getToday(), dayCount)));
+
+test('a client with no coach starts a built-in plan offline, and it syncs', async ({ server, openPhone }) => {
+    const client = await server.createClient();
+    const [plan] = await listItems(client, '/plans');
+    const phone = await openPhone(client);
+    await expect(phone.getText('Ask your coach for a plan or browse plans')).toBeVisible();
+    await phone.setAirplaneMode(true);
+
+    await phone.tap('Browse plans');
+    await phone.getText(plan.title).click();
+    await phone.tap('Start plan');
+    await expect(phone.getByRole('button', 'Start workout')).toBeVisible();
+    await phone.setAirplaneMode(false);
+
+    await expect.poll(() => listSchedule(client)).toHaveLength(plan.days.length);
+});
+
+test('a returning user sees Today while no request has completed', async ({ server, openPhone }) => {
+    const { phone } = await openRunningPlan(server, openPhone);
+    await phone.page.route(`${server.url}/**`, () => {});
+
+    await phone.relaunch();
+
+    await expect(phone.getByRole('button', 'Start workout')).toBeVisible();
+});
+
+test('moving a workout leaves the others where they are', async ({ server, openPhone }) => {
+    const { client, phone } = await openRunningPlan(server, openPhone);
+
+    await phone.tap('Options for Legs & Core');
+    await phone.tap('Move this workout');
+    await phone.tap(/New date/);
+    await phone.pickValue(addDays(server.getToday(), 2));
+    await phone.tap('Move workout');
+
+    await expect(phone.getText('Rest day')).toBeVisible();
+    await expectDayOffsets(server, client, [2, 3]);
+});
+
+test('shifting moves every remaining workout', async ({ server, openPhone }) => {
+    const { client, phone } = await openRunningPlan(server, openPhone);
+
+    await phone.tap('Options for Legs & Core');
+    await phone.tap(/Shift the rest/);
+    await phone.tap('Shift plan');
+
+    await expectDayOffsets(server, client, [1, 4]);
+});
+
+test('a skip can be undone', async ({ server, openPhone }) => {
+    const { phone } = await openRunningPlan(server, openPhone);
+    await phone.tap('Options for Legs & Core');
+    await phone.tap(/^Skip/);
+    await expect(phone.getByRole('button', 'Start workout')).toBeHidden();
+
+    await phone.tap('Undo');
+
+    await expect(phone.getByRole('button', 'Start workout')).toBeVisible();
+});
+
+test('a paused plan leaves Today until it is resumed', async ({ server, openPhone }) => {
+    const { client, phone } = await openRunningPlan(server, openPhone);
+    await phone.openTab('Train');
+    await phone.tap(/Active plan/);
+
+    await phone.tap('Pause');
+    await expect.poll(async () => (await listItems(client, '/enrollments'))[0].status).toBe('paused');
+    await phone.relaunch();
+    await expect(phone.getText('Home Strength is paused')).toBeVisible();
+
+    await phone.tap('Resume');
+    await expect(phone.getByRole('button', 'Start workout')).toBeVisible();
+});
+
+test('a scheduled activity is marked as done', async ({ server, openPhone }) => {
+    const client = await server.createClient();
+    const phone = await openPhone(client);
+    await phone.tap('Add activity');
+    await phone.fill('Activity', 'Evening walk');
+    await phone.tap('Save');
+
+    await phone.tap(/Evening walk/);
+    await phone.tap('Mark as done');
+
+    await expect.poll(() => listSchedule(client)).toMatchObject([{ title: 'Evening walk', status: 'done' }]);
+});

@@ -1,0 +1,90 @@
+import { addDays } from '@matside/domain/dates';
+import { getDayIndex, getScheduledItemId } from '@matside/domain/schedule';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectScheduledItemById, selectWorkoutById } from '../../src/store/training/selectors';
+import { spacing } from '../../src/theme';
+import { formatDate, formatDateRange } from '../../src/utils/format';
+import { formatWorkoutSummary, getCoverExerciseId } from '../../src/utils/trainingFormat';
+import AppText from '../AppText';
+import ExerciseThumbnail from '../library/ExerciseThumbnail';
+import ListCard from '../ListCard';
+import ListRow from '../ListRow';
+import ItemStatusPill from '../schedule/ItemStatusPill';
+import SectionHeader from '../SectionHeader';
+
+const getDayStatus = (enrollment, dayIndex) =>
+    ['done', 'missed'].find(status => enrollment?.[`${status}DayIndexes`].includes(dayIndex)) ?? 'pending';
+
+const PlanDayRow = ({ planDay, startDate, enrollment, onOpenOptions }) => {
+    const navigation = useNavigation();
+    const dayIndex = getDayIndex(planDay);
+    const item = useSelector(
+        state => enrollment && selectScheduledItemById(state, getScheduledItemId(enrollment.id, dayIndex)),
+    );
+    const workout = useSelector(state => selectWorkoutById(state, item?.refId ?? planDay.workoutId));
+    const status = getDayStatus(enrollment, dayIndex);
+    const isActive = enrollment?.status === 'active';
+    const date = enrollment ? isActive && item?.date : addDays(startDate, dayIndex);
+    if (!workout) {
+        return null;
+    }
+
+    const handlePress = () =>
+        isActive && item && status !== 'done'
+            ? onOpenOptions(item)
+            : navigation.navigate('WorkoutPreview', { workoutId: workout.id });
+
+    return (
+        <ListRow
+            title={workout.title}
+            subtitle={formatWorkoutSummary(workout)}
+            leading={<ExerciseThumbnail exerciseId={getCoverExerciseId(workout)} style={styles.thumbnail} />}
+            trailing={
+                status === 'pending' ? (
+                    <View>
+                        <AppText variant="smallStrong" color="onSurfaceVariant" align="right">
+                            Day {planDay.day}
+                        </AppText>
+                        {Boolean(date) && (
+                            <AppText variant="micro" color="onSurfaceMuted" align="right">
+                                {formatDate(date, 'ddd D MMM')}
+                            </AppText>
+                        )}
+                    </View>
+                ) : (
+                    <ItemStatusPill status={status} isSkipped={item?.isSkipped} />
+                )
+            }
+            onPress={handlePress}
+        />
+    );
+};
+
+/** One week of a plan: with the dates that `startDate` would give, or the state of a started `enrollment`. */
+const PlanWeek = ({ week, days, ...rowProps }) => {
+    const { startDate, enrollment } = rowProps;
+    const weekStart = addDays(startDate, (week - 1) * 7);
+    return (
+        <View style={styles.week}>
+            <SectionHeader
+                title={`Week ${week}`}
+                aside={!enrollment && formatDateRange(weekStart, addDays(weekStart, 6))}
+            />
+            <ListCard>
+                {days.length === 0 && <ListRow title="Rest week" />}
+                {days.map(planDay => (
+                    <PlanDayRow key={planDay.day} planDay={planDay} {...rowProps} />
+                ))}
+            </ListCard>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    week: { gap: spacing.md },
+    thumbnail: { width: 60, height: 46, marginLeft: -spacing.sm },
+});
+
+export default PlanWeek;

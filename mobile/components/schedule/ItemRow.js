@@ -1,0 +1,38 @@
+import { useSelector } from 'react-redux';
+import { selectLogOfItem } from '../../src/store/training/planSelectors';
+import { selectWorkoutById } from '../../src/store/training/selectors';
+import { joinDetails } from '../../src/utils/format';
+import { getCoverExerciseId } from '../../src/utils/trainingFormat';
+import IconTile from '../IconTile';
+import ExerciseThumbnail from '../library/ExerciseThumbnail';
+import ListRow from '../ListRow';
+import PendingPill from '../PendingPill';
+import ItemStatusPill from './ItemStatusPill';
+import LogRow from './LogRow';
+
+/** A scheduled workout or activity, or its log once it is done. */
+const ItemRow = ({ item, dayLabel, onPress }) => {
+    const log = useSelector(state => selectLogOfItem(state, item.id));
+    const workout = useSelector(state => selectWorkoutById(state, item.refId));
+    const minutes = item.durationMinutes ?? workout?.estMinutes;
+    if (log) {
+        return <LogRow log={log} />;
+    }
+    return (
+        <ListRow
+            title={item.title}
+            subtitle={joinDetails(dayLabel, item.time, minutes && `${minutes} min`, item.notes)}
+            leading={
+                item.kind === 'workout' ? (
+                    <ExerciseThumbnail exerciseId={getCoverExerciseId(workout)} />
+                ) : (
+                    <IconTile icon="walk-outline" tone="accent" />
+                )
+            }
+            trailing={<PendingPill recordId={item.id} fallback={<ItemStatusPill {...item} />} />}
+            onPress={item.status === 'done' ? undefined : onPress}
+        />
+    );
+};
+
+export default ItemRow;

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDuration } from '../../src/utils/format';
+import AppIcon from '../AppIcon';
+import IconTile from '../IconTile';
+import ExerciseThumbnail from '../library/ExerciseThumbnail';
+import ListRow from '../ListRow';
+import PendingPill from '../PendingPill';
+
+const LogRow = ({ log }) => {
+    const navigation = useNavigation();
+    const isImported = log.source === 'device';
+    return (
+        <ListRow
+            title={log.title}
+            subtitle={`${isImported ? 'From your device ·' : 'Done in'} ${formatDuration(log.durationSec)}`}
+            leading={
+                log.sets.length > 0 ? (
+                    <ExerciseThumbnail exerciseId={log.sets.at(-1).exerciseId} />
+                ) : (
+                    <IconTile icon={isImported ? 'watch-outline' : 'walk-outline'} tone="success" />
+                )
+            }
+            trailing={
+                <PendingPill
+                    recordId={log.id}
+                    fallback={<AppIcon name="checkmark-circle" color="success" />}
+                />
+            }
+            hasChevron={false}
+            onPress={() => navigation.navigate('LogDetail', { logId: log.id })}
+        />
+    );
+};
+
+export default LogRow;

@@ -1,0 +1,83 @@
+import { getWeekNumber } from '@matside/domain/schedule';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import useStartWorkout from '../../src/hooks/useStartWorkout';
+import { selectToday } from '../../src/store/environment';
+import { selectEnrollmentById, selectWorkoutById } from '../../src/store/training/selectors';
+import { spacing } from '../../src/theme';
+import { formatCount, formatDay, joinDetails } from '../../src/utils/format';
+import { countExercises } from '../../src/utils/trainingFormat';
+import AppText from '../AppText';
+import Button from '../Button';
+import HeroCard from '../HeroCard';
+import IconButton from '../IconButton';
+import PendingPill from '../PendingPill';
+import Pill from '../Pill';
+import Row from '../Row';
+import Touchable from '../Touchable';
+import WorkoutFigure from './WorkoutFigure';
+
+/** The next workout of a day. */
+const WorkoutHero = ({ item, onOpenOptions }) => {
+    const navigation = useNavigation();
+    const startWorkout = useStartWorkout();
+    const today = useSelector(selectToday);
+    const workout = useSelector(state => selectWorkoutById(state, item.refId));
+    const planTitle = useSelector(state => selectEnrollmentById(state, item.enrollmentId)?.planTitle);
+    const workoutParams = { workoutId: item.refId, scheduledItemId: item.id };
+
+    return (
+        <HeroCard style={styles.card}>
+            <WorkoutFigure workout={workout} style={styles.figure} />
+            <Touchable
+                onPress={() => navigation.navigate('WorkoutPreview', workoutParams)}
+                style={styles.details}
+            >
+                <AppText variant="overline" color="onHeroMuted">
+                    {formatDay(item.date, today)} at {item.time}
+                </AppText>
+                <View>
+                    <AppText variant="title" color="onHero" numberOfLines={3}>
+                        {item.title}
+                    </AppText>
+                    <AppText variant="small" color="onHeroMuted" numberOfLines={2}>
+                        {joinDetails(planTitle, `Week ${getWeekNumber(item.dayIndex)}`)}
+                    </AppText>
+                </View>
+                {workout && (
+                    <Row isWrapping gap={6}>
+                        <Pill tone="hero" icon="time-outline" label={`${workout.estMinutes} min`} />
+                        <Pill tone="hero" label={formatCount(countExercises(workout), 'exercise')} />
+                        <PendingPill recordId={item.id} />
+                    </Row>
+                )}
+            </Touchable>
+            <Button
+                label="Start workout"
+                icon="play"
+                variant="hero"
+                isCompact
+                onPress={() => startWorkout(workoutParams)}
+                style={styles.start}
+            />
+            <IconButton
+                icon="ellipsis-horizontal"
+                label={`Options for ${item.title}`}
+                color="onHero"
+                onPress={onOpenOptions}
+                style={styles.options}
+            />
+        </HeroCard>
+    );
+};
+
+const styles = StyleSheet.create({
+    card: { minHeight: 212, justifyContent: 'space-between', gap: spacing.lg },
+    details: { width: '58%', gap: spacing.sm, paddingTop: spacing.xs },
+    figure: { position: 'absolute', right: spacing.md, bottom: spacing.lg, width: '39%', height: 156 },
+    start: { alignSelf: 'flex-start' },
+    options: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+});
+
+export default WorkoutHero;

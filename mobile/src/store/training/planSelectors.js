@@ -1,0 +1,90 @@
+import { addDays } from '@matside/domain/dates';
+import { getDayIndex, getWeekNumber } from '@matside/domain/schedule';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectEnrollments, selectLogs, selectSchedule } from './selectors';
+
+const isStarted = enrollment => enrollment.status === 'active' || enrollment.status === 'paused';
+
+export const selectStartedEnrollments = createSelector([selectEnrollments], enrollments =>
+    enrollments.filter(isStarted),
+);
+
+/** The plans that wait to be started. One that is already running under another enrollment is left out. */
+export const selectAssignments = createSelector(
+    [selectEnrollments, selectStartedEnrollments],
+    (enrollments, started) =>
+        enrollments.filter(
+            ({ status, planId }) => status === 'assigned' && !started.some(other => other.planId === planId),
+        ),
+);
+
+export const selectCompletedEnrollments = createSelector([selectEnrollments], enrollments =>
+    enrollments.filter(enrollment => enrollment.status === 'completed'),
+);
+
+/** The user's running or assigned enrollment in a plan. */
+export const selectOpenEnrollment = (state, planId) =>
+    [...selectStartedEnrollments(state), ...selectAssignments(state)].find(
+        enrollment => enrollment.planId === planId,
+    );
+
+/** The earliest pending workout, of one enrollment if `enrollmentId` is given. */
+export const selectNextWorkoutItem = (state, { from = '', enrollmentId }) =>
+    selectSchedule(state).find(
+        item =>
+            item.kind === 'workout' &&
+            item.status === 'pending' &&
+            item.date >= from &&
+            (!enrollmentId || item.enrollmentId === enrollmentId),
+    );
+
+export const selectLogOfItem = (state, itemId) =>
+    selectLogs(state).find(log => log.scheduledItemId === itemId);
+
+/** The items of a date, and the logs of that date that belong to none of them. */
+export const selectAgenda = createSelector(
+    [selectSchedule, selectLogs, (_state, date) => date],
+    (schedule, logs, date) => {
+        const items = schedule.filter(item => item.date === date);
+        return {
+            items,
+            otherLogs: logs.filter(
+                log => log.date === date && !items.some(item => item.id === log.scheduledItemId),
+            ),
+            openItemsOfPreviousDay: schedule.filter(
+                item => item.date === addDays(date, -1) && item.status === 'pending',
+            ),
+        };
+    },
+);
+
+// Of the statuses that a date has, the last of these is shown.
+const STATUS_PRECEDENCE = ['missed', 'done', 'pending'];
+
+/** `pending`, `done` or `missed` for each date that has an item or a log. */
+export const selectStatusesByDate = createSelector([selectSchedule, selectLogs], (schedule, logs) => {
+    const statusesByDate = Object.fromEntries(logs.map(log => [log.date, 'done']));
+    for (const { date, status } of schedule) {
+        if (STATUS_PRECEDENCE.indexOf(status) > STATUS_PRECEDENCE.indexOf(statusesByDate[date])) {
+            statusesByDate[date] = status;
+        }
+    }
+    return statusesByDate;
+});
+
+/** The week that the user is in, and the fraction of each week's workouts that is done. */
+export const getPlanProgress = (plan, { doneDayIndexes, missedDayIndexes, pendingDayIndexes }) => {
+    const countInWeek = (dayIndexes, week) =>
+        dayIndexes.filter(dayIndex => getWeekNumber(dayIndex) === week).length;
+    const planDayIndexes = plan.days.map(getDayIndex);
+    return {
+        currentWeek: Math.min(plan.weeks, getWeekNumber(Math.min(...pendingDayIndexes))),
+        doneCount: doneDayIndexes.length,
+        workoutCount: doneDayIndexes.length + missedDayIndexes.length + pendingDayIndexes.length,
+        weekFractions: Array.from(
+            { length: plan.weeks },
+            (_, index) =>
+                countInWeek(doneDayIndexes, index + 1) / Math.max(1, countInWeek(planDayIndexes, index + 1)),
+        ),
+    };
+};
