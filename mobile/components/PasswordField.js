@@ -12,7 +12,7 @@ const PasswordField = ({ label = 'Password', isNew, ...fieldProps }) => {
             autoCapitalize="none"
             autoCorrect={false}
             autoComplete={isNew ? 'new-password' : 'current-password'}
-            enterKeyHint="go"
+            enterKeyHint={fieldProps.nextRef ? 'next' : 'go'}
             trailing={
                 <IconButton
                     icon={isVisible ? 'eye-off-outline' : 'eye-outline'}

@@ -13,6 +13,27 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/ProfileChanges' } } }
       responses:
         200: *user
+    delete:
+      operationId: deleteAccount
+      description: Revokes every session at once. A job then removes the user's records and media.
+      responses:
+        204: { $ref: '#/components/responses/Empty' }
+  /me/password:
+    put:
+      operationId: changePassword
+      description: Revokes the other sessions. A wrong current password counts like one at sign-in.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [currentPassword, newPassword]
+              properties:
+                currentPassword: { $ref: '#/components/schemas/Password' }
+                newPassword: { $ref: '#/components/schemas/Password' }
+      responses:
+        204: { $ref: '#/components/responses/Empty' }
   /me/onboarding:
     post:
       operationId: completeOnboarding

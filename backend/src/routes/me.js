@@ -1,3 +1,4 @@
+import { closeAccount } from '../services/accountDeletion.js';
 import {
     connectToCoach,
     endConnection,
@@ -5,6 +6,7 @@ import {
     replaceConnectCode,
 } from '../services/coachConnections.js';
 import { redeemInviteCode } from '../services/coachInvites.js';
+import { replacePassword } from '../services/passwordChanges.js';
 import { changeProfile, onboardUser } from '../services/profiles.js';
 
 export const getProfile = ({ user }, response) => {
@@ -13,6 +15,16 @@ export const getProfile = ({ user }, response) => {
 
 export const updateProfile = async ({ context, user, body }, response) => {
     response.json(await changeProfile(context, user.id, body));
+};
+
+export const deleteAccount = async ({ context, user }, response) => {
+    await closeAccount(context, user);
+    response.status(204).end();
+};
+
+export const changePassword = async ({ context, user, sessionId, ip, body }, response) => {
+    await replacePassword(context, { user, sessionId, ipAddress: ip }, body);
+    response.status(204).end();
 };
 
 export const completeOnboarding = async ({ context, user, body }, response) => {

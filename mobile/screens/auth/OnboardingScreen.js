@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import ActionFooter from '../../components/ActionFooter';
 import AppText from '../../components/AppText';
+import InviteCodeField, { checkInviteCode } from '../../components/auth/InviteCodeField';
 import UnitsField from '../../components/auth/UnitsField';
 import Button from '../../components/Button';
 import CodeField from '../../components/CodeField';
@@ -54,7 +55,7 @@ const OnboardingScreen = () => {
         validate: profile => ({
             ...validateProfile(profile),
             connectCode: profile.connectCode && checkCode(profile.connectCode),
-            inviteCode: profile.inviteCode?.trim() === '' && 'Enter your invite code',
+            inviteCode: role === 'coach' && checkInviteCode(profile.inviteCode),
         }),
         onSubmit: async profile => {
             if (!profile.connectCode || (await askCoachConsent(profile.connectCode))) {
@@ -91,13 +92,7 @@ const OnboardingScreen = () => {
                 />
                 <UnitsField {...form.getFieldProps('units')} />
                 {role === 'coach' ? (
-                    <TextField
-                        label="Your invite code"
-                        hint="It comes from whoever runs your Matside server."
-                        autoCapitalize="characters"
-                        autoCorrect={false}
-                        {...form.getFieldProps('inviteCode')}
-                    />
+                    <InviteCodeField {...form.getFieldProps('inviteCode')} />
                 ) : (
                     <CodeField
                         label="Your coach’s connect code"

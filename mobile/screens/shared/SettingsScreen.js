@@ -1,26 +1,102 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import UnitsField from '../../components/auth/UnitsField';
-import Button from '../../components/Button';
+import FailedWriteList from '../../components/FailedWriteList';
+import ListCard from '../../components/ListCard';
+import ListRow from '../../components/ListRow';
+import PendingPill from '../../components/PendingPill';
+import ReminderSettings from '../../components/reminders/ReminderSettings';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
+import SectionHeader from '../../components/SectionHeader';
+import CoachSection from '../../components/settings/CoachSection';
+import DeleteAccountSheet from '../../components/settings/DeleteAccountSheet';
+import PasswordSheet from '../../components/settings/PasswordSheet';
+import PreferencesSection from '../../components/settings/PreferencesSection';
+import PrivacySection from '../../components/settings/PrivacySection';
+import ProfileSheet from '../../components/settings/ProfileSheet';
+import SettingsRow from '../../components/settings/SettingsRow';
 import StackHeader from '../../components/StackHeader';
+import ToggleRow from '../../components/ToggleRow';
+import UserAvatar from '../../components/UserAvatar';
 import useSignOut from '../../src/hooks/useSignOut';
 import { changeProfile } from '../../src/store/account/actions';
-import { selectUnits } from '../../src/store/account/selectors';
+import { selectUser } from '../../src/store/account/selectors';
 
-const SettingsScreen = () => {
+const SHEETS = { profile: ProfileSheet, password: PasswordSheet, deletion: DeleteAccountSheet };
+
+const SettingsScreen = ({ navigation }) => {
     const dispatch = useDispatch();
     const confirmSignOut = useSignOut();
+    const user = useSelector(selectUser);
+    const [sheetName, setSheetName] = useState(null);
+    const OpenSheet = SHEETS[sheetName];
+    const isClient = user.role === 'client';
+
     return (
         <Screen>
             <StackHeader title="Settings" />
             <ScreenScrollView>
-                <UnitsField
-                    value={useSelector(selectUnits)}
-                    onChange={units => dispatch(changeProfile({ units }))}
-                />
-                <Button label="Sign out" variant="neutral" onPress={confirmSignOut} />
+                <FailedWriteList types={['updateProfile']} />
+                <ListCard>
+                    <ListRow
+                        title={user.displayName}
+                        subtitle={user.email}
+                        leading={<UserAvatar name={user.displayName} size={52} tone="primary" />}
+                        trailing={<PendingPill recordId="profile" />}
+                        onPress={() => setSheetName('profile')}
+                    />
+                    {isClient && (
+                        <SettingsRow
+                            icon="bandage-outline"
+                            title="Equipment and injuries"
+                            onPress={() => setSheetName('profile')}
+                        />
+                    )}
+                    {isClient && (
+                        <SettingsRow
+                            icon="watch-outline"
+                            title="Devices"
+                            subtitle="Watch, scale and nutrition apps"
+                            onPress={() => navigation.navigate('Devices')}
+                        />
+                    )}
+                </ListCard>
+                <PreferencesSection />
+                <SectionHeader title="Notifications" />
+                {isClient && <ReminderSettings />}
+                <ListCard>
+                    <ToggleRow
+                        title="Email me about unread messages"
+                        subtitle="After 15 minutes, without their content"
+                        value={user.hasMessageEmails}
+                        onChange={hasMessageEmails => dispatch(changeProfile({ hasMessageEmails }))}
+                    />
+                </ListCard>
+                {isClient && <CoachSection />}
+                <PrivacySection />
+                <SectionHeader title="Account" />
+                <ListCard>
+                    <SettingsRow
+                        icon="lock-closed-outline"
+                        title="Change password"
+                        onPress={() => setSheetName('password')}
+                    />
+                    <SettingsRow
+                        icon="log-out-outline"
+                        title="Sign out"
+                        hasChevron={false}
+                        onPress={confirmSignOut}
+                    />
+                    <SettingsRow
+                        icon="trash-outline"
+                        tone="danger"
+                        title="Delete account"
+                        hasChevron={false}
+                        onPress={() => setSheetName('deletion')}
+                    />
+                </ListCard>
             </ScreenScrollView>
+            {OpenSheet && <OpenSheet onClose={() => setSheetName(null)} />}
         </Screen>
     );
 };

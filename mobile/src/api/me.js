@@ -11,6 +11,13 @@ export const updateProfile = async changes => (await http.patch('/me', changes))
 /** @param {Schemas['Onboarding']} profile */
 export const completeOnboarding = async profile => (await http.post('/me/onboarding', profile)).data;
 
+export const changePassword = passwords => http.put('/me/password', passwords);
+
+export const deleteAccount = () => http.delete('/me');
+
+/** @returns {Promise<Schemas['ExportLink']>} */
+export const createExport = async () => (await http.post('/me/exports')).data;
+
 export const redeemInvite = async inviteCode => (await http.post('/me/invite', { inviteCode })).data;
 
 export const lookUpCoach = async connectCode => (await http.post('/coach-lookups', { connectCode })).data;

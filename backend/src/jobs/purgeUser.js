@@ -1,0 +1,3 @@
+import { purgeUser } from '../services/accountDeletion.js';
+
+export const runJob = (context, { userId }) => purgeUser(context, userId);

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { disconnectCoach } from '../../src/api/me';
+import useConfirmation from '../../src/hooks/useConfirmation';
+import useSnackbar from '../../src/hooks/useSnackbar';
+import { receiveUser } from '../../src/store/account/actions';
+import { selectUser } from '../../src/store/account/selectors';
+import Button from '../Button';
+import ListCard from '../ListCard';
+import ListRow from '../ListRow';
+import SectionHeader from '../SectionHeader';
+import UserAvatar from '../UserAvatar';
+import ConnectCoachSheet from './ConnectCoachSheet';
+import InviteSheet from './InviteSheet';
+import SettingsRow from './SettingsRow';
+
+const CoachSection = () => {
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+    const askConfirmation = useConfirmation();
+    const showSnackbar = useSnackbar();
+    const user = useSelector(selectUser);
+    const [openSheet, setOpenSheet] = useState(null);
+
+    const handleDisconnect = async () => {
+        const isConfirmed = await askConfirmation({
+            title: `Disconnect from ${user.coachName}?`,
+            message: `${user.coachName} will no longer see your data. Shared photos turn private, you leave their groups, and your chat becomes read-only. Your current plan stays.`,
+            confirmLabel: 'Disconnect now',
+            isDestructive: true,
+        });
+        if (isConfirmed) {
+            await disconnectCoach().then(
+                () =>
+                    dispatch(
+                        receiveUser({ ...user, coachId: null, coachName: null, coachConnectionId: null }),
+                    ),
+                error => showSnackbar(error.message),
+            );
+        }
+    };
+
+    return (
+        <>
+            <SectionHeader title="Coach" />
+            <ListCard>
+                {user.coachId ? (
+                    <ListRow
+                        title={user.coachName}
+                        subtitle="Your coach"
+                        leading={<UserAvatar name={user.coachName} size={34} />}
+                        action={
+                            <Button
+                                label="Disconnect"
+                                variant="neutral"
+                                isCompact
+                                onPress={handleDisconnect}
+                            />
+                        }
+                    />
+                ) : (
+                    <SettingsRow
+                        icon="key-outline"
+                        title="Connect with a coach"
+                        subtitle="Enter their connect code"
+                        onPress={() => setOpenSheet('connect')}
+                    />
+                )}
+                <SettingsRow
+                    icon="clipboard-outline"
+                    title="Weekly check-ins"
+                    onPress={() => navigation.navigate('CheckIns')}
+                />
+                {!user.coachId && (
+                    <SettingsRow
+                        icon="ribbon-outline"
+                        tone="accent"
+                        title="I’m a coach"
+                        subtitle="Enter your invite code"
+                        onPress={() => setOpenSheet('invite')}
+                    />
+                )}
+            </ListCard>
+            {openSheet === 'connect' && <ConnectCoachSheet onClose={() => setOpenSheet(null)} />}
+            {openSheet === 'invite' && <InviteSheet onClose={() => setOpenSheet(null)} />}
+        </>
+    );
+};
+
+export default CoachSection;
