@@ -4,6 +4,9 @@ import { createApp } from './app.js';
 import { createRateLimits } from './services/rateLimits.js';
 import { createRealtime } from './realtime/index.js';
 
+// Node's default of 5 minutes would cut off a 200 MB upload on a slow uplink.
+const REQUEST_TIMEOUT_MILLISECONDS = 30 * 60_000;
+
 /**
  * Starts HTTP and Socket.IO on `config.host` and `config.port`.
  * @param dependencies `{ config, pool, mailer, mediaStore, clock, logger }`
@@ -12,7 +15,7 @@ import { createRealtime } from './realtime/index.js';
 export const startServer = async (dependencies, outerMiddleware = (_request, _response, next) => next()) => {
     const context = { ...dependencies, rateLimits: createRateLimits(dependencies.pool) };
     const app = createApp(context);
-    const httpServer = createServer((request, response) =>
+    const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MILLISECONDS }, (request, response) =>
         outerMiddleware(request, response, () => app(request, response)),
     );
     context.realtime = createRealtime(httpServer, context);

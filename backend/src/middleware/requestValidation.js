@@ -1,7 +1,7 @@
 import express from 'express';
 import { middleware as createOpenApiValidator } from 'express-openapi-validator';
 import { isValidTimezone } from '@matside/domain/timezones';
-import { getUploadOptions } from './uploads.js';
+import { getUploadOptions, handleUploadError, rejectOversizedUpload } from './uploads.js';
 
 // Express parses the query string on every read, which would discard the validator's coercion.
 const cacheQuery = (request, _response, next) => {
@@ -18,6 +18,7 @@ const rejectUnstorableText = (key, value) => {
 };
 
 export const createRequestValidators = (contract, config) => [
+    rejectOversizedUpload,
     express.json({ limit: '1mb', reviver: rejectUnstorableText }),
     cacheQuery,
     ...createOpenApiValidator({
@@ -29,4 +30,5 @@ export const createRequestValidators = (contract, config) => [
         validateSecurity: false,
         fileUploader: getUploadOptions(config),
     }),
+    handleUploadError,
 ];

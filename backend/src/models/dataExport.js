@@ -1,0 +1,27 @@
+import sql, { raw } from 'sql-template-tag';
+import { queryRows } from './database.js';
+import { listUserReferences } from './userSchema.js';
+
+// A row is the user's data when one of these columns names them. Other references name a second party.
+const OWNER_COLUMN_NAMES = ['user_id', 'sender_id', 'owner_coach_id', 'uploader_id'];
+const COACH_TEXT_TABLE_NAMES = ['client_notes', 'check_in_replies'];
+
+// Credentials, and rows that are derived from exported ones.
+const INTERNAL_TABLE_NAMES = ['sessions', 'deleted_records', 'performances', 'notifications'];
+
+/** Finds the exported tables through the schema, so that a new table of user data is included. */
+export const listExportedTables = async database =>
+    (await listUserReferences(database)).filter(
+        ({ tableName, columnName }) =>
+            (OWNER_COLUMN_NAMES.includes(columnName) || COACH_TEXT_TABLE_NAMES.includes(tableName)) &&
+            !INTERNAL_TABLE_NAMES.includes(tableName),
+    );
+
+// Selecting JSON keeps the statement's result type the same when a migration adds a column.
+export const listOwnedRows = async (database, { tableName, columnName }, userId) => {
+    const rows = await queryRows(
+        database,
+        sql`SELECT row_to_json(owned) AS fields FROM ${raw(tableName)} owned WHERE ${raw(columnName)} = ${userId}`,
+    );
+    return rows.map(row => row.fields);
+};

@@ -1,0 +1,21 @@
+import { test } from './fixtures.js';
+
+const captureSheet = async (phone, capture, buttonName, name) => {
+    await phone.tap(buttonName);
+    await capture(phone, name);
+    await phone.tap('Close');
+};
+
+test('Settings and its sheets', async ({ server, openPhone, capture }) => {
+    const phone = await openPhone(
+        await server.createClient({ email: `nora.${Date.now() % 1000}@example.com` }),
+    );
+    await phone.tap('Settings');
+    await capture(phone, 'settings');
+    await captureSheet(phone, capture, 'Equipment and injuries', 'settings-profile');
+    await captureSheet(phone, capture, /Connect with a coach/, 'settings-connect');
+    await captureSheet(phone, capture, /I’m a coach/, 'settings-invite');
+    await captureSheet(phone, capture, 'Change password', 'settings-password');
+    await captureSheet(phone, capture, 'Delete account', 'settings-delete');
+    await capture(phone, 'settings-end');
+});
