@@ -30,6 +30,10 @@
                 max-width: 430px;
                 margin: 0 auto;
             }
+            /* A multiline input grows with its text, as on a phone. */
+            textarea {
+                field-sizing: content;
+            }
             * {
                 scrollbar-width: none;
             }
