@@ -1,1 +1,9 @@
-export default {};
+export default {
+    coach: {
+        ExerciseEditor: () => require('../../screens/coach/ExerciseEditorScreen').default,
+        WorkoutEditor: () => require('../../screens/coach/WorkoutEditorScreen').default,
+        PlanEditor: () => require('../../screens/coach/PlanEditorScreen').default,
+        ExercisePicker: () => require('../../screens/coach/ExercisePickerScreen').default,
+        WorkoutPicker: () => require('../../screens/coach/WorkoutPickerScreen').default,
+    },
+};

@@ -1,0 +1,64 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { getContentTitle } from '../../src/store/builder/selectors';
+import { selectWorkoutById } from '../../src/store/training/selectors';
+import { capitalize, joinDetails } from '../../src/utils/format';
+import { formatPlanSummary, formatWorkoutSummary, getCoverExerciseId } from '../../src/utils/trainingFormat';
+import Card from '../Card';
+import IconButton from '../IconButton';
+import ExerciseThumbnail from '../library/ExerciseThumbnail';
+import ListRow from '../ListRow';
+import Pill from '../Pill';
+
+const SUMMARY_FORMATTERS = {
+    plans: formatPlanSummary,
+    workouts: formatWorkoutSummary,
+    exercises: ({ category, equipment }) =>
+        joinDetails(capitalize(category), capitalize(equipment.join(', ')) || 'No equipment'),
+};
+
+const selectCoverExerciseId = (state, kind, record) => {
+    if (kind === 'exercises') {
+        return record.id;
+    }
+    return getCoverExerciseId(
+        kind === 'plans' ? selectWorkoutById(state, record.days[0]?.workoutId) : record,
+    );
+};
+
+const ContentRow = ({ kind, record, onPress, onOpenMenu }) => {
+    const coverExerciseId = useSelector(state => selectCoverExerciseId(state, kind, record));
+    const title = getContentTitle(record);
+    return (
+        <Card isFlush>
+            <ListRow
+                title={title}
+                subtitle={SUMMARY_FORMATTERS[kind](record)}
+                titleAccessory={
+                    <>
+                        {record.isPublished && !record.isBuiltIn && <Pill label="Published" tone="success" />}
+                        {Boolean(record.videoKey) && <Pill label="Video" icon="videocam" tone="accent" />}
+                    </>
+                }
+                leading={<ExerciseThumbnail exerciseId={coverExerciseId} style={styles.thumbnail} />}
+                action={
+                    onOpenMenu && (
+                        <IconButton
+                            icon="ellipsis-horizontal"
+                            label={`Options for ${title}`}
+                            color="onSurfaceVariant"
+                            onPress={() => onOpenMenu(record)}
+                        />
+                    )
+                }
+                onPress={() => onPress(record)}
+            />
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    thumbnail: { width: 64, height: 52, marginLeft: -4 },
+});
+
+export default ContentRow;

@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { setDayWorkout, toPlanDay } from '@matside/domain/planEditing';
+import { getDayIndex, getWeekNumber } from '@matside/domain/schedule';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { formatCount } from '../../src/utils/format';
+import ChipSelector from '../ChipSelector';
+import Row from '../Row';
+import SectionHeader from '../SectionHeader';
+import PlanGrid, { formatPlanDay } from './PlanGrid';
+import TitleField from './TitleField';
+import usePickerResult from './usePickerResult';
+import usePlanMarks from './usePlanMarks';
+import WeekCountField from './WeekCountField';
+import WeekMenu from './WeekMenu';
+import WorkoutPalette from './WorkoutPalette';
+
+const NONE = [];
+const MIN_TALL_WINDOW_HEIGHT = 760;
+
+const listRange = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
+
+/** Splits the weeks into pages, which keeps the palette in view and the cost of an edit constant. */
+const listPages = (weekCount, pageSize) =>
+    listRange(0, Math.ceil(weekCount / pageSize) - 1).map(index =>
+        listRange(index * pageSize + 1, Math.min(weekCount, (index + 1) * pageSize)),
+    );
+
+const formatPage = weeks => (weeks.length === 1 ? `Week ${weeks[0]}` : `Weeks ${weeks[0]}–${weeks.at(-1)}`);
+
+const findOpenDayIndex = (lockedDayIndexes, firstDayIndex) => {
+    let dayIndex = firstDayIndex;
+    while (lockedDayIndexes.includes(dayIndex)) {
+        dayIndex++;
+    }
+    return dayIndex;
+};
+
+/** The title, length and days of a plan form. `lockedDayIndexes` cannot be changed. */
+const PlanScheduleEditor = ({ form, lockedDayIndexes = NONE, foreignWorkouts = NONE }) => {
+    const navigation = useNavigation();
+    const { weeks, days } = form.values;
+    const { marks, offeredIds, offerWorkout } = usePlanMarks(days, foreignWorkouts);
+    const firstOpenDayIndex = findOpenDayIndex(lockedDayIndexes, 0);
+    const [chosenDayIndex, setChosenDayIndex] = useState(firstOpenDayIndex);
+    const [isWeekMenuOpen, setIsWeekMenuOpen] = useState(false);
+
+    const selectedDayIndex = Math.min(chosenDayIndex, weeks * 7 - 1);
+    const selectedDay = toPlanDay(selectedDayIndex);
+    const pages = listPages(weeks, useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 6 : 4);
+    const page = pages.find(pageWeeks => pageWeeks.includes(selectedDay.week));
+    const pageDays = days.filter(day => page.includes(day.week));
+    const getWorkoutId = dayIndex => pageDays.find(day => getDayIndex(day) === dayIndex)?.workoutId;
+
+    const changeWorkout = workoutId => {
+        offerWorkout(getWorkoutId(selectedDayIndex));
+        offerWorkout(workoutId);
+        form.setValue('days', setDayWorkout(days, selectedDayIndex, workoutId));
+    };
+
+    usePickerResult(({ workoutId }) => changeWorkout(workoutId));
+
+    const openPage = firstWeek => {
+        const firstDayIndex = getDayIndex({ week: firstWeek, day: 1 });
+        const openDayIndex = findOpenDayIndex(lockedDayIndexes, firstDayIndex);
+        const isOnPage = getWeekNumber(openDayIndex) < firstWeek + pages[0].length;
+        setChosenDayIndex(isOnPage ? openDayIndex : firstDayIndex);
+    };
+
+    const isSelectionLocked = lockedDayIndexes.includes(selectedDayIndex);
+
+    return (
+        <>
+            <Row gap={0}>
+                <TitleField
+                    label="Plan title"
+                    placeholder="Name this plan"
+                    summary={formatCount(days.filter(day => day.week <= weeks).length, 'workout')}
+                    style={styles.title}
+                    {...form.getFieldProps('title')}
+                />
+                <WeekCountField min={getWeekNumber(firstOpenDayIndex)} {...form.getFieldProps('weeks')} />
+            </Row>
+            {pages.length > 1 && (
+                <ChipSelector
+                    label="Weeks"
+                    options={pages.map(pageWeeks => ({ value: pageWeeks[0], label: formatPage(pageWeeks) }))}
+                    value={page[0]}
+                    onChange={openPage}
+                />
+            )}
+            <PlanGrid
+                weeks={page}
+                selectedDayIndex={isSelectionLocked ? null : selectedDayIndex}
+                lockedDayIndexes={lockedDayIndexes}
+                getMark={dayIndex => marks.find(mark => mark.id === getWorkoutId(dayIndex))}
+                onSelect={setChosenDayIndex}
+            />
+            {!isSelectionLocked && (
+                <>
+                    <SectionHeader
+                        title={formatPlanDay(selectedDay)}
+                        action={{ label: 'Copy week', onPress: () => setIsWeekMenuOpen(true) }}
+                    />
+                    <WorkoutPalette
+                        marks={marks.filter(
+                            ({ id }) => offeredIds.includes(id) || pageDays.some(day => day.workoutId === id),
+                        )}
+                        workoutId={getWorkoutId(selectedDayIndex)}
+                        onChange={changeWorkout}
+                        onBrowse={() =>
+                            navigation.push('WorkoutPicker', { title: formatPlanDay(selectedDay) })
+                        }
+                    />
+                </>
+            )}
+            {isWeekMenuOpen && (
+                <WeekMenu
+                    form={form}
+                    week={selectedDay.week}
+                    lockedDayIndexes={lockedDayIndexes}
+                    onClose={() => setIsWeekMenuOpen(false)}
+                />
+            )}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    title: { flex: 1 },
+});
+
+export default PlanScheduleEditor;
