@@ -17,6 +17,7 @@ export const KCAL_TARGET_RANGE = { min: 500, max: 10_000 };
 export const PROTEIN_TARGET_RANGE_G = { min: 10, max: 500 };
 export const MAX_FOOD_NAME_LENGTH = 200;
 export const MAX_PORTION_LENGTH = 100;
+export const MAX_FOOD_QUERY_LENGTH = 100;
 
 const KCAL_PER_GRAM = { protein: 4, fat: 9 };
 const HINT_PERCENTS = { protein: 30, fat: 40 };

@@ -1,0 +1,105 @@
+import { addMeal } from '../../backend/tests/support/nutrition.js';
+import { enterFood, openNutrition } from '../support/nutrition.js';
+import { test } from './fixtures.js';
+
+const scrollToButton = (phone, name) => phone.getByRole('button', name).scrollIntoViewIfNeeded();
+
+test('nutrition', async ({ demoUsers, openPhone, capture }) => {
+    const phone = await openNutrition(await openPhone(demoUsers.nora));
+    await capture(phone, 'nutrition');
+    await phone.getByRole('region', 'Guidance').scrollIntoViewIfNeeded();
+    await capture(phone, 'nutrition-guidance');
+    await scrollToButton(phone, /^Daily targets/);
+    await capture(phone, 'nutrition-week');
+    await phone.tap(/^Daily targets/);
+    await capture(phone, 'nutrition-targets');
+    await phone.tap('Close');
+    await phone.tap(/^Almond butter toast 1 slice · 9/);
+    await capture(phone, 'food-edit');
+    await phone.tap('Back');
+    await phone.tap('Add food to dinner');
+    await phone.getByRole('checkbox', /^Chicken rice bowl/).click();
+    await capture(phone, 'food-add');
+    await phone.fill('Search foods', 'chicken breast');
+    await scrollToButton(phone, /^Chicken breast, roasted/);
+    await capture(phone, 'food-search');
+    await phone.tap(/^Chicken breast, roasted/);
+    await capture(phone, 'food-portion');
+});
+
+test('nutrition states', async ({ server, openPhone, capture }) => {
+    const client = await server.createClient();
+    const phone = await openNutrition(await openPhone(client));
+    await capture(phone, 'nutrition-empty');
+    await phone.tap('Add food');
+    await capture(phone, 'food-add-empty');
+    await phone.fill('Search foods', 'zzqqxx');
+    await capture(phone, 'food-search-empty');
+    await phone.page.route('**/foods?*', () => {});
+    await phone.fill('Search foods', 'rice');
+    await capture(phone, 'food-search-loading');
+    await phone.page.route('**/foods?*', route => route.abort());
+    await phone.fill('Search foods', 'rye');
+    await capture(phone, 'food-search-error');
+    await phone.tap('Close');
+    await addMeal(client, { date: server.getToday(), source: 'device', provider: 'appleHealth' });
+    await phone.relaunch();
+    await (await openNutrition(phone)).getText('From Apple Health').waitFor();
+    await phone.setAirplaneMode(true);
+    await enterFood(phone, 'breakfast', { Food: 'Eggs', Calories: '9000', Protein: '13', Fat: '10' });
+    await capture(phone, 'food-form-error');
+    await phone.fill('Calories', '143');
+    await phone.tap('Save');
+    await capture(phone, 'nutrition-offline');
+    await phone.tap('Add food to lunch');
+    await phone.fill('Search foods', 'egg');
+    await capture(phone, 'food-search-offline');
+});
+
+test('habits', async ({ demoUsers, openPhone, capture }) => {
+    const phone = await openPhone(demoUsers.nora);
+    await phone.getByRole('checkbox', /^Stretch/).scrollIntoViewIfNeeded();
+    await capture(phone, 'today-habits');
+    await phone.tap('See all habits');
+    await capture(phone, 'habits');
+    await phone.tap(/^Stretch for 10 minutes/);
+    await capture(phone, 'habit-detail');
+    await phone.tap('Edit');
+    await capture(phone, 'habit-edit');
+});
+
+test('habit states', async ({ server, openPhone, capture }) => {
+    const phone = await openPhone(await server.createClient());
+    await phone.tap('See all habits');
+    await capture(phone, 'habits-empty');
+    await phone.setAirplaneMode(true);
+    await phone.tap('Add a habit');
+    await phone.tap('Save');
+    await capture(phone, 'habit-form-error');
+    await phone.getByRole('radio', 'Drink a glass of water').click();
+    await phone.tap('Save');
+    await phone.getByRole('checkbox', 'Drink a glass of water').click();
+    await capture(phone, 'habits-offline');
+    await phone.tap(/^Drink a glass of water/);
+    await phone.getByRole('checkbox', /: 1 of 8$/).click();
+    await capture(phone, 'habit-count');
+    await phone.tap('Done');
+    await phone.tap('Archive habit');
+    await capture(phone, 'habits-archived');
+});
+
+test('a coach’s view of nutrition and habits', async ({ demoUsers, openPhone, capture }) => {
+    const phone = await openPhone(demoUsers.theo);
+    await phone.tap(/^Priya/);
+    await phone.openTab('Nutrition');
+    await scrollToButton(phone, 'Previous day');
+    await capture(phone, 'client-nutrition');
+    await phone.openTab('Habits');
+    await scrollToButton(phone, /^Eat fruit/);
+    await capture(phone, 'client-habits');
+    await phone.tap(/^Eat fruit/);
+    await capture(phone, 'client-habit-edit');
+    await phone.tap('Back');
+    await phone.tap('Assign habit');
+    await capture(phone, 'habit-assign');
+});

@@ -1,0 +1,60 @@
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../src/theme';
+import { MEAL_TYPE_OPTIONS } from '../../src/utils/nutritionFormat';
+import DateTimeField from '../DateTimeField';
+import Row from '../Row';
+import SegmentedControl from '../SegmentedControl';
+import TextField from '../TextField';
+
+const MACRO_PROPS = { suffix: 'g', inputMode: 'decimal', placeholder: '0' };
+
+/** `children` appear under the nutrients. */
+const MealFields = ({ form, today, children }) => {
+    const portionRef = useRef(null);
+    const kcalRef = useRef(null);
+    const getNutrientProps = field => ({ style: styles.nutrient, ...form.getFieldProps(field) });
+    return (
+        <>
+            <SegmentedControl options={MEAL_TYPE_OPTIONS} {...form.getFieldProps('mealType')} />
+            <TextField
+                label="Food"
+                placeholder="Lentil soup"
+                nextRef={portionRef}
+                {...form.getFieldProps('name')}
+            />
+            <TextField
+                ref={portionRef}
+                label="Portion"
+                isOptional
+                placeholder="1 bowl"
+                autoCapitalize="none"
+                nextRef={kcalRef}
+                {...form.getFieldProps('portion')}
+            />
+            <Row gap={spacing.md} style={styles.nutrients}>
+                <TextField
+                    ref={kcalRef}
+                    label="Calories"
+                    suffix="kcal"
+                    inputMode="numeric"
+                    {...getNutrientProps('kcal')}
+                />
+                <TextField label="Protein" {...MACRO_PROPS} {...getNutrientProps('proteinG')} />
+            </Row>
+            <Row gap={spacing.md} style={styles.nutrients}>
+                <TextField label="Carbs" {...MACRO_PROPS} {...getNutrientProps('carbsG')} />
+                <TextField label="Fat" {...MACRO_PROPS} {...getNutrientProps('fatG')} />
+            </Row>
+            {children}
+            <DateTimeField label="Date" maxDate={today} {...form.getFieldProps('date')} />
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    nutrients: { alignItems: 'flex-start' },
+    nutrient: { flex: 1 },
+});
+
+export default MealFields;

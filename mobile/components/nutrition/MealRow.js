@@ -1,0 +1,43 @@
+import { formatNumber } from '@matside/domain/numbers';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../src/theme';
+import { joinDetails } from '../../src/utils/format';
+import { describeMealSource, formatKcal, formatProtein } from '../../src/utils/nutritionFormat';
+import AppText from '../AppText';
+import ListRow from '../ListRow';
+import PendingPill from '../PendingPill';
+import Pill from '../Pill';
+import Row from '../Row';
+import FoodHints from './FoodHints';
+
+const MealRow = ({ meal, onPress }) => {
+    const sourceLabel = describeMealSource(meal);
+    return (
+        <ListRow
+            title={meal.name}
+            hasChevron={false}
+            onPress={onPress}
+            trailing={
+                <AppText variant="bodyStrong" aria-label={formatKcal(meal.kcal)}>
+                    {formatNumber(meal.kcal)}
+                </AppText>
+            }
+        >
+            <Row isWrapping style={styles.details}>
+                <AppText variant="small" color="onSurfaceMuted" style={styles.portion}>
+                    {joinDetails(meal.portion, formatProtein(meal.proteinG))}
+                </AppText>
+                <FoodHints food={meal} />
+                {sourceLabel && <Pill label={sourceLabel} icon="sync-outline" />}
+                <PendingPill recordId={meal.id} />
+            </Row>
+        </ListRow>
+    );
+};
+
+const styles = StyleSheet.create({
+    details: { minHeight: 22, rowGap: spacing.xs },
+    portion: { flexShrink: 1 },
+});
+
+export default MealRow;

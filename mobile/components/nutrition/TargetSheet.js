@@ -1,0 +1,41 @@
+import { parseInteger } from '@matside/domain/numbers';
+import { validateNutritionTarget } from '@matside/domain/nutrition';
+import useFormState from '../../src/hooks/useFormState';
+import AppText from '../AppText';
+import BottomSheet from '../BottomSheet';
+import Button from '../Button';
+import Notice from '../Notice';
+import TextField from '../TextField';
+
+const TargetSheet = ({ target, onSave, onClose }) => {
+    const form = useFormState({
+        initialValues: { kcal: String(target.kcal ?? ''), proteinG: String(target.proteinG ?? '') },
+        parse: values => ({ kcal: parseInteger(values.kcal), proteinG: parseInteger(values.proteinG) }),
+        validate: validateNutritionTarget,
+        onSubmit: async newTarget => {
+            await onSave(newTarget);
+            onClose();
+        },
+    });
+    return (
+        <BottomSheet title="Daily targets" isLocked={form.isDirty} onClose={onClose}>
+            <AppText color="onSurfaceVariant">Leave one empty to see its total only.</AppText>
+            <TextField
+                label="Calorie target"
+                suffix="kcal"
+                inputMode="numeric"
+                {...form.getFieldProps('kcal')}
+            />
+            <TextField
+                label="Protein target"
+                suffix="g"
+                inputMode="numeric"
+                {...form.getFieldProps('proteinG')}
+            />
+            <Notice message={form.formError} />
+            <Button label="Save targets" isLoading={form.isSubmitting} onPress={form.submit} />
+        </BottomSheet>
+    );
+};
+
+export default TargetSheet;

@@ -1,0 +1,43 @@
+import { validateHabit } from '@matside/domain/habits';
+import Button from '../../components/Button';
+import { parseHabitValues, toHabitValues } from '../../components/habits/HabitFields';
+import HabitFormLayout from '../../components/habits/HabitFormLayout';
+import useFormState from '../../src/hooks/useFormState';
+import useLeaveGuard from '../../src/hooks/useLeaveGuard';
+import useSnackbar from '../../src/hooks/useSnackbar';
+import { useChangeClientHabitMutation } from '../../src/store/habits/endpoints';
+
+const ClientHabitFormScreen = ({ route }) => {
+    const { habit, clientName } = route.params;
+    const showSnackbar = useSnackbar();
+    const [changeHabit, { isLoading }] = useChangeClientHabitMutation();
+
+    const saveChanges = async changes => {
+        await changeHabit({ id: habit.id, changes }).unwrap();
+        leave();
+    };
+
+    const form = useFormState({
+        initialValues: toHabitValues(habit),
+        parse: parseHabitValues,
+        validate: validateHabit,
+        onSubmit: saveChanges,
+    });
+    const leave = useLeaveGuard(form.isDirty);
+
+    return (
+        <HabitFormLayout title={`${clientName}’s habit`} form={form} storedHabit={habit}>
+            <Button
+                label={habit.isArchived ? 'Restore habit' : 'Archive habit'}
+                icon="archive-outline"
+                variant="neutral"
+                disabled={isLoading}
+                onPress={() =>
+                    saveChanges({ isArchived: !habit.isArchived }).catch(error => showSnackbar(error.message))
+                }
+            />
+        </HabitFormLayout>
+    );
+};
+
+export default ClientHabitFormScreen;

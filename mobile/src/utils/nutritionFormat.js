@@ -1,0 +1,50 @@
+import { formatNumber } from '@matside/domain/numbers';
+import { MAX_PORTION_LENGTH, MEAL_TYPES } from '@matside/domain/nutrition';
+import { capitalize, joinDetails } from './format';
+
+const PROVIDER_NAMES = { appleHealth: 'Apple Health', healthConnect: 'Health Connect' };
+
+export const MEAL_TYPE_OPTIONS = MEAL_TYPES.map(value => ({ value, label: capitalize(value) }));
+
+export const formatKcal = kcal => `${formatNumber(kcal)} kcal`;
+
+export const formatProtein = grams => `${formatNumber(grams)} g protein`;
+
+/** "1 bowl · 310 kcal · 18 g protein". */
+export const describeFood = food =>
+    joinDetails(food.portion, formatKcal(food.kcal), formatProtein(food.proteinG));
+
+export const describeMealSource = ({ source, provider }) =>
+    source === 'device' ? `From ${PROVIDER_NAMES[provider] ?? 'your health app'}` : null;
+
+/** "1 bowl" or "1.5 × 1 bowl". */
+export const formatServings = (servingCount, portion) =>
+    servingCount === 1
+        ? portion
+        : `${formatNumber(servingCount, 2)} × ${portion || 'portion'}`.slice(0, MAX_PORTION_LENGTH);
+
+/** Returns the `title` and `message` of the day's guidance, from `getRemainingNutrients`. */
+export const describeRemaining = ({ kcal, proteinG }) => {
+    if (kcal !== null && kcal <= 0) {
+        return {
+            title: 'You’ve reached today’s calories',
+            message: 'Days go up and down, and the week is what counts. If you’re hungry, eat.',
+        };
+    }
+    if (proteinG > 0) {
+        return {
+            title: `${formatProtein(proteinG)} to go`,
+            message:
+                kcal === null
+                    ? 'A little with every meal adds up.'
+                    : `You have ${formatKcal(kcal)} left for it.`,
+        };
+    }
+    return {
+        title: proteinG === null ? `${formatKcal(kcal)} left today` : 'Protein is covered',
+        message:
+            proteinG !== null && kcal !== null
+                ? `Nicely done. You still have ${formatKcal(kcal)} to enjoy.`
+                : 'Keep going as you are.',
+    };
+};
