@@ -63,12 +63,12 @@ export default {
     hollowHold: {
         moveSeconds: 1,
         poses: [
-            holdPose(STRETCHED, 0.3),
+            holdPose({ ...STRETCHED, nearArm: SUPINE.nearArm }, 0.3),
             holdPose(
                 {
                     ...SUPINE,
-                    torso: aimTorso(-174, -156, -136),
-                    nearArm: aimArm(-160, -162),
+                    torso: aimTorso(-172, -152, -132),
+                    nearArm: aimArm(-6, -8),
                     nearLeg: aimLeg(-18, -17, -60),
                 },
                 4,
@@ -79,7 +79,12 @@ export default {
         moveSeconds: 0.95,
         poses: [
             holdPose(STRETCHED, 0.2),
-            { ...SUPINE, torso: aimTorso(-136, -120, -108), nearArm: aimArm(-14, -16), nearLeg: aimLeg(-54, -52) },
+            {
+                ...SUPINE,
+                torso: aimTorso(-136, -120, -108),
+                nearArm: aimArm(-14, -16),
+                nearLeg: aimLeg(-54, -52),
+            },
         ],
     },
 };

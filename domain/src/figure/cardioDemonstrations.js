@@ -1,4 +1,4 @@
-import { HANGING_ARM, OVERHEAD_ARM, SQUAT, STAND, standAt, SWINGING_ARMS, TIPTOE, UPRIGHT } from './basePoses.js';
+import { HANGING_ARM, OVERHEAD_REACH, SQUAT, STAND, standAt, SWINGING_ARMS, TIPTOE } from './basePoses.js';
 import { aimArm, aimLeg, aimTorso, alternateSides, holdPose, passThrough, plantFoot } from './poses.js';
 
 const BENT_ARM = aimArm(96, 8);
@@ -8,6 +8,7 @@ const STANDING = standAt(0);
 const liftNearLeg = nearLeg => ({ ...STANDING, nearLeg, farLeg: STANDING.nearLeg });
 
 const FLIGHT = passThrough({
+    isAirborne: true,
     root: [2, -100.5],
     torso: aimTorso(-87, -88, -89),
     nearArm: BENT_ARM,
@@ -52,7 +53,7 @@ export default {
             { ...liftNearLeg(aimLeg(22, 102, 22)), ...SWINGING_ARMS },
         ]),
     },
-    jogInPlace: defineRun(aimLeg(52, 138, 62), 0.2),
+    jogInPlace: defineRun(aimLeg(42, 134, 62), 0.2),
     buttKick: defineRun(aimLeg(92, 230, 165), 0.22),
     highKnees: defineRun(aimLeg(-6, 98, 28, 20), 0.2),
     pogoHop: {
@@ -61,7 +62,13 @@ export default {
         hasFists: true,
         poses: [
             { ...STAND, nearArm: aimArm(104, 32), nearLeg: aimLeg(74, 106, 12, 0) },
-            { ...STAND, root: [12.5, -17], nearArm: aimArm(98, 12), nearLeg: aimLeg(88, 94, 44, 34) },
+            {
+                ...STAND,
+                isAirborne: true,
+                root: [12.5, -17],
+                nearArm: aimArm(98, 12),
+                nearLeg: aimLeg(88, 94, 44, 34),
+            },
         ],
     },
     shadowBoxing: {
@@ -110,7 +117,7 @@ export default {
         moveSeconds: 0.9,
         poses: [
             { ...SQUAT, nearArm: aimArm(72, 66) },
-            { ...TIPTOE, nearArm: OVERHEAD_ARM },
+            { ...TIPTOE, ...OVERHEAD_REACH },
         ],
     },
     suitcaseMarch: {
@@ -119,7 +126,7 @@ export default {
         stillIndex: 3,
         poses: alternateSides([STANDING, liftNearLeg(aimLeg(4, 96, 12))]).map(pose => ({
             ...pose,
-            torso: UPRIGHT,
+
             nearArm: HANGING_ARM,
             farArm: HANGING_ARM,
         })),

@@ -1,11 +1,31 @@
-import { HIGH_PLANK, LUNGE, OVERHEAD_ARM, SPLIT_STANCE, SQUAT, STAND, standAt, TIPTOE } from './basePoses.js';
-import { aimArm, aimLeg, aimTorso, alternateSides, holdPose, passThrough, plantFoot, reachPoint, swapSides } from './poses.js';
+import {
+    HIGH_PLANK,
+    LUNGE,
+    OVERHEAD_REACH,
+    SPLIT_STANCE,
+    SQUAT,
+    STAND,
+    standAt,
+    TIPTOE,
+} from './basePoses.js';
+import {
+    aimArm,
+    aimLeg,
+    aimTorso,
+    alternateSides,
+    holdPose,
+    passThrough,
+    plantFoot,
+    reachPoint,
+    swapSides,
+} from './poses.js';
 
 const TAKE_OFF = passThrough({ ...TIPTOE, nearArm: aimArm(20, -5), nearLeg: aimLeg(80, 100, 30, 0) });
 
 const SPLIT_TAKE_OFF = passThrough({ ...LUNGE, root: [-41, -78], farLeg: SPLIT_STANCE.farLeg });
 const SPLIT_FLIGHT = passThrough({
     ...SPLIT_STANCE,
+    isAirborne: true,
     root: [-40, -110],
     nearArm: aimArm(92, 5),
     nearLeg: reachPoint([-38, -22], 40),
@@ -15,12 +35,19 @@ const SPLIT_FLIGHT = passThrough({
 // The hips are a little higher than in a held plank, so that a knee can pass under them.
 const RAISED_PLANK = { ...HIGH_PLANK, root: [79, -49.5], torso: aimTorso(-14, -9.5, -16) };
 
+const LEG_SWITCH = passThrough({
+    ...HIGH_PLANK,
+    root: [76, -61],
+    torso: aimTorso(0, 3, -10),
+    nearLeg: reachPoint([30, -12], 80),
+});
+
 const BURPEE_STAND = standAt(79.5);
-const CROUCH = { ...HIGH_PLANK, root: [66, -57], torso: aimTorso(-9, 3, -12), nearLeg: plantFoot(90, 30) };
+const CROUCH = { ...HIGH_PLANK, root: [66, -57], torso: aimTorso(-9, 3, -12), nearLeg: plantFoot(90, 42) };
 const ONE_FOOT_BACK = {
     ...HIGH_PLANK,
-    root: [75, -54],
-    torso: aimTorso(-9, -4, -14),
+    root: [75, -55],
+    torso: aimTorso(-8, -2, -14),
     farLeg: CROUCH.nearLeg,
 };
 const FEET_IN_FLIGHT = passThrough({
@@ -45,7 +72,13 @@ export default {
         poses: [
             holdPose({ ...SQUAT, nearArm: aimArm(140, 128), nearLeg: aimLeg(25, 118, 0) }, 0.35),
             TAKE_OFF,
-            { ...STAND, root: [12.5, -26], nearArm: aimArm(-48, -68), nearLeg: aimLeg(88, 96, 52, 44) },
+            {
+                ...STAND,
+                isAirborne: true,
+                root: [12.5, -26],
+                nearArm: aimArm(-22, -52),
+                nearLeg: aimLeg(88, 96, 52, 44),
+            },
             TAKE_OFF,
         ],
     },
@@ -53,13 +86,19 @@ export default {
         moveSeconds: 0.22,
         hasFists: true,
         stillIndex: 0,
-        poses: alternateSides([holdPose(LUNGE, 0.25), SPLIT_TAKE_OFF, SPLIT_FLIGHT, swapSides(SPLIT_TAKE_OFF)]),
+        poses: alternateSides([
+            holdPose(LUNGE, 0.25),
+            SPLIT_TAKE_OFF,
+            SPLIT_FLIGHT,
+            swapSides(SPLIT_TAKE_OFF),
+        ]),
     },
     mountainClimber: {
-        moveSeconds: 0.42,
+        moveSeconds: 0.24,
         stillIndex: 0,
         poses: alternateSides([
             { ...RAISED_PLANK, nearLeg: aimLeg(38, 176, 100, 70), farLeg: RAISED_PLANK.nearLeg },
+            LEG_SWITCH,
         ]),
     },
     stepBackBurpee: {
@@ -76,7 +115,7 @@ export default {
     },
     burpee: {
         moveSeconds: 0.32,
-        stillIndex: 1,
+        stillIndex: 0,
         poses: [
             holdPose(CROUCH, 0.1),
             FEET_IN_FLIGHT,
@@ -84,7 +123,13 @@ export default {
             FEET_IN_FLIGHT,
             holdPose(CROUCH, 0.1),
             BURPEE_TAKE_OFF,
-            { ...BURPEE_STAND, root: [80, -116], nearArm: OVERHEAD_ARM, nearLeg: reachPoint([86, -20], 50) },
+            {
+                ...BURPEE_STAND,
+                ...OVERHEAD_REACH,
+                isAirborne: true,
+                root: [80, -116],
+                nearLeg: reachPoint([86, -20], 50),
+            },
             BURPEE_TAKE_OFF,
         ],
     },

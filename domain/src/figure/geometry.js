@@ -18,7 +18,8 @@ export const getDistance = (from, to) => Math.hypot(to[0] - from[0], to[1] - fro
 export const getAngle = (from, to) => Math.atan2(to[1] - from[1], to[0] - from[0]) / RADIANS_PER_DEGREE;
 
 /** Returns the angle equivalent to `angle` that is within 180 degrees of `referenceAngle`. */
-export const unwrapAngle = (angle, referenceAngle) => angle - 360 * Math.round((angle - referenceAngle) / 360);
+export const unwrapAngle = (angle, referenceAngle) =>
+    angle - 360 * Math.round((angle - referenceAngle) / 360);
 
 export const interpolate = (from, to, fraction) => from + (to - from) * fraction;
 

@@ -56,7 +56,10 @@ export default {
         rootJoint: 'ball',
         moveSeconds: 1.4,
         furniture: { kind: 'chair', x: -17, direction: 1 },
-        poses: [STAND, holdPose({ ...SQUAT, torso: aimTorso(-54, -62, -84), nearLeg: aimLeg(7, 108, 0) }, 0.3)],
+        poses: [
+            STAND,
+            holdPose({ ...SQUAT, torso: aimTorso(-54, -62, -84), nearLeg: aimLeg(7, 108, 0) }, 0.3),
+        ],
     },
     bodyweightSquat: { rootJoint: 'ball', moveSeconds: 1.3, poses: [holdPose(STAND, 0.2), SQUAT] },
     wallSit: {
@@ -94,7 +97,11 @@ export default {
             { ...BULGARIAN_TOP, root: [-35, -58], torso: aimTorso(-72, -78, -86), nearArm: aimArm(70, -45) },
         ],
     },
-    gluteBridge: { rootJoint: 'shoulder', moveSeconds: 1.1, poses: [BRIDGE_START, holdPose(BRIDGE_TOP, 0.6)] },
+    gluteBridge: {
+        rootJoint: 'shoulder',
+        moveSeconds: 1.1,
+        poses: [BRIDGE_START, holdPose(BRIDGE_TOP, 0.6)],
+    },
     singleLegBridge: {
         rootJoint: 'shoulder',
         moveSeconds: 1.1,

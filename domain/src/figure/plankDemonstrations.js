@@ -1,6 +1,16 @@
 import { ALL_FOURS, HIGH_PLANK, leanOnKnees, leanOnToes } from './basePoses.js';
 import { solveTwoBones } from './geometry.js';
-import { addFarLimbs, aimArm, aimLeg, aimTorso, alternateSides, holdPose, passThrough, plantFoot, plantHand } from './poses.js';
+import {
+    addFarLimbs,
+    aimArm,
+    aimLeg,
+    aimTorso,
+    alternateSides,
+    holdPose,
+    passThrough,
+    plantFoot,
+    plantHand,
+} from './poses.js';
 import { solveSkeleton } from './skeleton.js';
 
 const PLANTED_ALL_FOURS = { ...ALL_FOURS, nearArm: plantHand(49), nearLeg: plantFoot(-42.4, 80) };
@@ -43,7 +53,7 @@ export default {
                     ...ALL_FOURS,
                     nearArm: aimArm(-4, -6),
                     farArm: ALL_FOURS.nearArm,
-                    farLeg: aimLeg(178, 180, 110),
+                    farLeg: aimLeg(180, 186, 110),
                 },
                 0.8,
             ),
@@ -96,7 +106,7 @@ export default {
     plankToPike: {
         rootJoint: 'ball',
         moveSeconds: 0.38,
-        stillIndex: 4,
+        stillIndex: 3,
         poses: [
             holdPose(pikeHips(18.4, 76), 0.4),
             ...PIKE_PATH,

@@ -1,5 +1,6 @@
 // The vocabulary of the demonstrations. A pose is `{ root, torso, nearArm, farArm, nearLeg, farLeg }`,
 // where a far limb defaults to the near one. A limb is given by its angles, or by a target that it reaches.
+// A pose in which nothing touches a surface has `isAirborne`.
 
 const BALL_HEIGHT = 3.5;
 const WRIST_HEIGHT = 3;

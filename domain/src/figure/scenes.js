@@ -17,7 +17,9 @@ const listBoxCorners = ([x, y, width, height]) => [
 ];
 
 const listPlacedCorners = ({ part, x, y, angle, stretch }) =>
-    listBoxCorners(PARTS[part].box).map(([along, across]) => offsetPoint([x, y], angle, along * stretch, across));
+    listBoxCorners(PARTS[part].box).map(([along, across]) =>
+        offsetPoint([x, y], angle, along * stretch, across),
+    );
 
 const listFurnitureCorners = ({ kind, x, direction }) =>
     listBoxCorners(FURNITURE[kind].box).map(([cornerX, cornerY]) => [x + cornerX * direction, cornerY]);
@@ -31,7 +33,10 @@ const drawFurniture = ({ kind, x, direction }) =>
 
 /** Returns the smallest stage that holds all of `placements`. */
 const createStage = (placements, furniture) => {
-    const corners = [...placements.flatMap(listPlacedCorners), ...(furniture ? listFurnitureCorners(furniture) : [])];
+    const corners = [
+        ...placements.flatMap(listPlacedCorners),
+        ...(furniture ? listFurnitureCorners(furniture) : []),
+    ];
     const minX = Math.min(...corners.map(([x]) => x));
     const maxX = Math.max(...corners.map(([x]) => x));
     const top = Math.floor(Math.min(...corners.map(([, y]) => y)));
@@ -47,12 +52,15 @@ const createStage = (placements, furniture) => {
 };
 
 export const drawPart = ({ part, isFar }) =>
-    PARTS[part].shapes.map(([colorName, path]) => ({ colorName: isFar ? `${colorName}Far` : colorName, path }));
+    PARTS[part].shapes.map(([colorName, path]) => ({
+        colorName: isFar ? `${colorName}Far` : colorName,
+        path,
+    }));
 
 export const drawPlacements = placements =>
     placements.flatMap(placement => {
-        const [x, y, angle, stretch] = [placement.x, placement.y, placement.angle, placement.stretch].map(value =>
-            value.toFixed(2),
+        const [x, y, angle, stretch] = [placement.x, placement.y, placement.angle, placement.stretch].map(
+            value => value.toFixed(2),
         );
         const transform = `translate(${x} ${y}) rotate(${angle}) scale(${stretch} 1)`;
         return drawPart(placement).map(shape => ({ ...shape, transform }));

@@ -28,8 +28,8 @@ const PRONE = {
 const SEATED = { root: [0, -11], torso: aimTorso(-84, -86, -90), nearLeg: aimLeg(-6, 10, -72) };
 
 export default {
-    wallPushUp: definePushUp(reachPoint([87, -126], -88), leanOnToes(76, 0), leanOnToes(65, 0), {
-        furniture: { kind: 'wall', x: 90, direction: -1 },
+    wallPushUp: definePushUp(reachPoint([75, -126], -88), leanOnToes(76, 0), leanOnToes(66, 0), {
+        furniture: { kind: 'wall', x: 78, direction: -1 },
     }),
     kneePushUp: definePushUp(plantHand(79), leanOnKnees(35), leanOnKnees(12), {
         rootJoint: 'knee',
@@ -45,7 +45,7 @@ export default {
         { ...leanOnToes(58, 42), torso: aimTorso(47, 47, 50) },
         { ...leanOnToes(41, 58), torso: aimTorso(42, 42, 38) },
     ),
-    declinePushUp: definePushUp(plantHand(134), leanFromSeat(0.5), leanFromSeat(-12), {
+    declinePushUp: definePushUp(plantHand(127), leanFromSeat(0), leanFromSeat(-11), {
         furniture: { kind: 'chair', x: 14, direction: 1 },
         stillIndex: 0,
     }),
@@ -61,8 +61,8 @@ export default {
             holdPose(
                 {
                     ...PRONE,
-                    torso: aimTorso(-10, -24, -22),
-                    nearArm: aimArm(-8, -14),
+                    torso: aimTorso(-10, -26, -32),
+                    nearArm: aimArm(4, -6),
                     nearLeg: aimLeg(191, 193, 168),
                 },
                 1,

@@ -1,11 +1,21 @@
-import { BRIDGE_START, BRIDGE_TOP, HANGING_ARM, HINGE, leanOnToes, SQUAT, STAND, SUPINE } from './basePoses.js';
+import {
+    BRIDGE_START,
+    BRIDGE_TOP,
+    HANGING_ARM,
+    HINGE,
+    leanOnToes,
+    OVERHEAD_REACH,
+    SQUAT,
+    STAND,
+    SUPINE,
+} from './basePoses.js';
 import { listLungePoses } from './legDemonstrations.js';
 import { aimArm, aimLeg, aimTorso, alternateSides, holdPose, passThrough, reachPoint } from './poses.js';
 
 const UPRIGHT_SQUAT = { ...SQUAT, torso: aimTorso(-55, -66, -86, -70) };
 const RACK = { ...STAND, nearArm: aimArm(62, -80, -88) };
 const RACK_SQUAT = { ...UPRIGHT_SQUAT, nearArm: aimArm(58, -82, -88) };
-const PRESS = { ...STAND, nearArm: aimArm(-84, -90) };
+const PRESS = { ...STAND, ...OVERHEAD_REACH };
 const LOCKOUT = holdPose({ ...STAND, nearArm: aimArm(80, 76) }, 0.3);
 const BENT_OVER = { ...HINGE, torso: aimTorso(-30, -32, -42), nearLeg: aimLeg(64, 98, 0) };
 const SWING_MIDPOINT = passThrough({
@@ -41,7 +51,12 @@ export default {
     bandDeadlift: defineStandingLift('band', [LOCKOUT, { ...HINGE, nearLeg: aimLeg(56, 100, 0) }]),
     kettlebellDeadlift: defineStandingLift('swingingKettlebell', [
         LOCKOUT,
-        { ...HINGE, torso: aimTorso(-14, -13, -30), nearArm: aimArm(98, 96, 90), nearLeg: aimLeg(38, 104, 0) },
+        {
+            ...HINGE,
+            torso: aimTorso(-16, -15, -30),
+            nearArm: aimArm(98, 96, 90),
+            nearLeg: aimLeg(38, 104, 0),
+        },
     ]),
     romanianDeadlift: defineStandingLift('dumbbellEnds', [LOCKOUT, { ...HINGE, nearArm: aimArm(108, 106) }]),
     weightedBridge: {
@@ -91,7 +106,12 @@ export default {
     kettlebellSwing: defineStandingLift(
         'swingingKettlebell',
         [
-            { ...HINGE, torso: aimTorso(-25, -26, -42), nearArm: aimArm(130, 130, 138), nearLeg: aimLeg(58, 98, 0) },
+            {
+                ...HINGE,
+                torso: aimTorso(-25, -26, -42),
+                nearArm: aimArm(130, 130, 138),
+                nearLeg: aimLeg(58, 98, 0),
+            },
             SWING_MIDPOINT,
             { ...STAND, torso: aimTorso(-92, -94, -90), nearArm: aimArm(10, 6) },
             SWING_MIDPOINT,

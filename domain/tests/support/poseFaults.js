@@ -1,5 +1,6 @@
 // Each `find…Faults` function returns descriptions of what is physically wrong in a demonstration.
 import { getDistance, offsetPoint, unwrapAngle } from '../../src/figure/geometry.js';
+import { listPlacements } from '../../src/figure/placements.js';
 import { SEAT_Y } from '../../src/figure/poses.js';
 import { LIMBS } from '../../src/figure/skeleton.js';
 import { createTimeline } from '../../src/figure/timeline.js';
@@ -35,8 +36,21 @@ const collectFaults = (demonstration, findFrameFaults) => {
     return [...faultsByName.values()];
 };
 
+const WEIGHT_RADII = { kettlebell: 7.8, dumbbell: 5, dumbbellEnd: 7 };
+const HANDLE_TO_BELL = 16.3;
+
+const listWeightCircles = (skeleton, equipment) =>
+    listPlacements(skeleton, { equipment })
+        .filter(({ part }) => WEIGHT_RADII[part])
+        .map(({ part, x, y, angle }) => [
+            part,
+            offsetPoint([x, y], angle, 0, part === 'kettlebell' ? HANDLE_TO_BELL : 0),
+            WEIGHT_RADII[part],
+        ]);
+
 /** Approximates the body with circles: `[name, centre, radius]`. */
 const listBodyCircles = (skeleton, { equipment, hasFists = Boolean(equipment) }) => [
+    ...listWeightCircles(skeleton, equipment),
     ['hip', skeleton.hip, 10],
     ['waist', skeleton.waist, 8.6],
     ['shoulder', skeleton.shoulder, 9],
@@ -83,13 +97,13 @@ export const findCollisionFaults = demonstration =>
             .map(([name, depth]) => [name, `is ${depth.toFixed(1)} inside a surface`]),
     );
 
-/** A keyframe in which nothing touches a surface is a fault, unless the demonstration has a jump. */
+/** Something touches a surface in every keyframe that is not airborne. */
 export const findSupportFaults = demonstration =>
     listMoves(demonstration).flatMap(({ from }, index) => {
         const isSupported = listBodyCircles(from.skeleton, demonstration).some(
             ([, centre, radius]) => getSurfaceDistance(centre, demonstration) - radius <= SURFACE_TOLERANCE,
         );
-        return isSupported ? [] : [`poses[${index}] touches no surface`];
+        return isSupported || from.pose.isAirborne ? [] : [`poses[${index}] touches no surface`];
     });
 
 const MAX_CONTACT_HEIGHT = 4.5;
@@ -99,7 +113,9 @@ const MIN_STEP_LENGTH = 20;
 export const findSlideFaults = demonstration =>
     collectFaults(demonstration, (frame, { from, to }) =>
         Object.keys(LIMBS).flatMap(name => {
-            const [start, end] = [from, to].map(({ pose, skeleton }) => pose[name].target ?? skeleton[name].contact);
+            const [start, end] = [from, to].map(
+                ({ pose, skeleton }) => pose[name].target ?? skeleton[name].contact,
+            );
             const isPlanted =
                 [start, end].every(point => getSurfaceDistance(point, demonstration) <= MAX_CONTACT_HEIGHT) &&
                 getDistance(start, end) < MIN_STEP_LENGTH;

@@ -1,3 +1,73 @@
-const ExerciseBrowser = () => null;
+import { searchExercises } from '@matside/domain/librarySearch';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import useRefresh from '../../src/hooks/useRefresh';
+import { selectUser } from '../../src/store/account/selectors';
+import { selectExerciseIndex } from '../../src/store/library/selectors';
+import { spacing } from '../../src/theme';
+import EmptyState from '../EmptyState';
+import ScreenList from '../ScreenList';
+import SnapshotContent from '../SnapshotContent';
+import ExerciseCard from './ExerciseCard';
+import ExerciseFilters from './ExerciseFilters';
+
+const NO_FILTERS = { query: '', category: null, equipment: null };
+
+// In rows. Each card is a drawing, so the list mounts little more than what is on screen.
+const VIRTUALIZATION_PROPS = { initialNumToRender: 4, maxToRenderPerBatch: 2, windowSize: 3 };
+
+/** A screen body: `header`, then search, filters and a grid of the exercises that are not archived. */
+const ExerciseBrowser = ({ onSelect, header }) => {
+    const index = useSelector(selectExerciseIndex);
+    const ownedEquipment = useSelector(state => selectUser(state).equipment);
+    const [filters, setFilters] = useState(NO_FILTERS);
+    const exercises = useMemo(
+        () => searchExercises(index, { ...filters, ownedEquipment }),
+        [index, filters, ownedEquipment],
+    );
+
+    return (
+        <ScreenList
+            {...VIRTUALIZATION_PROPS}
+            refresh={useRefresh()}
+            data={exercises}
+            numColumns={2}
+            columnWrapperStyle={styles.row}
+            keyboardDismissMode="on-drag"
+            renderItem={({ item }) => <ExerciseCard exercise={item} onSelect={onSelect} />}
+            ListHeaderComponent={
+                <View style={styles.header}>
+                    {header}
+                    <ExerciseFilters
+                        filters={filters}
+                        ownedEquipment={ownedEquipment}
+                        resultCount={exercises.length}
+                        onChange={changes => setFilters({ ...filters, ...changes })}
+                    />
+                </View>
+            }
+            ListEmptyComponent={
+                <SnapshotContent>
+                    <EmptyState
+                        icon="search-outline"
+                        title="No exercises match"
+                        message="Try another word, such as a muscle, or fewer filters."
+                        action={{
+                            label: 'Show all exercises',
+                            variant: 'secondary',
+                            onPress: () => setFilters(NO_FILTERS),
+                        }}
+                    />
+                </SnapshotContent>
+            }
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    header: { gap: spacing.md },
+    row: { justifyContent: 'space-between' },
+});
 
 export default ExerciseBrowser;

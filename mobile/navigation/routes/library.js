@@ -1,1 +1,5 @@
-export default {};
+export default {
+    shared: {
+        ExerciseDetail: () => require('../../screens/shared/ExerciseDetailScreen').default,
+    },
+};

@@ -97,8 +97,8 @@ export default {
         isTimed: true,
         muscles: ['Abs', 'Hip flexors'],
         steps: [
-            'Lie on your back with your arms overhead.',
-            'Lift your shoulders, arms and legs into a shallow curve.',
+            'Lie on your back with your arms by your sides.',
+            'Lift your shoulders and legs into a shallow curve, reaching toward your feet.',
             'Hold, taking short, steady breaths.',
         ],
         formCue: 'No gap under your lower back.',

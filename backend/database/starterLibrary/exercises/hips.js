@@ -43,7 +43,7 @@ export default {
         category: 'strength',
         muscles: ['Hamstrings', 'Glutes', 'Lower back'],
         steps: [
-            'Stand with soft knees and your hands on your chest.',
+            'Stand with soft knees and your hands in front of your chest.',
             'Push your hips back and tip forward until you feel the backs of your thighs stretch.',
             'Squeeze your glutes to stand.',
         ],

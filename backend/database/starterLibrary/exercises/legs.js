@@ -62,7 +62,7 @@ export default {
             'Bend both knees until the back one is just above the floor.',
             'Push through the front foot to rise. Finish the set, then change legs.',
         ],
-        formCue: 'Move straight down and up, like a lift.',
+        formCue: 'Move straight down and up, not forward.',
         easier: 'bodyweightSquat',
         harder: 'reverseLunge',
     },

@@ -32,7 +32,7 @@ export default {
         muscles: ['Abs', 'Quads', 'Shoulders'],
         steps: [
             'Start on your hands and knees with your toes tucked under.',
-            'Lift your knees a few centimetres off the floor.',
+            'Lift your knees just off the floor.',
             'Hold, taking slow breaths.',
         ],
         formCue: 'Your back stays flat, like a table.',

@@ -13,12 +13,12 @@ export default {
     sessions: [
         {
             day: 1,
-            title: 'Squat & Push',
+            title: 'Push & Squat',
             listBlocks: week => [
                 ...buildWarmUp('jogInPlace', 'goodMorning', 'plankToPike'),
                 ...buildCircuit(getCircuit(week), [
-                    buildReps('bodyweightSquat', 11 + week),
                     buildReps('pushUp', 7 + week),
+                    buildReps('bodyweightSquat', 11 + week),
                     buildReps('gluteBridge', 11 + week),
                     buildTimed('mountainClimber', 25 + 5 * week),
                     buildTimed('plank', 25 + 5 * week),
