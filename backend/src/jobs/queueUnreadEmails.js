@@ -1,0 +1,5 @@
+import { queueUnreadEmails } from '../services/unreadEmails.js';
+
+export const schedule = '* * * * *';
+
+export const runJob = queueUnreadEmails;

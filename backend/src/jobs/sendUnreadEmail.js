@@ -1,0 +1,3 @@
+import { sendUnreadEmail } from '../services/unreadEmails.js';
+
+export const runJob = sendUnreadEmail;
