@@ -1,3 +1,36 @@
-export const collections = [];
+import { sendMessage } from '../../api/chat';
+import { uploadMedia } from '../../api/media';
+import { assertSocketConnected } from '../../api/socket';
+import { defineCollection } from '../defineCollection';
 
-export const writeTypes = {};
+export const threads = defineCollection({ name: 'threads' });
+
+export const collections = [threads];
+
+// A payload is `{ id, threadId, text, sharedLog?, file? }`, and its `id` is the message's clientId.
+const send = ({ id, threadId, text, sharedLog, imageKey }) =>
+    sendMessage({ threadId, clientId: id, text, logId: sharedLog?.id, imageKey });
+
+// The server assigns a message its position, so a thread shows queued ones straight from the queue.
+const leaveRecordsUnchanged = () => {};
+
+export const writeTypes = {
+    sendMessage: {
+        sender: 'message',
+        send,
+        apply: leaveRecordsUnchanged,
+        getDependencyIds: ({ sharedLog }) => (sharedLog ? [sharedLog.id] : []),
+        describe: ({ text, sharedLog }) => text || sharedLog.title,
+    },
+    sendImageMessage: {
+        sender: 'upload',
+        send: async (message, { fileStore }) => {
+            assertSocketConnected();
+            const { key } = await uploadMedia(message.file, fileStore);
+            await send({ ...message, imageKey: key });
+        },
+        apply: leaveRecordsUnchanged,
+        describe: ({ text }) => text || 'Photo message',
+        cleanUp: ({ file }, { fileStore }) => fileStore.remove(file),
+    },
+};

@@ -1,0 +1,88 @@
+import { validateMessage } from '@matside/domain/chat';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import useMediaPicker from '../../src/hooks/useMediaPicker';
+import { useTypingReporter } from '../../src/hooks/useTyping';
+import { queueMessage } from '../../src/store/chat/actions';
+import { radii, spacing } from '../../src/theme';
+import Card from '../Card';
+import IconButton from '../IconButton';
+import ListRow from '../ListRow';
+import AttachedImage from './AttachedImage';
+import MessageInput from './MessageInput';
+import PhotoSourceSheet from './PhotoSourceSheet';
+import SharedLogCard from './SharedLogCard';
+
+const AttachmentPreview = ({ file, sharedLog, onRemove }) => {
+    const removeButton = (
+        <IconButton icon="close" label="Remove attachment" color="onSurfaceVariant" onPress={onRemove} />
+    );
+    return sharedLog ? (
+        <SharedLogCard sharedLog={sharedLog} action={removeButton} />
+    ) : (
+        <Card isFlush>
+            <ListRow
+                title="Photo"
+                subtitle="Add a note, or send it as it is"
+                leading={<AttachedImage file={file} label="Attached photo" style={styles.thumbnail} />}
+                action={removeButton}
+            />
+        </Card>
+    );
+};
+
+const ThreadComposer = ({ thread, sharedLog, onSent }) => {
+    const dispatch = useDispatch();
+    const { pickImage } = useMediaPicker();
+    const reportTyping = useTypingReporter(thread.id);
+    const [attachment, setAttachment] = useState(sharedLog && { sharedLog });
+    const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
+
+    const attachPhoto = async source => {
+        const file = await pickImage({ source });
+        if (file) {
+            setAttachment({ file });
+        }
+    };
+
+    const handleSend = async text => {
+        await dispatch(queueMessage(thread.id, { text, ...attachment }));
+        setAttachment(null);
+        onSent();
+    };
+
+    return (
+        <>
+            <MessageInput
+                draftId={thread.id}
+                label={`Message ${thread.partnerName}`}
+                validate={validateMessage}
+                onSend={handleSend}
+                onChange={text => reportTyping(text !== '')}
+                attachment={
+                    attachment && <AttachmentPreview {...attachment} onRemove={() => setAttachment(null)} />
+                }
+                leading={
+                    <IconButton
+                        icon="image-outline"
+                        label="Add a photo"
+                        color="primary"
+                        onPress={() => setIsChoosingPhoto(true)}
+                        style={styles.photoButton}
+                    />
+                }
+            />
+            {isChoosingPhoto && (
+                <PhotoSourceSheet onChoose={attachPhoto} onClose={() => setIsChoosingPhoto(false)} />
+            )}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    thumbnail: { width: 44, height: 44, borderRadius: radii.thumbnail },
+    photoButton: { marginLeft: -spacing.xs, marginRight: -spacing.xxs },
+});
+
+export default ThreadComposer;

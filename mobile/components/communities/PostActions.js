@@ -1,0 +1,70 @@
+import { StyleSheet } from 'react-native';
+import useSnackbar from '../../src/hooks/useSnackbar';
+import { useSetPostLikeMutation } from '../../src/store/communities/queries';
+import { sizes, spacing } from '../../src/theme';
+import { formatCount } from '../../src/utils/format';
+import AppIcon from '../AppIcon';
+import AppText from '../AppText';
+import LinkButton from '../LinkButton';
+import Row from '../Row';
+import Touchable from '../Touchable';
+
+const Counter = ({ icon, iconColor = 'onSurfaceVariant', text, onPress, ...touchableProps }) => {
+    const content = (
+        <Row gap={6} style={styles.counter}>
+            <AppIcon name={icon} size={20} color={iconColor} />
+            <AppText variant="smallStrong" color="onSurfaceVariant">
+                {text}
+            </AppText>
+        </Row>
+    );
+    return onPress ? (
+        <Touchable onPress={onPress} {...touchableProps}>
+            {content}
+        </Touchable>
+    ) : (
+        content
+    );
+};
+
+/** Without `onOpen({ isReplying })`, the comments are on this screen and only their count shows. */
+const PostActions = ({ post, onOpen }) => {
+    const showSnackbar = useSnackbar();
+    const [setPostLike] = useSetPostLikeMutation();
+    const { isLiked, likeCount, commentCount } = post;
+
+    const toggleLike = async () => {
+        const { error } = await setPostLike({ post, isLiked: !isLiked });
+        if (error) {
+            showSnackbar(error.message);
+        }
+    };
+
+    return (
+        <Row isSpread style={styles.actions}>
+            <Row isWrapping gap={spacing.md} style={styles.counters}>
+                <Counter
+                    aria-label={`${isLiked ? 'Unlike' : 'Like'}, ${formatCount(likeCount, 'like')}`}
+                    icon={isLiked ? 'heart' : 'heart-outline'}
+                    iconColor={isLiked ? 'danger' : undefined}
+                    text={likeCount > 0 ? likeCount : 'Like'}
+                    onPress={toggleLike}
+                />
+                <Counter
+                    icon="chatbubble-outline"
+                    text={commentCount > 0 ? formatCount(commentCount, 'comment') : 'No comments'}
+                    onPress={onOpen && (() => onOpen({ isReplying: false }))}
+                />
+            </Row>
+            {onOpen && <LinkButton label="Reply" onPress={() => onOpen({ isReplying: true })} />}
+        </Row>
+    );
+};
+
+const styles = StyleSheet.create({
+    actions: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+    counters: { flex: 1, rowGap: 0 },
+    counter: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+});
+
+export default PostActions;
