@@ -1,0 +1,161 @@
+import { endConnection } from '../backend/src/services/coachConnections.js';
+import { createImage } from '../backend/tests/support/media.js';
+import { connectUser, createConversation, seedMessages, sendText } from '../backend/tests/support/social.js';
+import { addPlan, assignPlan, listItems } from '../backend/tests/support/training.js';
+import { expect, test } from './support/fixtures.js';
+import { attachPhoto, getBubbles, openThread, sendMessage } from './support/social.js';
+
+const openClientThread = async (openPhone, client, options) => {
+    const phone = await openPhone(client, options);
+    await openThread(phone, 'Theo');
+    return phone;
+};
+
+const pollMessages = (user, threadId) => expect.poll(() => listItems(user, `/threads/${threadId}/messages`));
+
+test('typing shows on the other phone', async ({ server, openPhone }) => {
+    const { coach, client } = await createConversation(server);
+    const clientPhone = await openClientThread(openPhone, client);
+    const coachPhone = await openPhone(coach);
+    await openThread(coachPhone, 'Nora');
+
+    await coachPhone.fill('Message Nora', 'How');
+
+    await expect(clientPhone.getText('typing…')).toBeVisible();
+});
+
+test('text written offline survives a relaunch and is sent once', async ({ server, openPhone }) => {
+    const { client, threadId } = await createConversation(server);
+    const phone = await openClientThread(openPhone, client);
+    await phone.setAirplaneMode(true);
+    await sendMessage(phone, 'Theo', 'مرحبا 👩🏽‍🦱');
+    await expect(phone.getText('Pending').last()).toBeVisible();
+
+    await phone.relaunch();
+    await phone.tap('Messages');
+    await phone.tap(/^Theo,/);
+    await expect(phone.getText('offline')).toBeVisible();
+    await phone.setAirplaneMode(false);
+
+    await expect(phone.getText(/^Sent \d/)).toBeVisible();
+    await pollMessages(client, threadId).toMatchObject([{ text: 'مرحبا 👩🏽‍🦱' }]);
+});
+
+test('a message that arrived while offline appears after reconnecting', async ({ server, openPhone }) => {
+    const { coach, client, threadId } = await createConversation(server);
+    await seedMessages(server, threadId, 2);
+    const phone = await openClientThread(openPhone, client);
+    await phone.setAirplaneMode(true);
+    await sendText(await connectUser(server, coach), threadId, 'Are you there?');
+
+    await phone.setAirplaneMode(false);
+
+    await expect(getBubbles(phone, 'Are you there?')).toBeVisible();
+});
+
+test('scrolling up loads earlier messages', async ({ server, openPhone }) => {
+    const { client, threadId } = await createConversation(server);
+    await seedMessages(server, threadId, 120);
+    const phone = await openClientThread(openPhone, client);
+    await expect(getBubbles(phone, 'Message 120')).toBeInViewport();
+
+    await expect(async () => {
+        await phone.getField('Conversation').evaluate(list => (list.scrollTop = list.scrollHeight));
+        await expect(getBubbles(phone, 'Message 1')).toBeInViewport({ timeout: 500 });
+    }).toPass({ timeout: 60_000 });
+});
+
+test('a photo is sent and opens full screen', async ({ server, openPhone }) => {
+    const { client, threadId } = await createConversation(server);
+    const phone = await openClientThread(openPhone, client);
+
+    await attachPhoto(phone, await createImage().jpeg().toBuffer());
+    await phone.tap('Send');
+
+    await pollMessages(client, threadId).toMatchObject([{ imageKey: expect.any(String) }]);
+    await phone.tap('Your photo');
+    await expect(phone.getByRole('button', 'Close')).toBeVisible();
+});
+
+test('a draft stays after leaving the thread', async ({ server, openPhone }) => {
+    const { client } = await createConversation(server);
+    const phone = await openClientThread(openPhone, client);
+    await phone.fill('Message Theo', 'Half a thought');
+
+    await phone.tap('Back');
+    await expect(phone.getField('Message Theo')).toHaveCount(0);
+    await phone.tap(/^Theo,/);
+
+    await expect(phone.getField('Message Theo')).toHaveValue('Half a thought');
+});
+
+test('a six-line message and its button stay above the keyboard', async ({ server, openPhone }) => {
+    const { client, threadId } = await createConversation(server);
+    await seedMessages(server, threadId, 20);
+    const phone = await openClientThread(openPhone, client, { viewport: { width: 320, height: 568 } });
+    const input = phone.getField('Message Theo');
+
+    // The root view shrinks by the height of the keyboard, which is 253 pt on a phone of this size.
+    await phone.page.setViewportSize({ width: 320, height: 568 - 253 });
+    await input.fill('One\nTwo\nThree\nFour\nFive\nSix');
+
+    await expect(input).toBeInViewport({ ratio: 1 });
+    await expect(phone.getByRole('button', 'Send')).toBeInViewport({ ratio: 1 });
+    await expect.poll(() => input.evaluate(element => element.scrollHeight - element.clientHeight)).toBe(0);
+});
+
+test('a coach sends one message to several clients', async ({ server, openPhone }) => {
+    const coach = await server.createCoach();
+    const clients = await Promise.all(
+        ['Nora', 'Priya', 'Suki'].map(displayName => server.createClient({ coach, displayName })),
+    );
+    const phone = await openPhone(coach);
+    await phone.openTab('Messages');
+    await phone.tap('Message several clients');
+    await phone.fill('Message', 'No session on Friday');
+    await phone.getByRole('checkbox', 'Nora').click();
+    await phone.getByRole('checkbox', 'Suki').click();
+
+    await phone.tap('Send to 2 clients');
+
+    const getLastText = async client => (await listItems(client, '/threads'))[0].lastMessage?.text;
+    await expect
+        .poll(() => Promise.all(clients.map(getLastText)))
+        .toEqual(['No session on Friday', undefined, 'No session on Friday']);
+});
+
+test('disconnecting closes the open thread', async ({ server, openPhone }) => {
+    const { coach, client, threadId } = await createConversation(server);
+    await seedMessages(server, threadId, 1);
+    const phone = await openClientThread(openPhone, client);
+
+    await endConnection(server.context, { clientId: client.id, coachId: coach.id });
+
+    await expect(phone.getText(/no longer connected/)).toBeVisible();
+    await expect(phone.getField('Message Theo')).toHaveCount(0);
+});
+
+test('revoking the session signs the open app out', async ({ server, openPhone }) => {
+    const { client } = await createConversation(server);
+    const phone = await openClientThread(openPhone, client);
+
+    const { rows } = await server.pool.query('DELETE FROM sessions WHERE user_id = $1 RETURNING id', [
+        client.id,
+    ]);
+    server.context.realtime.disconnectSessions(rows.map(row => row.id));
+
+    await expect(phone.getByRole('button', 'Sign in')).toBeVisible();
+});
+
+test('an assignment appears on the client’s open app', async ({ server, openPhone }) => {
+    const { coach, client } = await createConversation(server);
+    const phone = await openClientThread(openPhone, client);
+    await phone.tap('Back');
+    await expect(phone.getField('Message Theo')).toHaveCount(0);
+    await phone.tap('Back');
+    await phone.openTab('Train');
+
+    await assignPlan(coach, client, await addPlan(coach, { title: 'Winter Strength' }));
+
+    await expect(phone.getText(/Winter Strength/).last()).toBeVisible();
+});

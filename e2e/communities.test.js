@@ -1,0 +1,139 @@
+import { createImage } from '../backend/tests/support/media.js';
+import { addPost, addPostComment, createGroup } from '../backend/tests/support/social.js';
+import { getBody, listItems } from '../backend/tests/support/training.js';
+import { expect, test } from './support/fixtures.js';
+import { attachPhoto, openCommunity } from './support/social.js';
+
+/** Priya has posted "Hello" in a group that Nora belongs to. */
+const createFeed = async server => {
+    const { coach, members, community } = await createGroup(server, ['Nora', 'Priya', 'Suki', 'Milo']);
+    const [nora, priya] = members;
+    const post = await addPost(priya, community);
+    const pollPosts = () => expect.poll(() => listItems(coach, `/communities/${community.id}/posts`));
+    return { coach, members, nora, priya, community, post, pollPosts };
+};
+
+test('a member posts a photo with a note', async ({ server, openPhone }) => {
+    const { nora, pollPosts } = await createFeed(server);
+    const phone = await openCommunity(openPhone, nora);
+    await phone.tap('Share with the group');
+    await phone.fill('Your post', 'Lunch');
+    await attachPhoto(phone, await createImage().jpeg().toBuffer());
+
+    await phone.tap('Post');
+
+    await expect(phone.getByRole('button', 'Photo from Nora')).toBeVisible();
+    await pollPosts().toMatchObject([{ text: 'Lunch', imageKey: expect.any(String) }, { text: 'Hello' }]);
+});
+
+test('a post and a comment written offline are pending, then sent', async ({ server, openPhone }) => {
+    const { nora, pollPosts } = await createFeed(server);
+    const phone = await openCommunity(openPhone, nora);
+    await expect(phone.getText('Hello')).toBeVisible();
+    await phone.setAirplaneMode(true);
+    await phone.tap('Reply');
+    await phone.fill('Write a comment', 'Hi Priya');
+    await phone.tap('Send');
+    await expect(phone.getText('Pending')).toBeVisible();
+    await phone.tap('Back');
+    await phone.tap('Share with the group');
+    await phone.fill('Your post', 'From the train');
+    await phone.tap('Post');
+    await expect(phone.getField('Your post')).toHaveCount(0);
+    await expect(phone.getText('Pending')).toBeVisible();
+
+    await phone.setAirplaneMode(false);
+
+    await pollPosts().toMatchObject([{ text: 'From the train' }, { latestComment: { text: 'Hi Priya' } }]);
+    await expect(phone.getByRole('button', 'Options for Nora’s post')).toBeVisible();
+    await expect(phone.getText('From the train')).toHaveCount(1);
+});
+
+test('a like is shown and stored', async ({ server, openPhone }) => {
+    const { nora, pollPosts } = await createFeed(server);
+    const phone = await openCommunity(openPhone, nora);
+
+    await phone.tap('Like, 0 likes');
+
+    await expect(phone.getByRole('button', 'Unlike, 1 like')).toBeVisible();
+    await pollPosts().toMatchObject([{ likeCount: 1 }]);
+});
+
+test('scrolling loads older posts', async ({ server, openPhone }) => {
+    const { nora, priya, community } = await createFeed(server);
+    for (let number = 1; number <= 25; number++) {
+        await addPost(priya, community, { text: `Post ${number}` });
+    }
+    const phone = await openCommunity(openPhone, nora);
+    await phone.getText('Post 25').hover();
+
+    await expect(async () => {
+        await phone.page.mouse.wheel(0, 2000);
+        await expect(phone.getText('Hello')).toBeVisible({ timeout: 500 });
+    }).toPass({ timeout: 60_000 });
+});
+
+test('a member deletes their own comment', async ({ server, openPhone }) => {
+    const { nora, post } = await createFeed(server);
+    await addPostComment(nora, post);
+    const phone = await openCommunity(openPhone, nora);
+    await phone.tap('1 comment');
+
+    await phone.tap('Options for Nora’s comment');
+    await phone.tap('Delete comment');
+    await phone.tap('Delete');
+
+    await expect(phone.getText('Be the first to reply.')).toBeVisible();
+});
+
+test('blocking a member hides their posts', async ({ server, openPhone }) => {
+    const { nora } = await createFeed(server);
+    const phone = await openCommunity(openPhone, nora);
+
+    await phone.tap('Options for Priya’s post');
+    await phone.tap('Block Priya');
+    await phone.tap('Block');
+
+    await expect(phone.getText('No posts yet')).toBeVisible();
+});
+
+test('a client joins an open group and leaves it', async ({ server, openPhone }) => {
+    const { coach } = await createGroup(server, [], { isOpen: true });
+    const phone = await openCommunity(openPhone, await server.createClient({ coach }));
+
+    await phone.tap('Join Morning Movers');
+    await phone.tap('All groups');
+    await phone.tap('Leave Morning Movers');
+    await phone.tap('Leave group');
+
+    await expect(phone.getText('You left Morning Movers')).toBeVisible();
+    expect(await listItems(coach, '/communities')).toMatchObject([{ memberCount: 0 }]);
+});
+
+test('a group that the coach creates appears on the member’s open app', async ({ server, openPhone }) => {
+    const coach = await server.createCoach();
+    const clientPhone = await openCommunity(openPhone, await server.createClient({ coach }));
+    await expect(clientPhone.getText('No groups yet')).toBeVisible();
+    const coachPhone = await openCommunity(openPhone, coach);
+
+    await coachPhone.tap('Create a group');
+    await coachPhone.fill('Name', 'Step Club');
+    await coachPhone.getByRole('checkbox', 'Nora').click();
+    await coachPhone.tap('Create group');
+
+    await expect(clientPhone.getByRole('radio', 'Step Club')).toBeVisible();
+});
+
+test('the coach restores a hidden post from the review list', async ({ server, openPhone }) => {
+    const { coach, members, priya, post, pollPosts } = await createFeed(server);
+    for (const member of members.filter(({ id }) => id !== priya.id)) {
+        await getBody(member.post(`/posts/${post.id}/reports`));
+    }
+    const phone = await openCommunity(openPhone, coach);
+
+    await phone.tap('Review');
+    await phone.tap('Restore post');
+
+    await expect(phone.getText('Nothing to review')).toBeVisible();
+    await pollPosts().toMatchObject([{ hidden: false, reportCount: 0 }]);
+});
