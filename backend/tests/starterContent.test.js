@@ -1,3 +1,4 @@
+import { DEMONSTRATIONS } from '@matside/domain/figure/demonstrations';
 import { validateExercise, validatePlan, validateWorkout } from '@matside/domain/library';
 import { sumBy } from '@matside/domain/numbers';
 import { countSets } from '@matside/domain/workouts';
@@ -7,6 +8,8 @@ import { buildLibrary, getBuiltInExerciseId } from '../database/starterLibrary/b
 import { starterLibrary } from '../database/starterLibrary/index.js';
 
 const { exercises, workouts, plans } = starterLibrary;
+
+const EQUIPMENT_BY_DRAWING = { dumbbellEnds: 'dumbbells', swingingKettlebell: 'kettlebell' };
 
 const findExercise = id => exercises.find(exercise => exercise.id === id);
 const findWorkout = id => workouts.find(workout => workout.id === id);
@@ -55,6 +58,16 @@ describe.each(exercises)('exercise $name', exercise => {
         expect(validateExercise(exercise)).toEqual({});
     });
 
+    test('has a demonstration that shows its equipment', () => {
+        const { equipment, furniture } = DEMONSTRATIONS.get(exercise.demonstrationKey);
+
+        const shownEquipment = [
+            EQUIPMENT_BY_DRAWING[equipment] ?? equipment,
+            furniture?.kind === 'chair' && 'chair',
+        ];
+        expect(shownEquipment.filter(Boolean)).toEqual(exercise.equipment);
+    });
+
     test('has steps, a cue and muscles', () => {
         expect(exercise.instructions.split('\n').length).toBeGreaterThanOrEqual(3);
         expect(exercise.formCue).toBeTruthy();
@@ -100,6 +113,15 @@ describe.each(plans)('plan $title', plan => {
             expect(getVolume(day)).toBeGreaterThan(getVolume(previousDay));
         }
     });
+});
+
+test('the feet never leave the floor in Quiet Hours', () => {
+    const jumpKeys = listPlanWorkouts('Quiet Hours')
+        .flatMap(workout => workout.blocks)
+        .map(block => findExercise(block.exerciseId).demonstrationKey)
+        .filter(key => DEMONSTRATIONS.get(key).poses.some(pose => pose.isAirborne));
+
+    expect(jumpKeys).toEqual([]);
 });
 
 test('every workout of Full Body 20 is within 2 minutes of 20', () => {

@@ -5,7 +5,7 @@ export const UPRIGHT = aimTorso(-89, -91, -90, -82);
 export const RELAXED_ARM = aimArm(94, 82, 84);
 export const HANGING_ARM = aimArm(91, 89);
 // The head leans ahead of the arms, which would otherwise hide the face.
-export const OVERHEAD_REACH = { torso: aimTorso(-89, -86, -86, -66), nearArm: aimArm(-94, -93) };
+export const OVERHEAD_REACH = { torso: aimTorso(-89, -86, -86, -66), nearArm: aimArm(-93, -94) };
 export const SWINGING_ARMS = { nearArm: aimArm(128, 52, 48), farArm: aimArm(58, -42, -48) };
 
 // Root joint: ball.

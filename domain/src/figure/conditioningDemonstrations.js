@@ -43,7 +43,7 @@ const LEG_SWITCH = passThrough({
 });
 
 const BURPEE_STAND = standAt(79.5);
-const CROUCH = { ...HIGH_PLANK, root: [66, -57], torso: aimTorso(-9, 3, -12), nearLeg: plantFoot(90, 42) };
+const CROUCH = { ...HIGH_PLANK, root: [66, -57], torso: aimTorso(-9, 3, -12), nearLeg: plantFoot(90, 52) };
 const ONE_FOOT_BACK = {
     ...HIGH_PLANK,
     root: [75, -55],
@@ -61,7 +61,7 @@ const BURPEE_TAKE_OFF = passThrough({
     root: [77, -94],
     torso: aimTorso(-78, -80, -86),
     nearArm: aimArm(35, 20),
-    nearLeg: CROUCH.nearLeg,
+    nearLeg: plantFoot(90, 30),
 });
 
 export default {

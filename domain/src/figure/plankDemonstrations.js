@@ -53,7 +53,7 @@ export default {
                     ...ALL_FOURS,
                     nearArm: aimArm(-4, -6),
                     farArm: ALL_FOURS.nearArm,
-                    farLeg: aimLeg(180, 186, 110),
+                    farLeg: aimLeg(180, 184, 110, 85),
                 },
                 0.8,
             ),
