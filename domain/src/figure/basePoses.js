@@ -74,7 +74,7 @@ export const ALL_FOURS = {
     root: [0, -48.7],
     torso: aimTorso(-12.5, -12.5, -14),
     nearArm: aimArm(90, 90, 2),
-    nearLeg: aimLeg(90, 195, 80, 0),
+    nearLeg: aimLeg(90, 195.6, 80, 0),
 };
 export const HIGH_PLANK = {
     root: [81.4, -43.4],

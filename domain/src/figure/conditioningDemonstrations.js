@@ -43,11 +43,11 @@ const LEG_SWITCH = passThrough({
 });
 
 const BURPEE_STAND = standAt(79.5);
-const CROUCH = { ...HIGH_PLANK, root: [66, -57], torso: aimTorso(-9, 3, -12), nearLeg: plantFoot(90, 52) };
+const CROUCH = { ...HIGH_PLANK, root: [66, -61], torso: aimTorso(-3, 6.5, -10), nearLeg: plantFoot(90, 52) };
 const ONE_FOOT_BACK = {
     ...HIGH_PLANK,
-    root: [75, -55],
-    torso: aimTorso(-8, -2, -14),
+    root: [74, -57],
+    torso: aimTorso(-4, -1, -14),
     farLeg: CROUCH.nearLeg,
 };
 const FEET_IN_FLIGHT = passThrough({

@@ -5,18 +5,22 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import AnimatedFigure from '../../components/figure/AnimatedFigure';
 import Figure from '../../components/figure/Figure';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+const FRAME_COUNT = 20;
 
-const advanceTime = () => act(() => jest.advanceTimersByTime(500));
+const waitForFrames = () =>
+    act(async () => {
+        for (let index = 0; index < FRAME_COUNT; index++) {
+            await new Promise(requestAnimationFrame);
+        }
+    });
 
 const listPartTransforms = () =>
     screen.root
         .findAll(node => node.props.jestAnimatedStyle && typeof node.type === 'string')
         .map(part => getAnimatedStyle(part).transform);
 
-/** Returns a mock that is called for each React commit of `figure`. */
-const renderFigure = figure => {
+/** Resolves to a mock that is called for each React commit of `figure`. */
+const renderFigure = async figure => {
     const onRender = jest.fn();
     render(
         <NavigationContainer>
@@ -26,33 +30,33 @@ const renderFigure = figure => {
         </NavigationContainer>,
     );
     fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 300, height: 200 } } });
-    advanceTime();
+    await waitForFrames();
     return onRender;
 };
 
-test('a playing figure moves without a React render', () => {
-    const onRender = renderFigure(<Figure isPlaying demonstrationKey="reverseLunge" />);
+test('a playing figure moves without a React render', async () => {
+    const onRender = await renderFigure(<Figure isPlaying demonstrationKey="reverseLunge" />);
     const transforms = listPartTransforms();
     onRender.mockClear();
 
-    advanceTime();
+    await waitForFrames();
 
     expect(listPartTransforms()).not.toEqual(transforms);
     expect(onRender).not.toHaveBeenCalled();
 });
 
-test('a paused figure keeps its pose', () => {
-    renderFigure(<AnimatedFigure isPaused demonstrationKey="reverseLunge" />);
+test('a paused figure keeps its pose', async () => {
+    await renderFigure(<AnimatedFigure isPaused demonstrationKey="reverseLunge" />);
     const transforms = listPartTransforms();
 
-    advanceTime();
+    await waitForFrames();
 
     expect(transforms).not.toHaveLength(0);
     expect(listPartTransforms()).toEqual(transforms);
 });
 
-test('a demonstration key from a newer server draws nothing', () => {
-    renderFigure(<Figure isPlaying demonstrationKey="moonSquat" />);
+test('a demonstration key from a newer server draws nothing', async () => {
+    await renderFigure(<Figure isPlaying demonstrationKey="moonSquat" />);
 
     expect(screen.toJSON().children).toBeNull();
 });
