@@ -1,6 +1,12 @@
 import { addExercise } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
-import { getExerciseCard, logGobletSquats, openExercise, openExerciseLibrary } from './support/library.js';
+import {
+    getExerciseCard,
+    logGobletSquats,
+    openBuiltInExerciseAsCoach,
+    openExercise,
+    openExerciseLibrary,
+} from './support/library.js';
 
 const openLibrary = async (openPhone, client, options) => {
     const phone = await openPhone(client, options);
@@ -150,10 +156,8 @@ test.describe('Exercise Detail', () => {
 
     test('offers a coach a copy of a built-in exercise, and no history', async ({ server, openPhone }) => {
         const phone = await openPhone(await server.createCoach());
-        await phone.openTab('Builder');
-        await phone.openTab('Exercises');
 
-        await openExercise(phone, 'Goblet squat');
+        await openBuiltInExerciseAsCoach(phone, 'Goblet squat');
 
         await expect(phone.getByRole('button', 'Duplicate and edit')).toBeVisible();
         await expect(phone.getText('Your history')).toBeHidden();

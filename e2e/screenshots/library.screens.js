@@ -1,5 +1,10 @@
 import { addExercise } from '../../backend/tests/support/training.js';
-import { logGobletSquats, openExercise, openExerciseLibrary } from '../support/library.js';
+import {
+    logGobletSquats,
+    openBuiltInExerciseAsCoach,
+    openExercise,
+    openExerciseLibrary,
+} from '../support/library.js';
 import { test } from './fixtures.js';
 
 const scrollToText = (phone, text) =>
@@ -66,8 +71,7 @@ test('browse plans', async ({ server, openPhone, capture }) => {
 
 test('exercise detail for a coach', async ({ server, openPhone, capture }) => {
     const phone = await openPhone(await server.createCoach());
-    await phone.openTab('Builder');
-    await phone.openTab('Exercises');
-    await openExercise(phone, 'Seated band row');
+
+    await openBuiltInExerciseAsCoach(phone, 'Seated band row');
     await capture(phone, 'exercise-detail-coach');
 });

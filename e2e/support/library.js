@@ -7,6 +7,14 @@ export const openExerciseLibrary = async phone => {
     await phone.openTab('Exercises');
 };
 
+export const openBuiltInExerciseAsCoach = async (phone, name) => {
+    await phone.openTab('Builder');
+    await phone.openTab('Exercises');
+    await phone.getByRole('radio', /^Built-in/).click();
+    await phone.fill('Search exercises', name);
+    await phone.getText(name).click();
+};
+
 export const getExerciseCard = (phone, name) =>
     phone.getByRole('button', new RegExp(`^${name} (Strength|Cardio|Core)`));
 

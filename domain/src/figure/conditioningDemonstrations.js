@@ -42,13 +42,13 @@ const LEG_SWITCH = passThrough({
     nearLeg: reachPoint([30, -12], 80),
 });
 
-const BURPEE_STAND = standAt(79.5);
-const CROUCH = { ...HIGH_PLANK, root: [66, -61], torso: aimTorso(-3, 6.5, -10), nearLeg: plantFoot(90, 52) };
+const BURPEE_STAND = standAt(71.5);
+const CROUCH = { ...HIGH_PLANK, root: [66, -61], torso: aimTorso(-3, 6.5, -10), nearLeg: plantFoot(84, 52) };
 const ONE_FOOT_BACK = {
     ...HIGH_PLANK,
     root: [74, -57],
     torso: aimTorso(-4, -1, -14),
-    farLeg: CROUCH.nearLeg,
+    farLeg: plantFoot(84, 66),
 };
 const FEET_IN_FLIGHT = passThrough({
     ...HIGH_PLANK,
@@ -58,10 +58,10 @@ const FEET_IN_FLIGHT = passThrough({
 });
 const BURPEE_TAKE_OFF = passThrough({
     ...BURPEE_STAND,
-    root: [77, -94],
+    root: [71, -94],
     torso: aimTorso(-78, -80, -86),
     nearArm: aimArm(35, 20),
-    nearLeg: plantFoot(90, 30),
+    nearLeg: plantFoot(84, 30),
 });
 
 export default {
@@ -105,7 +105,7 @@ export default {
         moveSeconds: 0.65,
         stillIndex: 2,
         poses: [
-            holdPose({ ...BURPEE_STAND, nearLeg: plantFoot(90) }, 0.3),
+            holdPose(BURPEE_STAND, 0.3),
             CROUCH,
             ONE_FOOT_BACK,
             holdPose(RAISED_PLANK, 0.4),
@@ -127,8 +127,8 @@ export default {
                 ...BURPEE_STAND,
                 ...OVERHEAD_REACH,
                 isAirborne: true,
-                root: [80, -116],
-                nearLeg: reachPoint([86, -20], 50),
+                root: [74, -116],
+                nearLeg: reachPoint([80, -20], 50),
             },
             BURPEE_TAKE_OFF,
         ],
