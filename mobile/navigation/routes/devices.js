@@ -1,1 +1,5 @@
-export default {};
+export default {
+    client: {
+        Devices: () => require('../../screens/client/DevicesScreen').default,
+    },
+};

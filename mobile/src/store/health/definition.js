@@ -1,5 +1,7 @@
-import { listDailyMetrics } from '../../api/health';
+import { listDailyMetrics, saveDeviceLink } from '../../api/health';
 import { defineCollection } from '../defineCollection';
+
+export const getLinkId = ({ provider, dataGroup }) => `${provider}:${dataGroup}`;
 
 export const dailyMetrics = defineCollection({
     name: 'dailyMetrics',
@@ -7,6 +9,18 @@ export const dailyMetrics = defineCollection({
     fetchRange: listDailyMetrics,
 });
 
-export const collections = [dailyMetrics];
+export const deviceLinks = defineCollection({ name: 'deviceLinks', selectId: getLinkId });
 
-export const writeTypes = {};
+export const collections = [dailyMetrics, deviceLinks];
+
+export const writeTypes = {
+    saveDeviceLink: {
+        send: saveDeviceLink,
+        apply: (records, changes) => {
+            const storedLink = deviceLinks.find(records, getLinkId(changes));
+            deviceLinks.set(records, { status: 'linked', lastSyncAt: null, ...storedLink, ...changes });
+        },
+        getRecordId: getLinkId,
+        describe: () => 'Your device connection',
+    },
+};
