@@ -2,7 +2,15 @@ import notifee, { EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { listenToReminderEvents } from '../../src/native/notifeeEvents';
 
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () => ({
+    __esModule: true,
+    default: {
+        onBackgroundEvent: jest.fn(),
+        onForegroundEvent: jest.fn(),
+        getInitialNotification: jest.fn(),
+    },
+    EventType: { PRESS: 1, ACTION_PRESS: 2 },
+}));
 
 const data = { kind: 'habit', habitId: 'stretch' };
 const buildDetail = actionId => ({ notification: { id: 'habit/1', data }, pressAction: { id: actionId } });
