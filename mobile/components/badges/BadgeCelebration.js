@@ -1,3 +1,69 @@
-const BadgeCelebration = () => null;
+import { formatNumber } from '@matside/domain/numbers';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectUnits } from '../../src/store/account/selectors';
+import { selectDeviceValue, setDeviceValue } from '../../src/store/deviceValues';
+import { selectMilestones } from '../../src/store/progress/badgeSelectors';
+import { selectHasSnapshot } from '../../src/store/records';
+import { formatCount } from '../../src/utils/format';
+import { describeGoal, getGoalTitle } from '../../src/utils/progressFormat';
+import { getBadgeName } from './badgeText';
+import MilestoneSheet from './MilestoneSheet';
+
+const CELEBRATED_KEYS = 'celebratedMilestones';
+
+const describeAchievedGoal = (goal, units) => {
+    if (goal.type === 'steps') {
+        return `${formatNumber(goal.targetValue)} steps in a day`;
+    }
+    return goal.type === 'workoutsPerWeek'
+        ? `${formatCount(goal.targetValue, 'workout')} in a week`
+        : `${getGoalTitle(goal)} ${describeGoal(goal, units).toLowerCase()}`;
+};
+
+const describeMilestone = ({ badge, goal }, units) =>
+    badge
+        ? {
+              title: 'New badge',
+              kind: badge.kind,
+              name: getBadgeName(badge),
+              message: `“${badge.title}”, day after day. That’s how habits stick.`,
+          }
+        : {
+              title: 'Goal achieved',
+              kind: 'goal',
+              name: 'You did it',
+              message: describeAchievedGoal(goal, units),
+          };
+
+/** Celebrates each streak badge and achieved goal once on this phone, on whichever screen is open. */
+const BadgeCelebration = () => {
+    const dispatch = useDispatch();
+    const hasSnapshot = useSelector(selectHasSnapshot);
+    const milestones = useSelector(selectMilestones);
+    const celebratedKeys = useSelector(state => selectDeviceValue(state, CELEBRATED_KEYS));
+    const units = useSelector(selectUnits);
+
+    // What the first snapshot holds counts as celebrated. A milestone that is undone can be celebrated again.
+    useEffect(() => {
+        const keys = milestones.map(({ key }) => key).filter(key => celebratedKeys?.includes(key) ?? true);
+        if (hasSnapshot && keys.length !== celebratedKeys?.length) {
+            dispatch(setDeviceValue(CELEBRATED_KEYS, keys));
+        }
+    }, [dispatch, hasSnapshot, milestones, celebratedKeys]);
+
+    const milestone = celebratedKeys && milestones.find(({ key }) => !celebratedKeys.includes(key));
+    if (!milestone) {
+        return null;
+    }
+    return (
+        <MilestoneSheet
+            key={milestone.key}
+            {...describeMilestone(milestone, units)}
+            buttonLabel="Keep going"
+            onClose={() => dispatch(setDeviceValue(CELEBRATED_KEYS, [...celebratedKeys, milestone.key]))}
+        />
+    );
+};
 
 export default BadgeCelebration;

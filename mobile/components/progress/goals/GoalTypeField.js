@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, useThemedStyles } from '../../../src/theme';
+import AppText from '../../AppText';
+import FieldFrame from '../../FieldFrame';
+import IconTile from '../../IconTile';
+import Touchable from '../../Touchable';
+import { GOAL_TYPES } from './goalTypes';
+
+const GoalTypeField = ({ value, onChange }) => {
+    const styles = useThemedStyles(createStyles);
+    return (
+        <FieldFrame label="What are you aiming for?">
+            <View role="radiogroup" aria-label="Goal type" style={styles.grid}>
+                {Object.entries(GOAL_TYPES).map(([type, { label, description, icon, tone }]) => (
+                    <Touchable
+                        key={type}
+                        role="radio"
+                        aria-label={label}
+                        aria-checked={type === value}
+                        onPress={() => onChange(type)}
+                        style={[styles.option, type === value && styles.selectedOption]}
+                    >
+                        <IconTile icon={icon} tone={tone} size={36} />
+                        <View>
+                            <AppText variant="bodyStrong" maxFontSizeMultiplier={1.2}>
+                                {label}
+                            </AppText>
+                            <AppText variant="small" color="onSurfaceMuted">
+                                {description}
+                            </AppText>
+                        </View>
+                    </Touchable>
+                ))}
+            </View>
+        </FieldFrame>
+    );
+};
+
+const createStyles = ({ colors }) =>
+    StyleSheet.create({
+        grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+        option: {
+            flexGrow: 1,
+            flexBasis: '40%',
+            gap: spacing.sm,
+            padding: spacing.md,
+            borderRadius: radii.card,
+            borderWidth: 2,
+            borderColor: colors.surface,
+            backgroundColor: colors.surface,
+        },
+        selectedOption: { borderColor: colors.primary },
+    });
+
+export default GoalTypeField;

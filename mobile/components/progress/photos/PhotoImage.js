@@ -1,0 +1,41 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { useServices } from '../../../src/services/context';
+import { capitalize, formatDate } from '../../../src/utils/format';
+import RemoteImage from '../../media/RemoteImage';
+
+export const PHOTO_ASPECT_RATIO = 3 / 4;
+
+export const describePhoto = ({ pose, date }) =>
+    `${capitalize(pose)} photo, ${formatDate(date, 'D MMM YYYY')}`;
+
+/** Fills its width. A photo that is not uploaded yet shows its local `file`. */
+const PhotoImage = ({ photo, isThumbnail, style }) => {
+    const { fileStore } = useServices();
+    const label = describePhoto(photo);
+    const imageStyle = [styles.image, style];
+    if (photo.mediaKey) {
+        return (
+            <RemoteImage
+                mediaKey={photo.mediaKey}
+                isThumbnail={isThumbnail}
+                label={label}
+                style={imageStyle}
+            />
+        );
+    }
+    return (
+        <View accessible role="img" aria-label={label} style={imageStyle}>
+            <Image
+                aria-hidden
+                source={{ uri: fileStore.getUri(photo.file) }}
+                style={StyleSheet.absoluteFill}
+            />
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    image: { width: '100%', aspectRatio: PHOTO_ASPECT_RATIO, overflow: 'hidden' },
+});
+
+export default PhotoImage;
