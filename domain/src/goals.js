@@ -1,4 +1,5 @@
 import { addDays, getWeekStart } from './dates.js';
+import { listDistinctLogs } from './logs.js';
 import { checkMeasurementValue, MEASUREMENT_TYPES } from './measurements.js';
 import { clamp } from './numbers.js';
 import { checkIntegerRange, collectErrors } from './validation.js';
@@ -86,21 +87,15 @@ export const ACTIVE_GOAL_FIELDS = { status: 'active', achievedOn: null, achieved
 export const isOverdue = ({ status, deadline }, today) =>
     status === 'active' && Boolean(deadline) && deadline < today;
 
-const getInterval = ({ startedAt, durationSec }) => {
-    const start = new Date(startedAt).getTime();
-    return { start, end: start + durationSec * 1000 };
-};
-
-const areOverlapping = (log, otherLog) => {
-    const [first, second] = [getInterval(log), getInterval(otherLog)];
-    return first.start < second.end && second.start < first.end;
+/** The dates of the logs that the count of a week depends on: two that overlap can have different dates. */
+export const getWorkoutCountRange = date => {
+    const monday = getWeekStart(date);
+    return { from: addDays(monday, -1), to: addDays(monday, 7) };
 };
 
 /** Counts Monday to Sunday of the week of `date`. A device log that overlaps a manual one is the same workout. */
 export const countWeekWorkouts = (logs, date) => {
-    const monday = getWeekStart(date);
-    const sunday = addDays(monday, 6);
-    const isDuplicate = log =>
-        log.source === 'device' && logs.some(other => other.source === 'manual' && areOverlapping(log, other));
-    return logs.filter(log => log.date >= monday && log.date <= sunday && !isDuplicate(log)).length;
+    const { from, to } = getWorkoutCountRange(date);
+    const distinctLogs = listDistinctLogs(logs.filter(log => log.date >= from && log.date <= to));
+    return distinctLogs.filter(log => getWeekStart(log.date) === getWeekStart(date)).length;
 };

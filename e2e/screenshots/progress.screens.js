@@ -42,6 +42,16 @@ test('measurements', async ({ demoUsers, openPhone, capture }) => {
     await capture(phone, 'measurement-form-error');
 });
 
+test('a client’s progress', async ({ demoUsers, openPhone, capture }) => {
+    const phone = await openPhone(demoUsers.theo);
+    await openClientTab(phone, demoUsers.nora, 'Progress');
+    await capture(phone, 'client-goals');
+    await scrollTo(phone, 'Measurements');
+    await capture(phone, 'client-measurements');
+    await phone.openTab('Photos');
+    await capture(phone, 'client-photos');
+});
+
 test('ten years of measurements', async ({ server, openPhone, capture }) => {
     const client = await server.createClient({ units: 'imperial' });
     await insertDailyWeights(server, client, { lastDate: server.getToday(), dayCount: 3650 });
@@ -114,14 +124,4 @@ test('progress offline, loading and failing', async ({ server, openPhone, captur
     await capture(phone, 'goal-celebration');
     await phone.tap('Keep going');
     await capture(phone, 'measurements-offline');
-});
-
-test('a client’s progress', async ({ demoUsers, openPhone, capture }) => {
-    const phone = await openPhone(demoUsers.theo);
-    await openClientTab(phone, demoUsers.nora, 'Progress');
-    await capture(phone, 'client-goals');
-    await scrollTo(phone, 'Measurements');
-    await capture(phone, 'client-measurements');
-    await phone.openTab('Photos');
-    await capture(phone, 'client-photos');
 });

@@ -1,9 +1,9 @@
-import { addDays, getWeekStart } from '@matside/domain/dates';
 import {
     ACTIVE_GOAL_FIELDS,
     countWeekWorkouts,
     evaluateGoal,
     getGoalMeasurementType,
+    getWorkoutCountRange,
     GOAL_LIMIT_MESSAGE,
     isRecurringGoal,
     isTargetReached,
@@ -18,12 +18,8 @@ import { listLatestMeasurements } from '../models/measurements.js';
 import { getOwnRecord, getSubject } from './access.js';
 import { getToday, insertOnce, notifyParticipants } from './records.js';
 
-// The range is a day wider on each side, since two overlapping logs can have different dates.
-const getWorkoutCount = async (database, userId, date) => {
-    const monday = getWeekStart(date);
-    const range = { from: addDays(monday, -1), to: addDays(monday, 7) };
-    return countWeekWorkouts(await listLogIntervals(database, userId, range), date);
-};
+const getWorkoutCount = async (database, userId, date) =>
+    countWeekWorkouts(await listLogIntervals(database, userId, getWorkoutCountRange(date)), date);
 
 const COUNTERS_BY_TYPE = { steps: getStepCount, workoutsPerWeek: getWorkoutCount };
 
@@ -34,7 +30,9 @@ const loadReadings = async (database, context, user, goals) => {
         goals.some(goal => goal.type === type) ? COUNTERS_BY_TYPE[type](database, user.id, today) : 0;
     return {
         today,
-        latestMeasurements: goals.every(isRecurringGoal) ? [] : await listLatestMeasurements(database, user.id),
+        latestMeasurements: goals.every(isRecurringGoal)
+            ? []
+            : await listLatestMeasurements(database, user.id),
         stepCount: await getCount('steps'),
         workoutCount: await getCount('workoutsPerWeek'),
     };
@@ -43,7 +41,10 @@ const loadReadings = async (database, context, user, goals) => {
 /** False once the entries that achieved `goal` have been corrected or deleted. */
 const isAchievementValid = async (database, goal) => {
     if (isRecurringGoal(goal)) {
-        return isTargetReached(goal, await COUNTERS_BY_TYPE[goal.type](database, goal.userId, goal.achievedOn));
+        return isTargetReached(
+            goal,
+            await COUNTERS_BY_TYPE[goal.type](database, goal.userId, goal.achievedOn),
+        );
     }
     const measurement = goal.achievingMeasurement;
     return measurement?.type === getGoalMeasurementType(goal) && isTargetReached(goal, measurement.value);

@@ -4,10 +4,9 @@ import { selectUnits } from '../../src/store/account/selectors';
 import { selectToday } from '../../src/store/environment';
 import { selectEarnedBadges } from '../../src/store/progress/badgeSelectors';
 import { badges as badgeCollection } from '../../src/store/training/collections';
-import EmptyState from '../EmptyState';
+import HistoryEmptyState from '../progress/HistoryEmptyState';
 import HistoryNotice from '../progress/HistoryNotice';
 import TabBody from '../progress/TabBody';
-import Skeleton from '../Skeleton';
 import EarnedBadges from './EarnedBadges';
 import LatestBadgeCard from './LatestBadgeCard';
 import UpcomingBadges from './UpcomingBadges';
@@ -18,22 +17,16 @@ const BadgesTab = () => {
     const today = useSelector(selectToday);
     const history = useRecordRange(badgeCollection, {});
 
-    const renderEmptyState = () =>
-        history.status === 'loading' ? (
-            <Skeleton />
-        ) : (
-            <EmptyState
-                icon="trophy-outline"
-                title="No badges yet"
-                message="Beat a personal best or keep a habit for 7 days to earn your first."
-            />
-        );
-
     return (
         <TabBody onRefresh={history.reload}>
             <HistoryNotice history={history} />
             {badges.length === 0 ? (
-                renderEmptyState()
+                <HistoryEmptyState
+                    history={history}
+                    icon="trophy-outline"
+                    title="No badges yet"
+                    message="Beat a personal best or keep a habit for 7 days to earn your first."
+                />
             ) : (
                 <>
                     <LatestBadgeCard badge={badges[0]} units={units} today={today} />

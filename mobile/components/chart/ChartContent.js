@@ -1,6 +1,6 @@
 import { clamp, formatNumber } from '@matside/domain/numbers';
 import { useMemo, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useThemedStyles } from '../../src/theme';
 import { formatDate } from '../../src/utils/format';
 import AppText from '../AppText';
@@ -15,7 +15,7 @@ const ChartLabel = ({ color = 'onSurfaceMuted', ...textProps }) => (
     <AppText variant="micro" color={color} maxFontSizeMultiplier={1.2} numberOfLines={1} {...textProps} />
 );
 
-/** The plot with its labels. Touching it shows the value of the nearest point. */
+/** The plot with its labels. A touch or a drag shows the value of the nearest point; scrolling hides it. */
 const ChartContent = ({ points, goal, unit = '', width, height }) => {
     const styles = useThemedStyles(createStyles);
     const [selectedDate, setSelectedDate] = useState(null);
@@ -34,7 +34,7 @@ const ChartContent = ({ points, goal, unit = '', width, height }) => {
         const { date } = points.reduce((best, point) =>
             getDistance(point) < getDistance(best) ? point : best,
         );
-        setSelectedDate(date === selectedDate ? null : date);
+        setSelectedDate(date);
     };
 
     const tooltipPosition = {
@@ -43,7 +43,12 @@ const ChartContent = ({ points, goal, unit = '', width, height }) => {
     };
 
     return (
-        <Pressable accessible={false} tabIndex={-1} onPressIn={selectNearestPoint}>
+        <View
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={selectNearestPoint}
+            onResponderMove={selectNearestPoint}
+            onResponderTerminate={() => setSelectedDate(null)}
+        >
             <View style={styles.content}>
                 <ChartPlot points={points} goalValue={goalValue} layout={layout} />
                 {ticks.map(tick => (
@@ -79,7 +84,7 @@ const ChartContent = ({ points, goal, unit = '', width, height }) => {
                     </View>
                 )}
             </View>
-        </Pressable>
+        </View>
     );
 };
 

@@ -2,8 +2,8 @@ import { listAxisTicks } from '@matside/domain/charts';
 import { addDays, countDaysBetween } from '@matside/domain/dates';
 import { formatDate } from '../../src/utils/format';
 
-const PADDING = { top: 12, right: 44, bottom: 28, left: 6 };
-const MIN_DATE_LABEL_WIDTH = 72;
+const PADDING = { top: 12, right: 40, bottom: 28, left: 6 };
+const MIN_DATE_LABEL_WIDTH = 66;
 const MAX_DATE_LABEL_COUNT = 4;
 const MAX_DAY_COUNT_WITH_DAYS = 300;
 

@@ -49,7 +49,7 @@ const GoalFormScreen = ({ route }) => {
             leave();
         },
     });
-    const leave = useLeaveGuard(form.isDirty);
+    const leave = useLeaveGuard(form.isDirty && form.values.targetValue !== '');
 
     const changeType = choice => {
         const values = toFormValues(getBaseGoal({ ...form.values, ...choice }), units);

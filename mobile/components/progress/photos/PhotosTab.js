@@ -9,8 +9,7 @@ import { showPose } from '../../../src/store/progress/actions';
 import * as collections from '../../../src/store/progress/collections';
 import { selectMeasurements, selectPhotos, selectShownPose } from '../../../src/store/progress/selectors';
 import ActionSheet from '../../ActionSheet';
-import EmptyState from '../../EmptyState';
-import Skeleton from '../../Skeleton';
+import HistoryEmptyState from '../HistoryEmptyState';
 import HistoryNotice from '../HistoryNotice';
 import TabBody from '../TabBody';
 import { getWeightRangeStart } from './comparison';
@@ -45,17 +44,6 @@ const PhotosTab = () => {
         }
     };
 
-    const renderEmptyState = () =>
-        history.status === 'loading' ? (
-            <Skeleton hasHero rowCount={1} />
-        ) : (
-            <EmptyState
-                icon="camera-outline"
-                title="No photos yet"
-                message="Photos show what the scale can’t. They stay private unless you share them."
-            />
-        );
-
     return (
         <TabBody
             failedWriteTypes={WRITE_TYPES}
@@ -69,7 +57,12 @@ const PhotosTab = () => {
         >
             <HistoryNotice history={history} />
             {photos.length === 0 ? (
-                renderEmptyState()
+                <HistoryEmptyState
+                    history={history}
+                    icon="camera-outline"
+                    title="No photos yet"
+                    message="Photos show what the scale can’t. They stay private unless you share them."
+                />
             ) : (
                 <PhotoCompare
                     photos={photos}
