@@ -7,8 +7,8 @@ import {
 } from '../support/library.js';
 import { test } from './fixtures.js';
 
-const scrollToText = (phone, text) =>
-    phone.getText(text).evaluate(element => element.scrollIntoView({ block: 'center' }));
+const scrollToHeading = (phone, text) =>
+    phone.getByRole('heading', text).evaluate(element => element.scrollIntoView({ block: 'center' }));
 
 test('exercise library and detail', async ({ server, openPhone, capture }) => {
     const coach = await server.createCoach();
@@ -32,12 +32,12 @@ test('exercise library and detail', async ({ server, openPhone, capture }) => {
 
     await openExercise(phone, 'Goblet squat');
     await capture(phone, 'exercise-detail');
-    await scrollToText(phone, 'Your history');
+    await scrollToHeading(phone, 'Your history');
     await capture(phone, 'exercise-detail-history');
     await phone.tap('Back');
     await openExercise(phone, 'Mountain climber');
     await capture(phone, 'exercise-detail-new');
-    await scrollToText(phone, 'Your history');
+    await scrollToHeading(phone, 'Your history');
     await capture(phone, 'exercise-detail-no-history');
     await phone.tap('Back');
     await openExercise(phone, 'Banded hip thrust with a three-second pause at the top');
@@ -52,14 +52,14 @@ test('exercise history offline', async ({ server, openPhone, capture }) => {
     await phone.getText('Bear hold').waitFor();
     await phone.setAirplaneMode(true);
     await openExercise(phone, 'Goblet squat');
-    await scrollToText(phone, 'Your history');
+    await scrollToHeading(phone, 'Your history');
     await capture(phone, 'exercise-detail-offline');
 });
 
 test('browse plans', async ({ server, openPhone, capture }) => {
     const phone = await openPhone(await server.createClient());
     await phone.openTab('Train');
-    await scrollToText(phone, 'Browse plans');
+    await scrollToHeading(phone, 'Browse plans');
     await capture(phone, 'browse-plans');
     await phone.tap('Level');
     await capture(phone, 'browse-plans-level');

@@ -35,12 +35,7 @@ const SPLIT_FLIGHT = passThrough({
 // The hips are a little higher than in a held plank, so that a knee can pass under them.
 const RAISED_PLANK = { ...HIGH_PLANK, root: [79, -49.5], torso: aimTorso(-14, -9.5, -16) };
 
-const LEG_SWITCH = passThrough({
-    ...HIGH_PLANK,
-    root: [76, -61],
-    torso: aimTorso(0, 3, -10),
-    nearLeg: reachPoint([30, -12], 80),
-});
+const CLIMBER_PLANK = { ...HIGH_PLANK, root: [76.4, -54.5], torso: aimTorso(-8, -3, -12) };
 
 const BURPEE_STAND = standAt(71.5);
 const CROUCH = { ...HIGH_PLANK, root: [66, -61], torso: aimTorso(-3, 6.5, -10), nearLeg: plantFoot(84, 52) };
@@ -48,7 +43,7 @@ const ONE_FOOT_BACK = {
     ...HIGH_PLANK,
     root: [74, -57],
     torso: aimTorso(-4, -1, -14),
-    farLeg: plantFoot(84, 66),
+    farLeg: plantFoot(84, 70),
 };
 const FEET_IN_FLIGHT = passThrough({
     ...HIGH_PLANK,
@@ -94,11 +89,11 @@ export default {
         ]),
     },
     mountainClimber: {
-        moveSeconds: 0.24,
+        moveSeconds: 0.32,
         stillIndex: 0,
         poses: alternateSides([
-            { ...RAISED_PLANK, nearLeg: aimLeg(38, 176, 100, 70), farLeg: RAISED_PLANK.nearLeg },
-            LEG_SWITCH,
+            { ...CLIMBER_PLANK, nearLeg: aimLeg(38, 172, 96, 70), farLeg: CLIMBER_PLANK.nearLeg },
+            CLIMBER_PLANK,
         ]),
     },
     stepBackBurpee: {

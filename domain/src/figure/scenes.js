@@ -37,9 +37,9 @@ const createStage = (placements, furniture) => {
         ...placements.flatMap(listPlacedCorners),
         ...(furniture ? listFurnitureCorners(furniture) : []),
     ];
-    const minX = Math.min(...corners.map(([x]) => x));
-    const maxX = Math.max(...corners.map(([x]) => x));
-    const top = Math.floor(Math.min(...corners.map(([, y]) => y)));
+    const minX = corners.reduce((min, [x]) => Math.min(min, x), Infinity);
+    const maxX = corners.reduce((max, [x]) => Math.max(max, x), -Infinity);
+    const top = Math.floor(corners.reduce((min, [, y]) => Math.min(min, y), 0));
     const width = Math.ceil(Math.max(MIN_MAT_WIDTH, maxX - minX + 2 * MAT_MARGIN));
     const left = Math.round((minX + maxX - width) / 2);
     return {

@@ -83,7 +83,7 @@ const ExerciseDetailScreen = ({ navigation, route }) => {
                 {!isCoach && <ExerciseHistory exerciseId={exerciseId} />}
                 {exercise.isBuiltIn && (
                     <AppText variant="small" color="onSurfaceMuted" align="center">
-                        General guidance, not medical advice. Stop if something hurts.
+                        General guidance only. Stop if something hurts.
                     </AppText>
                 )}
             </ScreenScrollView>
