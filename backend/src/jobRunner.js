@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run, runOnce } from 'graphile-worker';
 import { importDirectory } from './importDirectory.js';
 
@@ -27,35 +29,40 @@ const startRunner = context =>
         ),
     });
 
+/** Runs one runner until `signal` aborts, a query for the next job fails, or the runner ends itself. */
+const runUntilFailure = async (context, signal) => {
+    const runner = await startRunner(context);
+    let hasEnded = false;
+    runner.events.once('stop', () => (hasEnded = true));
+    const failure = once(runner.events, 'worker:getJob:error', { signal });
+    await Promise.race([runner.promise, failure]).catch(() => {});
+    if (!hasEnded) {
+        await runner.stop();
+    }
+};
+
 /**
  * Runs queued and periodic jobs until `stop()`. Each job runs in one of the server processes.
- * A runner ends itself on some database errors, so a new one is started after it.
+ * After a database outage a runner may have ended, or may have cached a failed lookup, so it is replaced.
  */
-export const startJobRunner = async context => {
-    let runner = await startRunner(context);
-    let restartTimer;
-    let isStopping = false;
+export const startJobRunner = context => {
+    const controller = new AbortController();
+    const { signal } = controller;
 
-    const scheduleRestart = () => {
-        runner = null;
-        restartTimer = isStopping ? null : setTimeout(restartRunner, RESTART_DELAY_MILLISECONDS);
-    };
-    const restartRunner = async () => {
-        try {
-            runner = await startRunner(context);
-            await runner.promise;
-        } catch (err) {
-            context.logger.warn({ err }, 'Job runner failed');
+    const superviseRunners = async () => {
+        while (!signal.aborted) {
+            await runUntilFailure(context, signal).catch(err =>
+                context.logger.warn({ err }, 'Job runner failed'),
+            );
+            await sleep(RESTART_DELAY_MILLISECONDS, null, { signal }).catch(() => {});
         }
-        scheduleRestart();
     };
-    runner.promise.then(scheduleRestart, scheduleRestart);
+    const supervision = superviseRunners();
 
     return {
-        stop: async () => {
-            isStopping = true;
-            clearTimeout(restartTimer);
-            await runner?.stop();
+        stop: () => {
+            controller.abort();
+            return supervision;
         },
     };
 };

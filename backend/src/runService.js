@@ -8,7 +8,7 @@ const SHUTDOWN_TIMEOUT_MILLISECONDS = 15_000;
 export const runService = async (dependencies, outerMiddleware) => {
     const { logger, pool } = dependencies;
     const server = await startServer(dependencies, outerMiddleware);
-    const jobRunner = await startJobRunner(server.context);
+    const jobRunner = startJobRunner(server.context);
     logger.info({ port: server.port }, 'Server is listening');
 
     closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MILLISECONDS, logger }, async ({ signal, err }) => {

@@ -4,6 +4,7 @@ import { deleteConnection, insertConnection } from '../models/coachConnections.j
 import { withUserTransaction } from '../models/database.js';
 import { findCoachByConnectCode, findUser, updateUser } from '../models/users.js';
 import { generateConnectCode } from './coachInvites.js';
+import { notifyCoachOfConnection } from './notifications.js';
 import { limitFailures } from './rateLimits.js';
 
 export const lookUpCoach = (context, userId, connectCode) =>
@@ -39,6 +40,7 @@ export const connectToCoach = async (context, userId, connectCode) => {
             });
         }
         await insertConnection(database, { clientId: userId, coachId: coach.id });
+        await notifyCoachOfConnection(database, { clientId: userId, coachId: coach.id });
         return findUser(database, userId);
     });
     context.realtime.markSnapshotStale([coach.id]);
