@@ -14,7 +14,7 @@ export const test = baseTest.extend({
                 Object.fromEntries(Object.entries(users).map(([name, user]) => [name, server.actAs(user)])),
             );
         },
-        { scope: 'worker', timeout: 300_000 },
+        { scope: 'worker', timeout: 300_000, auto: true },
     ],
 
     /** `capture(phone, name)` writes screenshots/<theme>-<size>/<name>.png once animations have settled. */

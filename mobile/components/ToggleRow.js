@@ -13,6 +13,7 @@ const ToggleRow = ({ title, value, onChange, ...rowProps }) => {
                     value={value}
                     onValueChange={onChange}
                     thumbColor={colors.onHero}
+                    activeThumbColor={colors.onHero}
                     trackColor={{ false: colors.borderStrong, true: colors.heroStart }}
                 />
             }
