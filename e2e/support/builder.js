@@ -80,3 +80,12 @@ export const buildPlan = async (phone, { title, workoutTitle, dayNumbers = [1, 3
     await phone.tap(/^Copy to all later weeks/);
     await saveEditor(phone, 'Plan');
 };
+
+/** Drags the handle of the block at `index` down by `distance` points, and keeps holding it. */
+export const dragBlock = async ({ page }, index, distance) => {
+    const handle = page.getByTestId('drag-handle').nth(index);
+    await handle.hover();
+    const { x, y, width, height } = await handle.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2, y + height / 2 + distance, { steps: 15 });
+};

@@ -33,7 +33,7 @@ paths:
       operationId: downloadMedia
       description: The target of a signed URL. An altered or expired one gets a 403.
       security: []
-      parameters:
+      parameters: &linkParameters
         - *key
         - { name: variant, in: path, required: true, schema: { type: string, enum: [original, thumbnail] } }
         - { name: expires, in: query, required: true, schema: { type: integer } }
@@ -45,6 +45,12 @@ paths:
         206:
           description: The part that the `Range` header asks for.
           content: *file
+    head:
+      operationId: inspectMedia
+      security: []
+      parameters: *linkParameters
+      responses:
+        200: { description: The headers of the file. }
 schemas:
   Upload:
     type: object

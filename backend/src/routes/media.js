@@ -28,3 +28,5 @@ export const downloadMedia = async ({ context, params, query }, response) => {
         },
     });
 };
+
+export const inspectMedia = downloadMedia;

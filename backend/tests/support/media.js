@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import supertest from 'supertest';
+import { SAMPLE_VIDEO_PATH } from '../../dev/demo/sampleVideo.js';
 import { getBody } from './training.js';
 
 /** Returns a sharp pipeline for a plain image. */
@@ -16,3 +17,7 @@ export const postFile = async (server, user, content, { field = 'file', query = 
 /** Returns the media key. */
 export const uploadImage = async (server, user) =>
     (await getBody(postFile(server, user, await createImage().jpeg().toBuffer()))).key;
+
+/** Returns the media key of a real H.264 file. */
+export const uploadVideo = async (server, user) =>
+    (await getBody(postFile(server, user, SAMPLE_VIDEO_PATH))).key;

@@ -44,6 +44,7 @@ const VideoPlayer = ({ mediaKey, isFollowAlong = false, fallback, style }) => {
         <View role="group" aria-label="Video" style={[styles.frame, style]}>
             {uri && (
                 <Video
+                    testID="video"
                     source={{ uri }}
                     paused={isPaused || !isFocused}
                     muted={isMuted}

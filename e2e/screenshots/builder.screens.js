@@ -1,0 +1,109 @@
+import { chooseVideo, dragBlock, getPlanDay, openBuilder } from '../support/builder.js';
+import { test } from './fixtures.js';
+
+const scrollToEnd = async ({ page }) => {
+    await page.mouse.move(8, 300);
+    await page.mouse.wheel(0, 5000);
+};
+
+test('builder lists', async ({ demoUsers, openPhone, capture }) => {
+    const phone = await openPhone(demoUsers.theo);
+    await openBuilder(phone, 'Plans');
+    await capture(phone, 'builder-plans');
+    await phone.tap('Options for Home Strength');
+    await capture(phone, 'builder-plan-menu');
+    await phone.tap('Archive');
+    await capture(phone, 'builder-archive');
+    await phone.tap('Cancel');
+    await phone.openTab('Workouts');
+    await capture(phone, 'builder-workouts');
+    await phone.openTab('Exercises');
+    await phone.getByRole('radio', /^Built-in/).click();
+    await phone.setAirplaneMode(true);
+    await capture(phone, 'builder-exercises-offline');
+});
+
+test('builder of a new coach', async ({ server, openPhone, capture }) => {
+    const phone = await openPhone(await server.createCoach());
+    await openBuilder(phone, 'Plans');
+    await capture(phone, 'builder-empty');
+    await phone.tap('New plan');
+    await phone.tap('Save');
+    await capture(phone, 'plan-editor-empty');
+    await phone.tap('Back');
+    await phone.openTab('Workouts');
+    await phone.tap('New workout');
+    await capture(phone, 'workout-editor-empty');
+});
+
+test('exercise editor', async ({ demoUsers, openPhone, capture }) => {
+    const phone = await openPhone(demoUsers.theo);
+    await openBuilder(phone, 'Exercises');
+    await phone.tap(/^Hardstyle swing/);
+    await capture(phone, 'exercise-editor');
+    await phone.tap('Remove video');
+    await phone.page.route('**/media', () => {}, { times: 1 });
+    await chooseVideo(phone);
+    await phone.tap('Save');
+    await capture(phone, 'exercise-editor-uploading');
+    await phone.tap('Cancel upload');
+    await chooseVideo(phone, { name: 'notes.mp4', mimeType: 'video/mp4', buffer: Buffer.from('notes') });
+    await capture(phone, 'exercise-editor-refused');
+    await scrollToEnd(phone);
+    await capture(phone, 'exercise-editor-end');
+});
+
+test('workout editor', async ({ demoUsers, openPhone, capture }) => {
+    const phone = await openPhone(demoUsers.theo);
+    await openBuilder(phone, 'Workouts');
+    await phone.tap(/^Legs & Core/);
+    await capture(phone, 'workout-editor');
+    await dragBlock(phone, 1, 60);
+    await capture(phone, 'workout-editor-dragging');
+    await phone.page.mouse.up();
+    await phone.tap(/^Goblet squat/);
+    await capture(phone, 'workout-editor-block');
+    await phone.tap('Options for Goblet squat');
+    await capture(phone, 'workout-editor-block-menu');
+    await phone.tap('Swap exercise');
+    await capture(phone, 'exercise-picker');
+    await phone.relaunch();
+    await openBuilder(phone, 'Workouts');
+    await phone.tap(/^Swing Ladder/);
+    await capture(phone, 'workout-editor-circuit');
+});
+
+test('plan editor', async ({ demoUsers, openPhone, capture }) => {
+    const phone = await openPhone(demoUsers.theo);
+    await openBuilder(phone, 'Plans');
+    await phone.tap(/^Home Strength/);
+    await getPlanDay(phone, 3, 3).click();
+    await capture(phone, 'plan-editor');
+    await phone.tap('All workouts');
+    await capture(phone, 'workout-picker');
+    await phone.tap(/^Swing Ladder/);
+    await phone.tap('Copy week');
+    await capture(phone, 'plan-editor-copy-week');
+    await phone.tap('Close');
+    await scrollToEnd(phone);
+    await capture(phone, 'plan-editor-end');
+    await phone.tap('Save');
+    await capture(phone, 'plan-editor-in-use');
+    await phone.relaunch();
+    await openBuilder(phone, 'Plans');
+    await phone.getByRole('radio', /^Built-in/).click();
+    await phone.tap(/^Dumbbell Strength/);
+    await phone.tap(/^Duplicate and edit/);
+    await capture(phone, 'plan-editor-copy');
+});
+
+test('customizing a plan', async ({ demoUsers, openPhone, capture }) => {
+    const phone = await openPhone(demoUsers.theo);
+    await phone.tap(/^Nora/);
+    await phone.tap('Customize');
+    await capture(phone, 'plan-editor-client');
+    await phone.tap('Back');
+    await phone.setAirplaneMode(true);
+    await phone.tap('Customize');
+    await capture(phone, 'plan-editor-client-offline');
+});
