@@ -9,7 +9,8 @@ import Row from '../Row';
 
 const LINE_HEIGHT = typography.body.lineHeight;
 const VERTICAL_PADDING = 11;
-const MAX_LINE_COUNT = 6;
+
+const getInputHeight = lineCount => lineCount * LINE_HEIGHT + 2 * (VERTICAL_PADDING + 1);
 
 /**
  * The bar at the bottom of a thread or a post. It grows to six lines, and keeps its text as a draft.
@@ -67,7 +68,11 @@ const MessageInput = ({ draftId, label, validate, onSend, onChange, attachment, 
                     maxFontSizeMultiplier={2}
                     value={text}
                     onChangeText={handleChange}
-                    style={[styles.input, error && styles.invalidInput]}
+                    style={[
+                        styles.input,
+                        (attachment || error) && styles.shortInput,
+                        error && styles.invalidInput,
+                    ]}
                 />
                 <IconButton
                     icon="arrow-up"
@@ -97,7 +102,7 @@ const createStyles = ({ colors }) =>
             flex: 1,
             minWidth: 0,
             minHeight: sizes.touchTarget,
-            maxHeight: MAX_LINE_COUNT * LINE_HEIGHT + 2 * (VERTICAL_PADDING + 1),
+            maxHeight: getInputHeight(6),
             paddingHorizontal: spacing.lg,
             paddingTop: VERTICAL_PADDING,
             paddingBottom: VERTICAL_PADDING,
@@ -111,6 +116,8 @@ const createStyles = ({ colors }) =>
             outlineWidth: 0,
             outlineStyle: 'solid',
         },
+        // Leaves room for what shows above the input, on a small phone with the keyboard open.
+        shortInput: { maxHeight: getInputHeight(3) },
         invalidInput: { borderColor: colors.danger },
     });
 

@@ -12,9 +12,9 @@ import EmptyState from '../EmptyState';
 import ErrorState from '../ErrorState';
 import FailedWriteCard from '../FailedWriteCard';
 import ScreenScrollView from '../ScreenScrollView';
-import Skeleton from '../Skeleton';
 import MessageBubble from './MessageBubble';
 import PageLoader from './PageLoader';
+import ThreadSkeleton from './ThreadSkeleton';
 import TypingIndicator from './TypingIndicator';
 
 const getRowKey = ({ message }) => `${message.senderId}:${message.clientId}`;
@@ -24,7 +24,7 @@ const EmptyThread = ({ history, partnerName }) => {
         return <ErrorState onRetry={history.refetch} />;
     }
     return history.isIncomplete ? (
-        <Skeleton />
+        <ThreadSkeleton />
     ) : (
         <EmptyState
             icon="chatbubbles-outline"

@@ -24,7 +24,7 @@ const AttachmentPreview = ({ file, sharedLog, onRemove }) => {
         <Card isFlush>
             <ListRow
                 title="Photo"
-                subtitle="Add a note, or send it as it is"
+                subtitle="A note is optional"
                 leading={<AttachedImage file={file} label="Attached photo" style={styles.thumbnail} />}
                 action={removeButton}
             />

@@ -32,11 +32,7 @@ const ThreadRow = ({ thread }) => {
             <UserAvatar name={partnerName} size={48} />
             <View style={styles.lines}>
                 <Row isSpread>
-                    <AppText
-                        variant={isUnread ? 'heading' : 'bodyStrong'}
-                        numberOfLines={1}
-                        style={styles.text}
-                    >
+                    <AppText variant="heading" numberOfLines={1} style={styles.text}>
                         {partnerName}
                     </AppText>
                     {lastMessage && (

@@ -18,7 +18,7 @@ const MESSAGES_BY_CLIENT = {
         ['nora', 14, 'Got all 10 reps at 20 kg!', { svg: TRAINING_CORNER_SVG }],
         ['theo', 12, 'That’s a new best, Nora. How did your knees feel?'],
         ['nora', 10, 'No pain at all. The last two were slow, but I kept my depth.'],
-        ['theo', 8, 'Perfect. Stay at 20 kg next time 💪', { isUnread: true }],
+        ['theo', 8, 'Perfect. Stay at 20 kg next time.', { isUnread: true }],
     ],
     priya: [
         ['theo', DAY + HOUR, 'How are the morning sessions going?'],
