@@ -1,48 +1,45 @@
 import { useSelector } from 'react-redux';
 import { selectUnits } from '../../src/store/account/selectors';
-import { formatDuration } from '../../src/utils/format';
+import { describeBest, formatEffort, listLogStats } from '../../src/utils/logFormat';
 import { formatBestValue } from '../../src/utils/trainingFormat';
-import Card from '../Card';
-import CommentRow from '../comments/CommentRow';
+import AppText from '../AppText';
+import BadgeIcon from '../badges/BadgeIcon';
 import LogComments from '../comments/LogComments';
+import LogPills from '../history/LogPills';
 import LogSetList from '../history/LogSetList';
 import IconTile from '../IconTile';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
-import Notice from '../Notice';
 import StatRow from '../StatRow';
 
-const describeBest = (best, units) =>
-    `New best: ${formatBestValue(best, units)}, up from ${formatBestValue({ ...best, value: best.previousValue }, units)}`;
+const describePreviousBest = ({ metric, previousValue }, units) =>
+    previousValue
+        ? `New best, up from ${formatBestValue({ metric, value: previousValue }, units)}`
+        : 'New best';
 
-const ClientLogContent = ({ log, clientName }) => {
+const ClientLogContent = ({ log }) => {
     const units = useSelector(selectUnits);
-    const stats = [
-        { value: formatDuration(log.durationSec), label: 'Time' },
-        { value: log.sets.length, label: 'Sets' },
-        { value: log.effort ?? '–', unit: log.effort && 'of 10', label: 'Effort' },
-    ];
+    const hasFeedback = Boolean(log.effort || log.note);
     return (
         <>
-            <StatRow stats={stats} />
-            <Notice
-                tone="accent"
-                icon="timer-outline"
-                message={log.shortenedToMinutes && `Short on time: cut to ${log.shortenedToMinutes} min`}
-            />
-            {Boolean(log.note) && (
-                <Card>
-                    <CommentRow authorName={clientName} detail="noted" text={log.note} />
-                </Card>
-            )}
-            {log.bests.length > 0 && (
+            <LogPills log={log} />
+            <StatRow stats={listLogStats(log, units)} />
+            {(hasFeedback || log.bests.length > 0) && (
                 <ListCard>
+                    {hasFeedback && (
+                        <ListRow
+                            title={log.effort ? `Effort ${formatEffort(log.effort)}` : 'Note'}
+                            leading={<IconTile icon="speedometer-outline" />}
+                        >
+                            {Boolean(log.note) && <AppText color="onSurfaceVariant">“{log.note}”</AppText>}
+                        </ListRow>
+                    )}
                     {log.bests.map(best => (
                         <ListRow
                             key={best.id}
-                            title={best.title}
-                            subtitle={describeBest(best, units)}
-                            leading={<IconTile icon="trophy-outline" tone="warning" />}
+                            title={describeBest(best, units).headline}
+                            subtitle={describePreviousBest(best, units)}
+                            leading={<BadgeIcon kind="personalBest" size={40} />}
                         />
                     ))}
                 </ListCard>

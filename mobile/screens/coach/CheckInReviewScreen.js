@@ -5,7 +5,6 @@ import EmptyState from '../../components/EmptyState';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
-import Skeleton from '../../components/Skeleton';
 import StackHeader from '../../components/StackHeader';
 import { useUnreviewedCheckInsQuery } from '../../src/store/coaching/checkInQueries';
 import { formatCount, joinDetails } from '../../src/utils/format';
@@ -13,14 +12,11 @@ import { formatCount, joinDetails } from '../../src/utils/format';
 /** Steps through the unreviewed check-ins, oldest first. `checkInId` or `clientId` chooses the first one. */
 const CheckInReviewScreen = ({ navigation, route }) => {
     const { checkInId, clientId } = route.params ?? {};
-    // A refetch on return to the app could replace the check-in that the coach is replying to.
-    const query = useUnreviewedCheckInsQuery(undefined, { refetchOnFocus: false, refetchOnReconnect: false });
+    const query = useUnreviewedCheckInsQuery();
     const [reviewedIds, setReviewedIds] = useState([]);
     const [skippedIds, setSkippedIds] = useState([]);
 
-    // The cached queue may lack the requested check-in, so the first one waits for the response.
-    const isAwaitingQueue = query.isFetching && reviewedIds.length === 0;
-    const queue = (isAwaitingQueue ? [] : (query.currentData ?? [])).filter(
+    const queue = (query.currentData ?? []).filter(
         ({ id }) => !reviewedIds.includes(id) && !skippedIds.includes(id),
     );
     const checkIn = queue.find(({ id, userId }) => id === checkInId || userId === clientId) ?? queue[0];
@@ -61,7 +57,7 @@ const CheckInReviewScreen = ({ navigation, route }) => {
                 />
             ) : (
                 <ScreenScrollView>
-                    {isAwaitingQueue ? <Skeleton /> : <QueryContent query={query}>{renderEnd}</QueryContent>}
+                    <QueryContent query={query}>{renderEnd}</QueryContent>
                 </ScreenScrollView>
             )}
         </Screen>

@@ -26,7 +26,7 @@ const ClientLogScreen = ({ route }) => {
             <ScreenScrollView refresh={refresh}>
                 <OfflineBanner message="This may be out of date." />
                 <QueryContent query={query} skeleton={<Skeleton rowCount={6} />}>
-                    {() => <ClientLogContent log={log} clientName={clientName} />}
+                    {() => <ClientLogContent log={log} />}
                 </QueryContent>
             </ScreenScrollView>
         </Screen>

@@ -15,6 +15,8 @@ const checkInApi = remoteApi.enhanceEndpoints({ addTagTypes: ['UnreviewedCheckIn
         unreviewedCheckIns: build.query({
             query: () => listUnreviewedCheckIns,
             providesTags: ['UnreviewedCheckIns'],
+            // A cached queue would offer check-ins that have been reviewed since.
+            keepUnusedDataFor: 0,
         }),
         reviewCheckIn: build.mutation({
             query: review => () => reviewCheckIn(review),
