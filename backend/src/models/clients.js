@@ -4,11 +4,12 @@ import { queryRow, queryRows } from './database.js';
 
 const RECENT_BEST_DAY_COUNT = 7;
 
-const HAS_BEST = sql`EXISTS (SELECT FROM badges WHERE log_id = logs.id)`;
+// With EXISTS in place of LIMIT 1, the planner hashes the whole badges table.
+const LOG_KIND = sql`coalesce((SELECT 'personalBest' FROM badges WHERE log_id = logs.id LIMIT 1), 'log')`;
 
 // Each branch reads one index entry. Imported records are not activity.
 const LAST_ACTIVITY = sql`
-    (SELECT CASE WHEN ${HAS_BEST} THEN 'personalBest' ELSE 'log' END AS kind, title,
+    (SELECT ${LOG_KIND} AS kind, title,
             started_at + make_interval(secs => duration_sec) AS occurred_at
         FROM logs WHERE user_id = users.id AND source = 'manual' ORDER BY started_at DESC LIMIT 1)
     UNION ALL

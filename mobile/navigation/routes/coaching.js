@@ -11,6 +11,7 @@ export default {
         ClientLog: () => require('../../screens/coach/ClientLogScreen').default,
         ClientBests: () => require('../../screens/coach/ClientBestsScreen').default,
         ClientSchedule: () => require('../../screens/coach/ClientScheduleScreen').default,
+        ClientActivity: () => require('../../screens/coach/ClientActivityScreen').default,
         ClientNote: () => require('../../screens/coach/ClientNoteScreen').default,
         ClientCheckIns: () => require('../../screens/coach/ClientCheckInsScreen').default,
     },
