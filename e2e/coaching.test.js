@@ -16,6 +16,13 @@ const openClientDetail = async (openPhone, coach) => {
     return phone;
 };
 
+const fillCheckIn = async phone => {
+    await phone.tap('Check in');
+    await phone.getByRole('radio', '4, Good').click();
+    await phone.getByRole('radio', '5, Fully').click();
+    await phone.fill('Weight', '72,4');
+};
+
 test('a coach assigns one plan to every client in one action', async ({ server, openPhone }) => {
     const { coach } = await createCoachAndClient(server);
     await server.createClient({ coach, displayName: 'Priya' });
@@ -64,11 +71,8 @@ test('a regenerated connect code replaces the old one', async ({ server, openPho
 test('a check-in written offline reaches the coach once online', async ({ server, openPhone }) => {
     const { coach, client } = await createCoachAndClient(server);
     const phone = await openPhone(client);
-    await phone.tap('Check in');
+    await fillCheckIn(phone);
     await phone.setAirplaneMode(true);
-    await phone.getByRole('radio', '4, Good').click();
-    await phone.getByRole('radio', '5, Fully').click();
-    await phone.fill('Weight', '72,4');
     await phone.tap('Send check-in');
     await expect(phone.getText('Pending')).toBeVisible();
 
@@ -78,6 +82,18 @@ test('a check-in written offline reaches the coach once online', async ({ server
     expect(await listItems(coach, '/unreviewed-check-ins')).toMatchObject([
         { energy: 4, adherence: 5, weightKg: 72.4 },
     ]);
+});
+
+test('the weight of a check-in is also a measurement', async ({ server, openPhone }) => {
+    const { client } = await createCoachAndClient(server);
+    const phone = await openPhone(client);
+
+    await fillCheckIn(phone);
+    await phone.tap('Send check-in');
+
+    await expect
+        .poll(() => listItems(client, '/measurements'))
+        .toMatchObject([{ type: 'weight', value: 72.4 }]);
 });
 
 test('a reply moves the coach straight to the next check-in', async ({ server, openPhone }) => {
@@ -163,7 +179,7 @@ test('Customize opens the running plan of that client', async ({ server, openPho
 
     await phone.tap('Customize');
 
-    await expect(phone.getByRole('button', /^Week 1, day 1/)).toBeVisible();
+    await expect(phone.getByRole('radio', /^Week 1, day 1/)).toBeVisible();
 });
 
 test('disconnecting removes the client from the dashboard', async ({ server, openPhone }) => {

@@ -66,6 +66,7 @@ const CheckInFormScreen = ({ route }) => {
                 <TextField
                     label="Weight"
                     isOptional
+                    hint="Also added to your measurements"
                     inputMode="decimal"
                     suffix={getUnitLabel('mass', units)}
                     {...form.getFieldProps('weightKg')}
