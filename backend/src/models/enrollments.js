@@ -19,9 +19,11 @@ export const enrollmentTable = defineUserTable({
     sortField: 'createdAt',
 });
 
+/** A copy of the plan that was customized for the user counts as the plan. */
 export const listOpenEnrollments = (database, userId, planId) =>
     enrollmentTable.listAll(database, userId, {
-        condition: sql`plan_id = ${planId} AND status <> 'completed'`,
+        condition: sql`status <> 'completed'
+            AND plan_id IN (SELECT id FROM plans WHERE id = ${planId} OR source_plan_id = ${planId})`,
     });
 
 export const listCurrentEnrollments = (database, userId) =>
