@@ -80,7 +80,6 @@ export default {
     splitJump: {
         moveSeconds: 0.22,
         hasFists: true,
-        stillIndex: 0,
         poses: alternateSides([
             holdPose(LUNGE, 0.25),
             SPLIT_TAKE_OFF,

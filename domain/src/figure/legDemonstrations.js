@@ -67,7 +67,7 @@ export default {
         furniture: { kind: 'wall', x: -54.5, direction: 1 },
         poses: [{ ...WALL_SIT, root: [-43, -79], nearArm: aimArm(84, 72) }, holdPose(WALL_SIT, 4)],
     },
-    splitSquat: { moveSeconds: 1.2, hasFists: true, poses: [SPLIT_STANCE, LUNGE] },
+    splitSquat: { stillIndex: 0, moveSeconds: 1.2, hasFists: true, poses: [SPLIT_STANCE, LUNGE] },
     reverseLunge: { moveSeconds: 0.7, hasFists: true, stillIndex: 2, poses: listLungePoses(0) },
     forwardLunge: { moveSeconds: 0.7, hasFists: true, stillIndex: 6, poses: listLungePoses(-104.5) },
     stepUp: {

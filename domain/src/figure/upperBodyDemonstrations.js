@@ -41,9 +41,9 @@ export default {
     }),
     pushUp: definePushUp(plantHand(125), leanOnToes(18.4), leanOnToes(3.5)),
     pikePushUp: definePushUp(
-        plantHand(105),
-        { ...leanOnToes(58, 42), torso: aimTorso(47, 47, 50) },
-        { ...leanOnToes(41, 58), torso: aimTorso(42, 42, 38) },
+        plantHand(92),
+        { ...leanOnToes(63.5, 42), torso: aimTorso(54, 54, 50) },
+        { ...leanOnToes(43, 58), torso: aimTorso(42, 42, 38) },
     ),
     declinePushUp: definePushUp(plantHand(127), leanFromSeat(0), leanFromSeat(-11), {
         furniture: { kind: 'chair', x: 14, direction: 1 },

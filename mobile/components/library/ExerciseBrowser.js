@@ -17,6 +17,9 @@ const NO_FILTERS = { query: '', category: null, equipment: null };
 // In rows. Each card is a drawing, so the list mounts little more than what is on screen.
 const VIRTUALIZATION_PROPS = { initialNumToRender: 4, maxToRenderPerBatch: 2, windowSize: 3 };
 
+// Cards hold no state, so a search updates the mounted ones instead of replacing them.
+const getKeyByIndex = (_exercise, index) => String(index);
+
 /** A screen body: `header`, then search, filters and a grid of the exercises that are not archived. */
 const ExerciseBrowser = ({ onSelect, header }) => {
     const index = useSelector(selectExerciseIndex);
@@ -32,6 +35,7 @@ const ExerciseBrowser = ({ onSelect, header }) => {
             {...VIRTUALIZATION_PROPS}
             refresh={useRefresh()}
             data={exercises}
+            keyExtractor={getKeyByIndex}
             numColumns={2}
             columnWrapperStyle={styles.row}
             keyboardDismissMode="on-drag"

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectExerciseById } from '../../src/store/training/selectors';
@@ -15,6 +16,16 @@ const CATEGORY_ICONS = {
 const VIDEO_ICON = { name: 'play-circle' };
 const MAX_ICON_SIZE = 44;
 
+/** Draws after the text around it, so that a list answers input first. It hides while it is out of date. */
+const DeferredFigure = ({ demonstrationKey }) => {
+    const drawnKey = useDeferredValue(demonstrationKey, null);
+    return (
+        <View style={[styles.figure, drawnKey !== demonstrationKey && styles.hidden]}>
+            <Figure demonstrationKey={drawnKey} style={StyleSheet.absoluteFill} />
+        </View>
+    );
+};
+
 /** A still frame of the exercise, or an icon when it has no demonstration or is unknown. */
 const ExerciseThumbnail = ({ exerciseId, style }) => {
     const exercise = useSelector(state => selectExerciseById(state, exerciseId));
@@ -23,7 +34,7 @@ const ExerciseThumbnail = ({ exerciseId, style }) => {
         <View aria-hidden style={thumbnailStyle}>
             <CategoryGradient category={exercise?.category} />
             {hasDemonstration(exercise?.demonstrationKey) ? (
-                <Figure demonstrationKey={exercise.demonstrationKey} style={styles.figure} />
+                <DeferredFigure demonstrationKey={exercise.demonstrationKey} />
             ) : (
                 <AppIcon
                     {...CATEGORY_ICONS[exercise?.category ?? 'strength']}
@@ -48,6 +59,7 @@ const styles = StyleSheet.create({
         borderRadius: radii.thumbnail,
     },
     figure: { position: 'absolute', top: '6%', right: '8%', bottom: '8%', left: '8%' },
+    hidden: { opacity: 0 },
     icon: { position: 'absolute' },
 });
 
