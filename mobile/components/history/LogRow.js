@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectToday } from '../../src/store/environment';
 import { selectLogBadges } from '../../src/store/training/logSelectors';
 import { selectWorkoutById } from '../../src/store/training/selectors';
 import { spacing } from '../../src/theme';
-import { formatCount, formatDay, formatDuration, joinDetails } from '../../src/utils/format';
+import { formatCount, formatDate, joinDetails } from '../../src/utils/format';
+import { toWholeMinutes } from '../../src/utils/logFormat';
 import { getCoverExerciseId } from '../../src/utils/trainingFormat';
 import IconTile from '../IconTile';
 import ExerciseThumbnail from '../library/ExerciseThumbnail';
@@ -14,7 +14,6 @@ import LogPills from './LogPills';
 
 const LogRow = ({ log }) => {
     const navigation = useNavigation();
-    const today = useSelector(selectToday);
     const bestCount = useSelector(state => selectLogBadges(state, log.id).length);
     const exerciseId = useSelector(
         state => getCoverExerciseId(selectWorkoutById(state, log.workoutId)) ?? log.sets[0]?.exerciseId,
@@ -23,8 +22,8 @@ const LogRow = ({ log }) => {
         <ListRow
             title={log.title}
             subtitle={joinDetails(
-                formatDay(log.date, today),
-                formatDuration(log.durationSec),
+                formatDate(log.date, 'ddd D MMM'),
+                `${toWholeMinutes(log.durationSec)} min`,
                 log.sets.length > 0 && formatCount(log.sets.length, 'set'),
             )}
             leading={

@@ -2,6 +2,7 @@ import { BLOCK_ROUNDS_RANGE } from '@matside/domain/library';
 import { MAX_SET_COUNT } from '@matside/domain/logs';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import useSessionChange from '../../src/hooks/useSessionChange';
 import { setCuesMuted } from '../../src/store/player/actions';
@@ -17,10 +18,11 @@ import { countSessionSets } from '../../src/store/player/steps';
 import { isRestTimer, isRunning } from '../../src/store/player/timer';
 import { getSetNoun } from '../../src/utils/playerFormat';
 import BottomSheet from '../BottomSheet';
-import Chip from '../Chip';
-import Row from '../Row';
+import Card from '../Card';
+import UserThemeProvider from '../UserThemeProvider';
 import BlockListSheet from './BlockListSheet';
 import SetTable from './SetTable';
+import ToolbarButton from './ToolbarButton';
 
 const selectOptions = state => {
     const session = selectWorkoutSession(state);
@@ -64,7 +66,7 @@ const BlockActions = ({ isFollowingVideo, onToggleVideo }) => {
         },
         { label: 'All exercises', icon: 'list', onPress: () => setIsBlockListOpen(true) },
         format === 'emom' && {
-            label: 'How to do it',
+            label: 'How to',
             icon: 'information-circle-outline',
             onPress: () => navigation.navigate('ExerciseDetail', { exerciseId }),
         },
@@ -84,18 +86,25 @@ const BlockActions = ({ isFollowingVideo, onToggleVideo }) => {
         return null;
     }
     return (
-        <Row isWrapping>
+        <Card isFlush style={styles.toolbar}>
             {actions.map(action => (
-                <Chip key={action.label} role="button" {...action} />
+                <ToolbarButton key={action.label} {...action} />
             ))}
-            {isBlockListOpen && <BlockListSheet onClose={() => setIsBlockListOpen(false)} />}
-            {editedBlockIndex !== null && (
-                <BottomSheet title="Reps, time and weight" onClose={() => setEditedBlockIndex(null)}>
-                    <SetTable blockIndex={editedBlockIndex} />
-                </BottomSheet>
-            )}
-        </Row>
+            {/* A sheet's content has the user's theme, so its frame must not take an interval block's dark one. */}
+            <UserThemeProvider>
+                {isBlockListOpen && <BlockListSheet onClose={() => setIsBlockListOpen(false)} />}
+                {editedBlockIndex !== null && (
+                    <BottomSheet title="Reps, time and weight" onClose={() => setEditedBlockIndex(null)}>
+                        <SetTable blockIndex={editedBlockIndex} />
+                    </BottomSheet>
+                )}
+            </UserThemeProvider>
+        </Card>
     );
 };
+
+const styles = StyleSheet.create({
+    toolbar: { flexDirection: 'row' },
+});
 
 export default BlockActions;

@@ -6,6 +6,9 @@ import { spacing } from '../../src/theme';
 import LinearProgress from '../LinearProgress';
 import Row from '../Row';
 
+// Marks the current block before its first set is done.
+const MIN_CURRENT_FRACTION = 0.12;
+
 const Segment = ({ blockIndex, isCurrent }) => {
     const fraction = useSelector(state => {
         const block = selectBlock(state, blockIndex);
@@ -13,7 +16,7 @@ const Segment = ({ blockIndex, isCurrent }) => {
     });
     return (
         <LinearProgress
-            fraction={isCurrent ? Math.max(fraction, 0.06) : fraction}
+            fraction={isCurrent ? Math.max(fraction, MIN_CURRENT_FRACTION) : fraction}
             height={4}
             trackColor="border"
             style={styles.segment}

@@ -7,6 +7,7 @@ import { getPhaseMillisecondsLeft, isRestTimer, listIntervalPhases } from '../..
 import { spacing, typography } from '../../src/theme';
 import { capitalize, formatDuration } from '../../src/utils/format';
 import { getSetNoun } from '../../src/utils/playerFormat';
+import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import LinearProgress from '../LinearProgress';
 import Row from '../Row';
@@ -77,10 +78,19 @@ const IntervalTimer = () => {
                         {mutedTitle}
                     </AppText>
                 </AppText>
-                <Digits text={formatDuration(secondsLeft)} />
+                {phase ? (
+                    <Digits text={formatDuration(secondsLeft)} />
+                ) : (
+                    <AppIcon
+                        name={block.isSkipped ? 'play-skip-forward-circle' : 'checkmark-circle'}
+                        size={96}
+                        color="success"
+                        style={styles.endIcon}
+                    />
+                )}
             </View>
             <LinearProgress
-                fraction={phase ? secondsLeft / phase.seconds : 0}
+                fraction={phase ? secondsLeft / phase.seconds : 1}
                 tone={phase?.kind === 'work' ? 'accent' : 'success'}
                 height={16}
             />
@@ -104,6 +114,7 @@ const IntervalTimer = () => {
 
 const styles = StyleSheet.create({
     timer: { flexGrow: 1, gap: spacing.md },
+    endIcon: { alignSelf: 'center' },
     clock: { flexGrow: 1, justifyContent: 'center' },
 });
 

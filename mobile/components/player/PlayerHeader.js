@@ -12,6 +12,7 @@ import ActionSheet from '../ActionSheet';
 import AppText from '../AppText';
 import LinkButton from '../LinkButton';
 import StackHeader from '../StackHeader';
+import UserThemeProvider from '../UserThemeProvider';
 
 const ElapsedTime = () => {
     const stopwatch = useSelector(state => selectWorkoutSession(state).stopwatch);
@@ -55,11 +56,13 @@ const PlayerHeader = ({ onFinish }) => {
                 trailing={<LinkButton label="Finish" onPress={onFinish} style={styles.finish} />}
             />
             {isMenuOpen && (
-                <ActionSheet
-                    title="Leave this workout?"
-                    actions={actions}
-                    onClose={() => setIsMenuOpen(false)}
-                />
+                <UserThemeProvider>
+                    <ActionSheet
+                        title="Leave this workout?"
+                        actions={actions}
+                        onClose={() => setIsMenuOpen(false)}
+                    />
+                </UserThemeProvider>
             )}
         </>
     );

@@ -8,14 +8,14 @@ import VideoPlayer from '../media/VideoPlayer';
 // What the rest of the screen needs, so that the active set or the clock shows without scrolling.
 const RESERVED_HEIGHTS = { sets: 440, intervals: 470 };
 const HEIGHT_SHARES = { sets: 0.55, intervals: 0.46 };
-const MIN_HEIGHT = 116;
+const MIN_HEIGHTS = { sets: 116, intervals: 88 };
 
 /** The demonstration of the current exercise or, with `videoKey`, the workout's follow-along video. */
 const PlayerMedia = ({ videoKey, isInterval }) => {
     const exerciseId = useSelector(state => selectBlock(state).exerciseId);
     const layout = isInterval ? 'intervals' : 'sets';
     const freeHeight = useWindowDimensions().height - RESERVED_HEIGHTS[layout];
-    const height = Math.max(MIN_HEIGHT, freeHeight * HEIGHT_SHARES[layout]);
+    const height = Math.max(MIN_HEIGHTS[layout], freeHeight * HEIGHT_SHARES[layout]);
     return videoKey ? (
         <VideoPlayer mediaKey={videoKey} isFollowAlong style={[styles.media, styles.video]} />
     ) : (

@@ -1,8 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useClockSeconds from '../../src/hooks/useClockSeconds';
 import useSessionChange from '../../src/hooks/useSessionChange';
-import { selectBlock } from '../../src/store/player/selectors';
 import { extendRest, skipPhase } from '../../src/store/player/sessionChanges';
 import { getPhaseMillisecondsLeft } from '../../src/store/player/timer';
 import { AppThemeContext, spacing, themes } from '../../src/theme';
@@ -14,11 +12,13 @@ import LinearProgress from '../LinearProgress';
 import Row from '../Row';
 
 const EXTENSION_SECONDS = 15;
+const MIN_FULL_LABEL_WIDTH = 360;
 
 const RestTimer = ({ timer }) => {
     const changeSession = useSessionChange();
-    const [{ blockIndex, setIndex, seconds }] = timer.phases;
-    const exerciseName = useSelector(state => selectBlock(state, blockIndex).exerciseName);
+    const [{ setIndex, seconds }] = timer.phases;
+    const { width, fontScale } = useWindowDimensions();
+    const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH;
     const secondsLeft = useClockSeconds(now => Math.ceil(getPhaseMillisecondsLeft(timer, now) / 1000));
     return (
         <AppThemeContext value={themes.dark}>
@@ -31,7 +31,7 @@ const RestTimer = ({ timer }) => {
                             numberOfLines={1}
                             maxFontSizeMultiplier={1.2}
                         >
-                            {`Rest before ${setIndex === 0 ? exerciseName : `set ${setIndex + 1}`}`}
+                            {isNarrow ? 'Rest' : `Rest before set ${setIndex + 1}`}
                         </AppText>
                         <AppText role="timer" variant="display" style={styles.digits}>
                             {formatDuration(secondsLeft)}

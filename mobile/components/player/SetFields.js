@@ -70,12 +70,12 @@ const SetFields = ({
     </View>
 );
 
-export const COLUMN_GAP = 6;
+export const COLUMN_GAP = spacing.xs;
 
 export const columnStyles = StyleSheet.create({
-    number: { width: 32, textAlign: 'center' },
+    number: { width: 26, textAlign: 'center' },
     detail: { flex: 1 },
-    action: { width: 52, alignItems: 'center' },
+    action: { width: 48, alignItems: 'center' },
 });
 
 const styles = StyleSheet.create({

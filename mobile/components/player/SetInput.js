@@ -38,7 +38,7 @@ const SetInput = ({ label, value, variant = 'upcoming', isInvalid, onChange, onF
     );
 };
 
-export const SET_INPUT_WIDTH = 62;
+export const SET_INPUT_WIDTH = 58;
 
 const createStyles = ({ colors }) =>
     StyleSheet.create({

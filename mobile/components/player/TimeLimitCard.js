@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../src/theme';
 import AppText from '../AppText';
 import Card from '../Card';
-import Chip from '../Chip';
 import IconTile from '../IconTile';
 import Row from '../Row';
+import SegmentedControl from '../SegmentedControl';
 
 const MINUTE_LIMITS = [10, 15, 20];
+const FULL_OPTION = { value: null, label: 'Full' };
 
 const describeChoice = (limit, estimatedMinutes) => {
     if (limit === null) {
@@ -34,16 +35,11 @@ const TimeLimitCard = ({ fullMinutes, estimatedMinutes, value, onChange }) => {
                     </AppText>
                 </View>
             </Row>
-            <Row isWrapping role="radiogroup" aria-label="Time available" gap={6}>
-                {[...limits, null].map(limit => (
-                    <Chip
-                        key={limit ?? 'full'}
-                        label={limit ? `${limit} min` : 'Full'}
-                        isSelected={limit === value}
-                        onPress={() => onChange(limit)}
-                    />
-                ))}
-            </Row>
+            <SegmentedControl
+                options={[...limits.map(limit => ({ value: limit, label: `${limit} min` })), FULL_OPTION]}
+                value={value}
+                onChange={onChange}
+            />
         </Card>
     );
 };

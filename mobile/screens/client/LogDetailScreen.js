@@ -14,6 +14,7 @@ import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
+import SectionHeader from '../../components/SectionHeader';
 import StackHeader from '../../components/StackHeader';
 import StatRow from '../../components/StatRow';
 import useConfirmation from '../../src/hooks/useConfirmation';
@@ -108,8 +109,9 @@ const LogDetailScreen = ({ navigation, route: { params } }) => {
                 <StatRow stats={listLogStats(log, units)} />
                 {badges.length > 0 && <BestList badges={badges} units={units} />}
                 <EffortCard log={log} />
-                <LogSetList log={log} units={units} />
                 <LogComments logId={log.id} />
+                {log.sets.length > 0 && <SectionHeader title="Sets" />}
+                <LogSetList log={log} units={units} />
             </ScreenScrollView>
             {isMenuOpen && (
                 <ActionSheet title={log.title} actions={actions} onClose={() => setIsMenuOpen(false)} />

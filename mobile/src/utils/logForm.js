@@ -4,6 +4,7 @@ import { parseInteger } from '@matside/domain/numbers';
 import { toLocalDateTime, toTimestamp } from '@matside/domain/timezones';
 import { checkIntegerRange } from '@matside/domain/validation';
 import { v4 as generateUuid } from 'uuid';
+import { toWholeMinutes } from './logFormat';
 import { parseSetTexts, toSetTexts } from './setInput';
 
 const DURATION_MINUTES_RANGE = { min: 1, max: DURATION_SECONDS_RANGE.max / 60 };
@@ -37,7 +38,7 @@ export const createExerciseRow = (exercise, lastPerformance, units) => {
     return createSetRow({ exerciseId: exercise.id, exerciseName: exercise.name, ...values }, units);
 };
 
-const toMinutesText = durationSec => String(Math.max(1, Math.round(durationSec / 60)));
+const toMinutesText = durationSec => String(toWholeMinutes(durationSec));
 
 // A log keeps the date that it was recorded on, whatever the time zone is now.
 const getStart = (log, timezone) => {

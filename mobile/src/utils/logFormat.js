@@ -19,6 +19,8 @@ const EFFORT_LABELS = [
 /** "7 of 10 · Hard". */
 export const formatEffort = effort => `${effort} of 10 · ${EFFORT_LABELS[effort - 1]}`;
 
+export const toWholeMinutes = durationSec => Math.max(1, Math.round(durationSec / 60));
+
 /** Groups sets by exercise and block, in the order in which each group first appears. */
 export const groupSets = sets => {
     const groupsByKey = new Map();

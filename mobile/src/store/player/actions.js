@@ -44,8 +44,8 @@ export const changeWorkoutSession =
 export const discardWorkoutSession =
     () =>
     async (dispatch, _getState, { services }) => {
+        services.pushGateway.cancelTimerCues();
         await dispatch(setDeviceValue(SESSION_KEY, null));
-        await services.pushGateway.cancelTimerCues();
     };
 
 /** Queues the log of the sets that are done, ends the session, and resolves to the log's id. */
