@@ -1,0 +1,198 @@
+import { fileURLToPath } from 'node:url';
+import { storeMediaFile } from '../backend/src/services/media.js';
+import { addExercise, listItems } from '../backend/tests/support/training.js';
+import { expect, test } from './support/fixtures.js';
+import { logSets, openPlayer, scheduleWorkout, SQUAT, waitForWorkoutLog } from './support/player.js';
+
+const ONE_SQUAT = { ...SQUAT, sets: 1 };
+const VIDEO_PATH = fileURLToPath(new URL('../backend/dev/demo/sampleVideo.mp4', import.meta.url));
+
+const finishEarly = async phone => {
+    await phone.tap('Finish');
+    await phone.tap('Finish and save');
+};
+
+test('an empty weight is saved as null, and a typed one as its number', async ({ server, openPhone }) => {
+    const client = await scheduleWorkout(server, [
+        { name: 'Push-up', format: 'sets', sets: 1, reps: 12 },
+        { name: 'Curl', format: 'sets', sets: 1, reps: 10 },
+    ]);
+    const phone = await openPlayer(openPhone, client);
+
+    await phone.tap('Log set 1');
+    await phone.fill('Set 1 weight', '4');
+    await phone.tap('Log set 1');
+    await phone.tap('Finish workout');
+
+    expect((await waitForWorkoutLog(client)).sets).toMatchObject([
+        { exerciseName: 'Push-up', reps: 12, weightKg: null },
+        { exerciseName: 'Curl', reps: 10, weightKg: 4 },
+    ]);
+});
+
+test('an unreadable weight gets a message, stays typed and is not logged', async ({ server, openPhone }) => {
+    const phone = await openPlayer(openPhone, await scheduleWorkout(server, [SQUAT]));
+
+    await phone.fill('Set 1 weight', '7,2,4');
+    await phone.tap('Log set 1');
+
+    await expect(phone.getText('Enter a number from 0 to 1,000 kg')).toBeVisible();
+    await expect(phone.getField('Set 1 weight')).toHaveValue('7,2,4');
+    await expect(phone.getByRole('button', 'Undo set 1')).toBeHidden();
+});
+
+test('a logged set can be corrected', async ({ server, openPhone }) => {
+    const client = await scheduleWorkout(server, [ONE_SQUAT]);
+    const phone = await openPlayer(openPhone, client);
+    await phone.tap('Log set 1');
+
+    await phone.fill('Set 1 weight', '12,5');
+    await phone.tap('Finish workout');
+
+    expect((await waitForWorkoutLog(client)).sets).toMatchObject([{ weightKg: 12.5 }]);
+});
+
+test('the prefilled 132.3 lb, logged unedited, does not beat a best of 60 kg', async ({
+    server,
+    openPhone,
+}) => {
+    const previousSet = { weightKg: 60, reps: 5 };
+    const client = await scheduleWorkout(server, [ONE_SQUAT], { units: 'imperial', previousSet });
+    const phone = await openPlayer(openPhone, client);
+    await expect(phone.getField('Set 1 weight')).toHaveValue('132.3');
+
+    await phone.tap('Log set 1');
+    await phone.tap('Finish workout');
+
+    expect((await waitForWorkoutLog(client)).sets).toMatchObject([previousSet]);
+    expect(await listItems(client, '/badges')).toEqual([]);
+});
+
+test('after 4 of 9 sets, a relaunch offline resumes at set 5', async ({ server, openPhone }) => {
+    const phone = await openPlayer(openPhone, await scheduleWorkout(server, [{ ...SQUAT, sets: 9 }]));
+    await logSets(phone, [1, 2, 3, 4]);
+
+    await phone.setAirplaneMode(true);
+    await phone.relaunch();
+    await phone.tap('Resume');
+
+    await expect(phone.page.getByRole('button', { name: /^Undo set/ })).toHaveCount(4);
+    await expect(phone.getByRole('button', 'Log set 5')).toBeInViewport();
+});
+
+test('leaving and reopening keeps 2 logged sets', async ({ server, openPhone }) => {
+    const phone = await openPlayer(openPhone, await scheduleWorkout(server, [SQUAT]));
+    await logSets(phone, [1, 2]);
+
+    await phone.tap('Leave workout');
+    await phone.tap(/Finish later/);
+    await phone.tap('Resume');
+
+    await expect(phone.page.getByRole('button', { name: /^Undo set/ })).toHaveCount(2);
+});
+
+test('the screen stays awake only while the player is open', async ({ server, openPhone }) => {
+    const phone = await openPlayer(openPhone, await scheduleWorkout(server, [SQUAT]));
+    const isScreenAwake = () => phone.page.evaluate(() => window.fakeServices.screenWakeLock.isHeld);
+    expect(await isScreenAwake()).toBe(true);
+
+    await finishEarly(phone);
+
+    await expect.poll(isScreenAwake).toBe(false);
+});
+
+test('discarding asks first, then leaves nothing to resume', async ({ server, openPhone }) => {
+    const phone = await openPlayer(openPhone, await scheduleWorkout(server, [SQUAT]));
+    await phone.tap('Log set 1');
+
+    await phone.tap('Leave workout');
+    await phone.tap(/Discard workout/);
+    await phone.tap('Discard it');
+
+    await expect(phone.getByRole('button', 'Start workout')).toBeVisible();
+    await expect(phone.getByRole('button', 'Resume')).toBeHidden();
+});
+
+test('a partial finish saves the sets that are done', async ({ server, openPhone }) => {
+    const client = await scheduleWorkout(server, [SQUAT]);
+    const phone = await openPlayer(openPhone, client);
+    await logSets(phone, [1, 2]);
+
+    await finishEarly(phone);
+
+    expect((await waitForWorkoutLog(client)).sets).toHaveLength(2);
+});
+
+test('a swap offers the easier exercise and logs it by its name', async ({ server, openPhone }) => {
+    const coach = await server.createCoach();
+    const easier = await addExercise(coach, { name: 'Box squat' });
+    const { id: exerciseId } = await addExercise(coach, { easierExerciseId: easier.id });
+    const client = await scheduleWorkout(server, [{ ...ONE_SQUAT, exerciseId }], { coach });
+    const phone = await openPlayer(openPhone, client);
+
+    await phone.tap('Swap');
+    await phone.tap(/Box squat.*Easier/);
+    await phone.tap('Log set 1');
+    await phone.tap('Finish workout');
+
+    expect((await waitForWorkoutLog(client)).sets).toMatchObject([{ exerciseName: 'Box squat' }]);
+});
+
+test('the follow-along video stays on screen from block to block', async ({ server, openPhone }) => {
+    const coach = await server.createCoach();
+    const { key: videoKey } = await storeMediaFile(server.context, coach.id, VIDEO_PATH);
+    const client = await scheduleWorkout(server, [ONE_SQUAT, { ...ONE_SQUAT, name: 'Curl' }], {
+        coach,
+        videoKey,
+    });
+    const phone = await openPlayer(openPhone, client);
+
+    await phone.tap('Follow along');
+    await phone.tap('Log set 1');
+
+    await expect(phone.getByRole('heading', 'Curl')).toBeVisible();
+    await expect(phone.page.locator('video')).toBeVisible();
+});
+
+test('the summary saves the effort and a note', async ({ server, openPhone }) => {
+    const client = await scheduleWorkout(server, [ONE_SQUAT]);
+    const phone = await openPlayer(openPhone, client);
+    await phone.tap('Log set 1');
+    await phone.tap('Finish workout');
+
+    await phone.tap(/How did it feel/);
+    await phone.getByRole('radio', 'Effort 7').click();
+    await phone.fill('Note', 'Knee felt fine');
+    await phone.tap('Save');
+
+    await expect
+        .poll(() => listItems(client, '/logs'))
+        .toMatchObject([{ effort: 7, note: 'Knee felt fine' }]);
+});
+
+test('“Short on time” trims the sets and marks the log', async ({ server, openPhone }) => {
+    const client = await scheduleWorkout(server, [{ ...SQUAT, sets: 20 }]);
+    const phone = await openPhone(client);
+
+    await phone.tap(/^Today at/i);
+    await phone.openTab('10 min');
+    await phone.tap('Start workout');
+    await expect(phone.page.getByRole('button', { name: /^Log set/ })).toHaveCount(7);
+    await finishEarly(phone);
+
+    await expect(phone.getText('Shortened to 10 min').last()).toBeVisible();
+    expect((await waitForWorkoutLog(client)).shortenedToMinutes).toBe(10);
+});
+
+test('the last of 20 sets and its button stay above the keyboard', async ({ server, openPhone }) => {
+    const client = await scheduleWorkout(server, [{ ...SQUAT, sets: 20 }]);
+    const phone = await openPlayer(openPhone, client, { viewport: { width: 320, height: 568 } });
+    await phone.tap('Log set 1');
+    await phone.getField('Set 20 reps').click();
+
+    // The root navigator shrinks the app by the height of the keyboard.
+    await phone.page.setViewportSize({ width: 320, height: 568 - 253 });
+
+    await expect(phone.getField('Set 20 reps')).toBeInViewport({ ratio: 1 });
+    await expect(phone.getByRole('button', 'Log set 20')).toBeInViewport({ ratio: 1 });
+});

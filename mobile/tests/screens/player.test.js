@@ -1,0 +1,64 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { saveEntries } from '../../src/store/storage';
+import { setUpFakeApi } from '../support/fakeApi';
+import { buildUser, createSignedInServices, launchApp } from '../support/phone';
+import { buildSession, PUSH_UP, SQUAT } from '../support/workoutSession';
+
+const api = setUpFakeApi();
+
+const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
+
+const resumeWorkout = async blocks => {
+    const services = await createSignedInServices(api);
+    await saveEntries(services.keyValueStore, buildUser().id, 'deviceValues', {
+        workoutSession: buildSession(blocks),
+    });
+    launchApp(services);
+    await pressButton('Resume');
+    await screen.findByLabelText('Set 1 reps');
+    return services;
+};
+
+test('logging a set renders neither the table, the heading nor any row but it and the next', async () => {
+    const services = await resumeWorkout([{ ...SQUAT, sets: 5 }, PUSH_UP]);
+    services.networkMonitor.setOnline(false);
+    await pressButton('Log set 1');
+    // An element gets a new props object whenever the component that owns it renders.
+    const listProps = () => ({
+        ...Object.fromEntries(
+            [1, 2, 3, 4, 5].map(number => [
+                `row ${number}`,
+                screen.getByLabelText(`Set ${number} reps`).props,
+            ]),
+        ),
+        table: screen.getByText('Previous', { includeHiddenElements: true }).props,
+        heading: screen.getByRole('heading', { name: 'squat' }).props,
+        header: screen.getByText('Finish').props,
+        actions: screen.getByText('Add a set').props,
+    });
+    const propsBefore = listProps();
+
+    await pressButton('Log set 2');
+
+    const renderedParts = Object.entries(listProps()).filter(([name, props]) => props !== propsBefore[name]);
+    expect(renderedParts.map(([name]) => name)).toEqual(['row 2', 'row 3']);
+});
+
+test('a set with no reps is not logged', async () => {
+    await resumeWorkout([SQUAT]);
+
+    await userEvent.clear(screen.getByLabelText('Set 1 reps'));
+    await pressButton('Log set 1');
+
+    expect(screen.getByText('Enter your reps')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Undo set 1' })).not.toBeOnTheScreen();
+});
+
+test('a set that cannot be stored on the phone says so', async () => {
+    const services = await resumeWorkout([SQUAT]);
+    jest.spyOn(services.keyValueStore, 'setMany').mockRejectedValue(new Error('The disk is full'));
+
+    await pressButton('Log set 1');
+
+    expect(await screen.findByText(/We couldn’t save that on your phone/)).toBeOnTheScreen();
+});
