@@ -2,6 +2,7 @@ import { addMeal } from '../backend/tests/support/nutrition.js';
 import { getBody, listItems } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 import { enterFood, openFoodForm, openNutrition } from './support/nutrition.js';
+import { enterWeight, openProgressTab } from './support/progress.js';
 
 const TODAY = '2026-06-10';
 
@@ -167,6 +168,31 @@ test('a coach sees a client’s meals against the targets that the coach sets', 
 
     await expect(phone.getText('Lentil soup')).toBeVisible();
     await expectEaten(phone, '310 / 2,000 kcal');
+});
+
+test('two phones end with one measurement and one meal after a lost response', async ({ openPhone }) => {
+    const phoneA = await openNutrition(await openPhone(client));
+    const phoneB = await openNutrition(await openPhone(client));
+    let postCount = 0;
+    await phoneA.page.route('**/measurements', async route => {
+        const response = await route.fetch();
+        await (++postCount === 1 ? route.abort() : route.fulfill({ response }));
+    });
+    await phoneA.setAirplaneMode(true);
+    await openProgressTab(phoneA, 'Measurements');
+    await enterWeight(phoneA, '71');
+    await enterFood(phoneB, 'lunch', { Food: 'Salad', Calories: '300' });
+    await expectStoredMeals(TODAY, [{ name: 'Salad' }]);
+
+    await phoneA.setAirplaneMode(false);
+    await expect.poll(() => postCount).toBe(2);
+
+    for (const phone of [phoneA, phoneB]) {
+        await phone.relaunch();
+        await expectEaten(await openNutrition(phone), '300 kcal');
+        await openProgressTab(phone, 'Measurements');
+        await expect(phone.page.getByRole('button', { name: /^Today.*71 kg/ })).toHaveCount(1);
+    }
 });
 
 test('every field and Save can be reached at 320 × 568 with text at twice the size', async ({

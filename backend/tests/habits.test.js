@@ -71,6 +71,18 @@ describe('checks', () => {
         expect(habitChecks.items).toHaveLength(28);
         expect(habits.items[0].currentStreak).toBe(34);
     });
+
+    test('ten years of broken streaks leave 15 runs on the habit', async () => {
+        await server.pool.query(
+            `INSERT INTO habit_checks (user_id, habit_id, date, count, updated_at)
+             SELECT $1, $2, $3::date - days_ago, 1, now() FROM generate_series(2, 3650, 2) days_ago`,
+            [client.id, habit.id, TODAY],
+        );
+
+        await checkHabit(client, habit, TODAY);
+
+        expect((await getHabit()).recentRuns).toHaveLength(15);
+    });
 });
 
 describe('streak badges', () => {
@@ -152,6 +164,14 @@ describe('assignment', () => {
 
     test('a habit names the coach who assigned it', () => {
         expect(habit).toMatchObject({ assignedBy: coach.id, assignedByName: 'Theo' });
+    });
+
+    test('the client is notified of an assigned habit, and not of their own', async () => {
+        await addHabit(client, { title: 'Read' });
+
+        expect(await listItems(client, '/notifications')).toMatchObject([
+            { kind: 'habitAssigned', subjectId: habit.id },
+        ]);
     });
 
     test('a replayed assignment gives each client one habit', async () => {

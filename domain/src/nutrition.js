@@ -97,13 +97,14 @@ export const getNextMealType = meals => {
     return MEAL_TYPES[lastIndex + 1] ?? 'snack';
 };
 
-/** Returns the totals of each of `dates`, and their average over the dates that have a meal. */
-export const summarizeDays = (meals, dates) => {
+/** Returns the totals of each of `dates`, and their average over the logged days before `today`, or null. */
+export const summarizeDays = (meals, dates, today) => {
     const days = dates.map(date => {
         const dayMeals = meals.filter(meal => meal.date === date);
         return { date, isLogged: dayMeals.length > 0, ...sumNutrients(dayMeals) };
     });
-    const loggedDayCount = days.filter(day => day.isLogged).length;
-    const average = scaleNutrients(sumNutrients(days), 1 / Math.max(loggedDayCount, 1));
-    return { days, loggedDayCount, average };
+    const loggedDays = days.filter(day => day.isLogged);
+    const fullDays = loggedDays.filter(day => day.date < today);
+    const average = fullDays.length > 0 ? scaleNutrients(sumNutrients(fullDays), 1 / fullDays.length) : null;
+    return { days, loggedDayCount: loggedDays.length, average };
 };

@@ -43,9 +43,15 @@ test('the average leaves out days without a meal', () => {
         buildFood({ date: '2026-06-10', kcal: 2200 }),
     ];
 
-    const { average } = summarizeDays(meals, ['2026-06-08', '2026-06-09', '2026-06-10']);
+    const { average } = summarizeDays(meals, ['2026-06-08', '2026-06-09', '2026-06-10'], '2026-06-11');
 
     expect(average.kcal).toBe(2000);
+});
+
+test('today, which is unfinished, gives no average', () => {
+    const today = '2026-06-10';
+
+    expect(summarizeDays([buildFood({ date: today, kcal: 300 })], [today], today).average).toBeNull();
 });
 
 describe('protein suggestions', () => {

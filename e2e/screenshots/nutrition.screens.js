@@ -9,7 +9,7 @@ test('nutrition', async ({ demoUsers, openPhone, capture }) => {
     await capture(phone, 'nutrition');
     await phone.getByRole('region', 'Guidance').scrollIntoViewIfNeeded();
     await capture(phone, 'nutrition-guidance');
-    await scrollToButton(phone, /^Daily targets/);
+    await phone.getText(/^A full day averaged/).scrollIntoViewIfNeeded();
     await capture(phone, 'nutrition-week');
     await phone.tap(/^Daily targets/);
     await capture(phone, 'nutrition-targets');

@@ -12,7 +12,11 @@ import MealRow from './MealRow';
 const MealCard = ({ mealType, meals, action, onMealPress, children }) => {
     const shownMeals = meals
         .filter(meal => meal.mealType === mealType)
-        .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
+        .sort(
+            (first, second) =>
+                Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
+                first.name.localeCompare(second.name),
+        );
     return (
         <ListCard>
             <Row style={styles.header}>

@@ -2,7 +2,6 @@ import { checkFoodAmount, listFoodPortions, scaleFood } from '@matside/domain/fo
 import { formatNumber, parseDecimal } from '@matside/domain/numbers';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { capitalize } from '../../src/utils/format';
 import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
@@ -22,7 +21,7 @@ const PortionSheet = ({ food, onChoose, onClose }) => {
     const amount = parseDecimal(amountText);
     const error = checkFoodAmount(food, portion, amount);
     const scaledFood = scaleFood(food, portion, error ? 0 : amount);
-    const [title] = food.name.split(',');
+    const title = food.name.split(',').slice(0, 2).join(',');
 
     const handlePortionChange = newPortion => {
         setPortion(newPortion);
@@ -30,7 +29,7 @@ const PortionSheet = ({ food, onChoose, onClose }) => {
     };
 
     return (
-        <BottomSheet title={capitalize(title)} onClose={onClose}>
+        <BottomSheet title={title} onClose={onClose}>
             <Row isWrapping>
                 <AppText variant="small" color="onSurfaceVariant" style={styles.description}>
                     {food.description}

@@ -31,30 +31,32 @@ const TotalPreview = ({ label, tone, ...amountProps }) => {
     );
 };
 
-/** The day's totals once `addition` is logged, and the button that logs it. */
-const SelectionFooter = ({ date, mealType, addition, isSaving, onSave }) => {
+/** The button that logs `addition`. With `hasTotals`, the day's totals after that are above it. */
+const SelectionFooter = ({ date, mealType, addition, hasTotals, isSaving, onSave }) => {
     const styles = useThemedStyles(createStyles);
     const totals = useSelector(state => selectTotalsOnDate(state, date));
     const target = useSelector(selectNutritionTarget);
     return (
         <ActionFooter>
             <View style={styles.content}>
-                <Row gap={spacing.lg} style={styles.totals}>
-                    <TotalPreview
-                        label="Calories after adding"
-                        tone="primary"
-                        amount={totals.kcal + addition.kcal}
-                        target={target.kcal}
-                        unit="kcal"
-                    />
-                    <TotalPreview
-                        label="Protein after adding"
-                        tone="accent"
-                        amount={totals.proteinG + addition.proteinG}
-                        target={target.proteinG}
-                        unit="g"
-                    />
-                </Row>
+                {hasTotals && (
+                    <Row gap={spacing.lg} style={styles.totals}>
+                        <TotalPreview
+                            label="Calories after adding"
+                            tone="primary"
+                            amount={totals.kcal + addition.kcal}
+                            target={target.kcal}
+                            unit="kcal"
+                        />
+                        <TotalPreview
+                            label="Protein after adding"
+                            tone="accent"
+                            amount={totals.proteinG + addition.proteinG}
+                            target={target.proteinG}
+                            unit="g"
+                        />
+                    </Row>
+                )}
                 <Button
                     label={`Add to ${mealType} · ${formatKcal(addition.kcal)}`}
                     isLoading={isSaving}

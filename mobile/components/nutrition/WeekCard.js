@@ -26,7 +26,7 @@ const WeekCard = ({ meals, date, today, target, onDateChange }) => {
     const [field, setField] = useState('kcal');
     const { tone, formatAmount } = NUTRIENTS.find(nutrient => nutrient.value === field);
     const { from, to } = getWeekRange(date, today);
-    const { days, loggedDayCount, average } = summarizeDays(meals, listDates(from, DAY_COUNT));
+    const { days, loggedDayCount, average } = summarizeDays(meals, listDates(from, DAY_COUNT), today);
     return (
         <Card>
             <Row isSpread isWrapping gap={0}>
@@ -47,9 +47,9 @@ const WeekCard = ({ meals, date, today, target, onDateChange }) => {
                 onSelect={onDateChange}
             />
             <AppText variant="small" color="onSurfaceVariant">
-                {loggedDayCount > 0
-                    ? `On average ${formatAmount(average[field])} a logged day.`
-                    : 'Each day with a meal shows up here.'}
+                {average
+                    ? `A full day averaged ${formatAmount(average[field])}.`
+                    : 'An average shows after a full day of meals.'}
                 {Boolean(target[field]) && ` The line is the target of ${formatAmount(target[field])}.`}
             </AppText>
         </Card>

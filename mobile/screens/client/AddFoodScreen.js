@@ -100,6 +100,8 @@ const AddFoodScreen = ({ navigation, route }) => {
                     date={date}
                     mealType={mealType}
                     addition={sumNutrients(selectedFoods)}
+                    // The results need the room while the keyboard is open.
+                    hasTotals={query === ''}
                     isSaving={isSaving}
                     onSave={() => saveFoods(selectedFoods)}
                 />

@@ -8,6 +8,7 @@ import EmptyState from '../../components/EmptyState';
 import HabitCalendar from '../../components/habits/HabitCalendar';
 import HabitCountSheet from '../../components/habits/HabitCountSheet';
 import LinkButton from '../../components/LinkButton';
+import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import StackHeader from '../../components/StackHeader';
@@ -121,6 +122,7 @@ const HabitDetailScreen = ({ navigation, route }) => {
                 }
             />
             <ScreenScrollView>
+                <OfflineBanner />
                 {habit ? (
                     <>
                         <HabitHistory habit={habit} />

@@ -84,7 +84,7 @@ const HabitsScreen = ({ navigation }) => {
                     ) : (
                         <EmptyState
                             icon="flame-outline"
-                            title="No habits yet"
+                            title={archivedHabits.length > 0 ? 'No active habits' : 'No habits yet'}
                             message="Pick one small thing to do every day. Seven days in a row earns a badge."
                             action={addAction}
                         />

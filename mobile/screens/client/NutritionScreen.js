@@ -63,7 +63,7 @@ const NutritionScreen = ({ navigation, route }) => {
                         <EmptyState
                             icon="restaurant-outline"
                             title={date === today ? 'No meals today' : 'No meals on this day'}
-                            message="Add what you ate to see your calories and protein."
+                            message="Add what you ate to see your totals."
                             action={{
                                 label: 'Add food',
                                 icon: 'add',
@@ -81,11 +81,11 @@ const NutritionScreen = ({ navigation, route }) => {
                             mealType={getNextMealType(meals)}
                         />
                     )}
-                    <WeekCard meals={allMeals} {...dayProps} />
                     <TargetCard
                         target={target}
                         onSave={newTarget => dispatch(changeNutritionTarget(newTarget))}
                     />
+                    <WeekCard meals={allMeals} {...dayProps} />
                 </SnapshotContent>
             </ScreenScrollView>
         </Screen>

@@ -75,13 +75,18 @@ const CLIENTS = {
     },
     priya: {
         target: { kcal: 1900, proteinG: 110 },
+        menuOffset: 2,
         habits: [
             { ...VEGETABLES, history: 'xx3xxxx4.xxxxxxxxx3' },
             { ...STRETCH, history: 'x.xxx.xxxx' },
         ],
     },
     suki: { habits: [{ ...WATER, history: 'xx..xxx.xxx.' }] },
-    oskar: { target: { kcal: 2500, proteinG: 160 }, habits: [{ ...STRETCH, history: 'xxxx.xxxxxxxx..xx.' }] },
+    oskar: {
+        target: { kcal: 2500, proteinG: 160 },
+        menuOffset: 7,
+        habits: [{ ...STRETCH, history: 'xxxx.xxxxxxxx..xx.' }],
+    },
     milo: { habits: [{ ...WALK, history: 'xxx.xxxx.x......' }] },
 };
 
@@ -89,13 +94,13 @@ const getPastTimestamp = ({ clock }, user, date, time) =>
     new Date(Math.min(clock.now(), toTimestamp({ date, time }, user.timezone)));
 
 /** Today's dinner is left out, so that there is something to log. */
-const addMeals = async (context, user, today) => {
+const addMeals = async (context, user, today, menuOffset) => {
     for (let daysAgo = 0; daysAgo < MEAL_DAY_COUNT; daysAgo++) {
         const date = addDays(today, -daysAgo);
         const menus = Object.entries(MENUS).filter(([mealType]) => daysAgo > 0 || mealType !== 'dinner');
         for (const [mealType, { time, choices }] of menus) {
             const createdAt = getPastTimestamp(context, user, date, time);
-            for (const food of choices[daysAgo % choices.length]) {
+            for (const food of choices[(daysAgo + menuOffset) % choices.length]) {
                 await mealTable.insert(context.pool, {
                     id: randomUUID(),
                     userId: user.id,
@@ -128,11 +133,11 @@ const addHabit = async (context, user, today, { history, isAssigned, ...fields }
 };
 
 export const addDemoData = async (context, { users, today }) => {
-    for (const [name, { target, habits }] of Object.entries(CLIENTS)) {
+    for (const [name, { target, menuOffset = 0, habits }] of Object.entries(CLIENTS)) {
         const user = users[name];
         if (target) {
             await saveNutritionTarget(context.pool, { userId: user.id, ...target });
-            await addMeals(context, user, today);
+            await addMeals(context, user, today, menuOffset);
         }
         for (const habit of habits) {
             await addHabit(context, user, today, habit);
