@@ -1,3 +1,4 @@
+import { uploadVideo } from '../backend/tests/support/media.js';
 import { addExercise } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 import {
@@ -152,6 +153,17 @@ test.describe('Exercise Detail', () => {
         await openExercise(phone, 'Towel row');
 
         await expect(phone.getText('Loop the towel.')).toBeVisible();
+    });
+
+    test('says so when a coach’s video cannot play offline', async ({ server, openPhone }) => {
+        const coach = await server.createCoach();
+        await addExercise(coach, { name: 'Towel row', videoKey: await uploadVideo(server, coach) });
+        const phone = await openLibrary(openPhone, await server.createClient({ coach }));
+        await phone.setAirplaneMode(true);
+
+        await openExercise(phone, 'Towel row');
+
+        await expect(phone.getText('The video isn’t available right now')).toBeVisible();
     });
 
     test('offers a coach a copy of a built-in exercise, and no history', async ({ server, openPhone }) => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { spacing } from '../../src/theme';
+import { sizes, spacing } from '../../src/theme';
 import AnimatedFigure from '../figure/AnimatedFigure';
 import IconButton from '../IconButton';
 
@@ -31,7 +31,14 @@ const DemonstrationPlayer = ({ exercise, isOffScreen }) => {
 };
 
 const styles = StyleSheet.create({
-    stage: { position: 'absolute', top: '6%', right: '7%', bottom: '8%', left: '7%' },
+    // The side insets keep a wide figure clear of the button.
+    stage: {
+        position: 'absolute',
+        top: '6%',
+        bottom: '8%',
+        left: sizes.touchTarget,
+        right: sizes.touchTarget,
+    },
     button: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });
 
