@@ -3,6 +3,7 @@ import { createImage } from '../backend/tests/support/media.js';
 import { connectUser, createConversation, seedMessages, sendText } from '../backend/tests/support/social.js';
 import { addPlan, assignPlan, listItems } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
+import { logSets, openPlayer, scheduleWorkout, SQUAT } from './support/player.js';
 import { attachPhoto, getBubbles, openThread, sendMessage } from './support/social.js';
 
 const openClientThread = async (openPhone, client, options) => {
@@ -75,6 +76,29 @@ test('a photo is sent and opens full screen', async ({ server, openPhone }) => {
     await pollMessages(client, threadId).toMatchObject([{ imageKey: expect.any(String) }]);
     await phone.tap('Your photo');
     await expect(phone.getByRole('button', 'Close')).toBeVisible();
+});
+
+test('a workout that is finished and shared offline reaches the coach, who opens it', async ({
+    server,
+    openPhone,
+}) => {
+    const coach = await server.createCoach();
+    const phone = await openPlayer(openPhone, await scheduleWorkout(server, [SQUAT], { coach }));
+    await phone.setAirplaneMode(true);
+    await logSets(phone, [1, 2, 3]);
+    await phone.tap('Finish workout');
+
+    await phone.tap('Tell Theo');
+    await phone.tap('Send');
+    await phone.setAirplaneMode(false);
+
+    const coachPhone = await openPhone(coach);
+    await openThread(coachPhone, 'Nora');
+    await coachPhone
+        .getField('Conversation')
+        .getByRole('button', { name: /Legs & Core.*3 sets/ })
+        .click();
+    await expect(coachPhone.getText('Back squat').last()).toBeVisible();
 });
 
 test('a draft stays after leaving the thread', async ({ server, openPhone }) => {
