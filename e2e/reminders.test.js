@@ -9,6 +9,7 @@ import {
     sendToForeground,
 } from './support/devices.js';
 import { expect, test } from './support/fixtures.js';
+import { logSets } from './support/player.js';
 
 const NOW = '2026-06-10T16:00:00Z';
 const FIRST_REMINDER_TIME = '2026-06-10T17:30:00.000Z';
@@ -58,9 +59,9 @@ test('finishing offline at 16:00 cancels the 17:30 trigger before any sync', asy
     const { client, phone } = await openPhoneWithPlan({ server, openPhone });
     await phone.setAirplaneMode(true);
 
-    await phone.tap(/^Start/);
-    await phone.tap(/^Complete set 1/);
-    await phone.tap('Finish');
+    await phone.tap('Start workout');
+    await logSets(phone, [1, 2, 3]);
+    await phone.tap('Finish workout');
 
     await expect.poll(() => listTimes(phone)).not.toContain(FIRST_REMINDER_TIME);
     expect(await listItems(client, '/logs')).toEqual([]);

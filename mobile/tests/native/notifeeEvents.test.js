@@ -9,6 +9,7 @@ jest.mock('@notifee/react-native', () => ({
         onForegroundEvent: jest.fn(),
         getInitialNotification: jest.fn(),
     },
+    AndroidImportance: { HIGH: 4 },
     EventType: { PRESS: 1, ACTION_PRESS: 2 },
 }));
 
