@@ -39,7 +39,7 @@ const DevicesScreen = () => {
         <Screen>
             <StackHeader title="Devices" />
             <ScreenScrollView>
-                <OfflineBanner message="We’ll import when you’re back online." />
+                <OfflineBanner message="We’ll import later." />
                 <AppText color="onSurfaceVariant">
                     Your watch, scale and nutrition app reach Matside through {PROVIDER_NAMES[provider]}, so
                     there’s nothing to type.
@@ -76,8 +76,8 @@ const DevicesScreen = () => {
                     <Row style={styles.note}>
                         <AppIcon name="shield-checkmark-outline" size={18} color="onSurfaceMuted" />
                         <AppText variant="small" color="onSurfaceMuted" style={styles.noteText}>
-                            Your coach can see what you import. If you and a device log the same day, both are
-                            kept and your charts show yours.
+                            A coach you’re connected to can see what you import. If you and a device log the
+                            same day, both are kept and your charts show yours.
                         </AppText>
                     </Row>
                     {hasMetrics && <DailyMetricsCard />}
