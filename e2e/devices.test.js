@@ -1,3 +1,4 @@
+import { importHealth } from '../backend/tests/support/health.js';
 import { listItems } from '../backend/tests/support/training.js';
 import { callFake, connectSource, openDevices, openPhoneAt, sendToForeground } from './support/devices.js';
 import { expect, test } from './support/fixtures.js';
@@ -80,4 +81,17 @@ test('disconnecting revokes the link and keeps what was imported', async ({ serv
 
     await expect.poll(() => listItems(client, '/device-links')).toMatchObject([{ status: 'revoked' }]);
     expect(await listItems(client, '/meals')).toHaveLength(30);
+});
+
+test('a coach sees a client’s steps with their source', async ({ server, openPhone }) => {
+    const coach = await server.createCoach();
+    const client = await server.createClient({ coach });
+    const phone = await openPhoneAt({ server, openPhone }, coach, NOW);
+    await importHealth(client, { provider: 'healthConnect', metrics: [{ date: '2026-06-10', steps: 8000 }] });
+
+    await phone.tap(/Nora/);
+    await phone.openTab('Progress');
+
+    await expect(phone.getText('8,000 steps')).toBeVisible();
+    await expect(phone.getText('Daily average · from Health Connect')).toBeVisible();
 });
