@@ -89,7 +89,7 @@ test('a coach sees a client’s steps with their source', async ({ server, openP
     const phone = await openPhoneAt({ server, openPhone }, coach, NOW);
     await importHealth(client, { provider: 'healthConnect', metrics: [{ date: '2026-06-10', steps: 8000 }] });
 
-    await phone.tap(/Nora/);
+    await phone.tap(/^Nora/);
     await phone.openTab('Progress');
 
     await expect(phone.getText('8,000 steps')).toBeVisible();

@@ -1,15 +1,14 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { RequestError } from '../api/errors';
 import { useServices } from '../services/context';
-import { selectIsOnline } from '../store/environment';
 import { connectSource, disconnectSource, syncSource } from '../store/health/actions';
 import { formatCount } from '../utils/format';
 import { PROVIDER_NAMES } from '../utils/healthFormat';
 import useConfirmation from './useConfirmation';
 import useSnackbar from './useSnackbar';
 
-const describeRefusal = (reason, storeName) =>
+const describeRefusal = (outcome, storeName) =>
     ({
         denied: {
             message: `Access to ${storeName} wasn’t allowed, so nothing is linked.`,
@@ -21,9 +20,9 @@ const describeRefusal = (reason, storeName) =>
         },
         updateRequired: { message: `Install or update ${storeName} first.`, actionLabel: 'Install' },
         unavailable: { message: `${storeName} isn’t available on this phone.` },
-    })[reason];
+    })[outcome];
 
-const describeSync = ({ rejectedCount }) =>
+const describeSync = rejectedCount =>
     rejectedCount > 0 ? `Synced. Skipped ${formatCount(rejectedCount, 'value')} out of range.` : 'Synced';
 
 /**
@@ -34,16 +33,21 @@ const useSourceActions = () => {
     const dispatch = useDispatch();
     const showSnackbar = useSnackbar();
     const askConfirmation = useConfirmation();
-    const isOnline = useSelector(selectIsOnline);
     const storeName = PROVIDER_NAMES[useServices().healthSource.provider];
     const [busyGroups, setBusyGroups] = useState([]);
     const [problem, setProblem] = useState(null);
 
-    const runAction = async (dataGroup, action) => {
+    const runImport = async (dataGroup, importAction) => {
         setProblem(null);
         setBusyGroups(groups => [...groups, dataGroup]);
         try {
-            await action();
+            const { outcome, rejectedCount } = await dispatch(importAction);
+            const refusal = describeRefusal(outcome, storeName);
+            if (refusal) {
+                setProblem({ dataGroup, ...refusal });
+            } else if (outcome === 'synced') {
+                showSnackbar(describeSync(rejectedCount));
+            }
         } catch (error) {
             const message =
                 error instanceof RequestError ? error.message : `We couldn’t read ${storeName}. Try again.`;
@@ -52,22 +56,9 @@ const useSourceActions = () => {
         setBusyGroups(groups => groups.filter(group => group !== dataGroup));
     };
 
-    const importSource = async source => {
-        const result = await dispatch(syncSource(source));
-        if (!result.isExpired) {
-            showSnackbar(describeSync(result));
-        }
-    };
+    const connect = dataGroup => runImport(dataGroup, connectSource(dataGroup));
 
-    const connect = dataGroup =>
-        runAction(dataGroup, async () => {
-            const outcome = await dispatch(connectSource(dataGroup));
-            if (outcome !== 'linked') {
-                setProblem({ dataGroup, ...describeRefusal(outcome, storeName) });
-            } else if (isOnline) {
-                await importSource({ dataGroup });
-            }
-        });
+    const sync = source => runImport(source.dataGroup, syncSource(source));
 
     const disconnect = async (dataGroup, title) => {
         const isConfirmed = await askConfirmation({
@@ -81,8 +72,6 @@ const useSourceActions = () => {
             await dispatch(disconnectSource(dataGroup));
         }
     };
-
-    const sync = source => runAction(source.dataGroup, () => importSource(source));
 
     return { connect, disconnect, sync, busyGroups, problem };
 };

@@ -26,15 +26,23 @@ const countImports = async () =>
 beforeEach(() => launchPhone());
 
 describe('connecting', () => {
+    test('a first import that fails still links the source', async () => {
+        await api.stubResponse('POST', '/health-imports', { status: 500, body: {} });
+
+        await expect(store.dispatch(connectSource('activity'))).rejects.toMatchObject({ status: 500 });
+
+        expect(getActivitySource()).toMatchObject({ status: 'linked', lastSyncAt: null });
+    });
+
     test.each(['denied', 'unavailable', 'updateRequired'])(
         'the access %s leaves the source unlinked',
         async access => {
             services.healthSource.setAccess(access);
 
-            expect([await store.dispatch(connectSource('activity')), getActivitySource().status]).toEqual([
-                access,
-                'available',
-            ]);
+            expect([
+                (await store.dispatch(connectSource('activity'))).outcome,
+                getActivitySource().status,
+            ]).toEqual([access, 'available']);
         },
     );
 
@@ -50,16 +58,22 @@ describe('connecting', () => {
         services.healthSource.setAccess('unknown');
         services.healthSource.setSamples({});
 
-        expect([await store.dispatch(connectSource('activity')), getActivitySource().status]).toEqual([
-            'empty',
-            'available',
-        ]);
+        expect([
+            (await store.dispatch(connectSource('activity'))).outcome,
+            getActivitySource().status,
+        ]).toEqual(['empty', 'available']);
     });
 });
 
 describe('syncing', () => {
-    test('only the linked data group is imported', async () => {
+    /** Connecting offline imports nothing, so each import that a test counts is its own. */
+    const linkActivity = async () => {
+        services.networkMonitor.setOnline(false);
         await store.dispatch(connectSource('activity'));
+    };
+
+    test('only the linked data group is imported', async () => {
+        await linkActivity();
 
         await store.dispatch(syncLinkedSources());
 
@@ -67,7 +81,7 @@ describe('syncing', () => {
     });
 
     test('a disconnected source imports nothing', async () => {
-        await store.dispatch(connectSource('activity'));
+        await linkActivity();
         await store.dispatch(disconnectSource('activity'));
 
         await store.dispatch(syncLinkedSources());
@@ -86,7 +100,7 @@ describe('syncing', () => {
     });
 
     test('access that was withdrawn expires the link', async () => {
-        await store.dispatch(connectSource('activity'));
+        await linkActivity();
         services.healthSource.setAccess('denied');
 
         await store.dispatch(syncLinkedSources());
@@ -95,7 +109,7 @@ describe('syncing', () => {
     });
 
     test('a failed import does not advance the last sync time', async () => {
-        await store.dispatch(connectSource('activity'));
+        await linkActivity();
         await api.stubResponse('POST', '/health-imports', { status: 500, body: {} });
 
         await store.dispatch(syncLinkedSources());
