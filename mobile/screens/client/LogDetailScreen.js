@@ -109,9 +109,9 @@ const LogDetailScreen = ({ navigation, route: { params } }) => {
                 <StatRow stats={listLogStats(log, units)} />
                 {badges.length > 0 && <BestList badges={badges} units={units} />}
                 <EffortCard log={log} />
-                <LogComments logId={log.id} />
                 {log.sets.length > 0 && <SectionHeader title="Sets" />}
                 <LogSetList log={log} units={units} />
+                <LogComments logId={log.id} />
             </ScreenScrollView>
             {isMenuOpen && (
                 <ActionSheet title={log.title} actions={actions} onClose={() => setIsMenuOpen(false)} />
