@@ -32,6 +32,29 @@ test('a photo from the camera is uploaded with its pose', async ({ openPhone }) 
     await expect.poll(listPhotos).toMatchObject([{ pose: 'side', sharedWithCoach: false }]);
 });
 
+test('the timer takes the photo when it runs out', async ({ openPhone }) => {
+    const phone = await openPhotos(openPhone);
+    await phone.tap('Add photo');
+    await phone.tap(/^Take a photo/);
+
+    await phone.tap('Turn timer on');
+    await phone.tap('Take photo');
+
+    await expect(phone.getByRole('button', 'Cancel timer')).toBeVisible();
+    await expect(phone.getByRole('button', 'Save photo')).toBeVisible({ timeout: 60_000 });
+});
+
+test('closing the camera adds nothing and leaves Add photo usable', async ({ openPhone }) => {
+    const phone = await openPhotos(openPhone);
+    await phone.tap('Add photo');
+    await phone.tap(/^Take a photo/);
+
+    await phone.tap('Close camera');
+
+    await expect(phone.getByRole('button', 'Add photo')).not.toHaveAttribute('aria-busy', 'true');
+    await expect(phone.getText('No photos yet')).toBeVisible();
+});
+
 test('a failed upload stays pending across a restart', async ({ openPhone }) => {
     const phone = await openPhotos(openPhone);
     await phone.page.route('**/media', route => route.abort());

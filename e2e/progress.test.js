@@ -144,6 +144,23 @@ test.describe('goals', () => {
         await expect(phone.getText('Goal achieved')).toBeHidden();
     });
 
+    test('editing the deadline in pounds keeps the stored values', async ({ server, openPhone }) => {
+        const client = await server.createClient({ units: 'imperial' });
+        const deadline = addDays(server.getToday(), 30);
+        await addGoal(client);
+        const phone = await openOnTab(openPhone, client, 'Goals');
+
+        await phone.tap(/^Weight/);
+        await phone.tap('Edit goal');
+        await phone.tap(/^Deadline/);
+        await phone.pickValue(deadline);
+        await phone.tap('Save goal');
+
+        await expect
+            .poll(() => listItems(client, '/goals'))
+            .toMatchObject([{ startValue: 72, targetValue: 66, deadline }]);
+    });
+
     test('an abandoned goal moves to the past goals', async ({ server, openPhone }) => {
         const client = await server.createClient();
         await addGoal(client);

@@ -2,7 +2,7 @@ import { listItems } from '../../backend/tests/support/training.js';
 import { expect, test } from '../support/fixtures.js';
 import { chooseLibraryPhoto, openClientTab, openProgressTab } from '../support/progress.js';
 
-/** A client adds a photo in the app, and then the coach opens its place in Client Detail. */
+/** A client adds a photo in the app, and then the coach opens the Photos tab of Client Detail. */
 const addPhotoAndOpenAsCoach = async ({ server, openPhone }, { isShared }) => {
     const coach = await server.createCoach();
     const client = await server.createClient({ coach });

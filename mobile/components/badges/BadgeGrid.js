@@ -11,7 +11,13 @@ export const BadgeTile = ({ kind, title, detail, label, isLocked, onPress, child
     return (
         <Container accessible aria-label={label} onPress={onPress} style={styles.tile}>
             <BadgeIcon kind={kind} isLocked={isLocked} />
-            <AppText variant="smallStrong" align="center" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            <AppText
+                variant="smallStrong"
+                align="center"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+                style={styles.title}
+            >
                 {title}
             </AppText>
             <AppText variant="micro" color="onSurfaceMuted" align="center">
@@ -36,6 +42,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.xs,
         paddingVertical: spacing.sm,
     },
+    title: { flexGrow: 1 },
     tile: {
         width: '33.33%',
         alignItems: 'center',

@@ -25,7 +25,7 @@ const captureScene = async () => {
 /** Shows a drawn scene, and captures it. */
 const CameraView = ({ ref, style }) => {
     useImperativeHandle(ref, () => ({ capture: captureScene }), []);
-    return <Image source={{ uri: SCENE_URI }} style={style} />;
+    return <Image source={{ uri: SCENE_URI }} resizeMode="contain" style={style} />;
 };
 
 export default CameraView;

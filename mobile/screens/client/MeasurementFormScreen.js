@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import ActionFooter from '../../components/ActionFooter';
 import Button from '../../components/Button';
+import ChipSelector from '../../components/ChipSelector';
 import DateTimeField from '../../components/DateTimeField';
 import IconButton from '../../components/IconButton';
-import MeasurementTypeField from '../../components/progress/measurements/MeasurementTypeField';
 import useMeasurementDeletion from '../../components/progress/measurements/useMeasurementDeletion';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
@@ -15,17 +15,24 @@ import TextField from '../../components/TextField';
 import useEditedRecord from '../../src/hooks/useEditedRecord';
 import useFormState from '../../src/hooks/useFormState';
 import useLeaveGuard from '../../src/hooks/useLeaveGuard';
+import useSnackbar from '../../src/hooks/useSnackbar';
 import { selectUnits } from '../../src/store/account/selectors';
 import { selectToday } from '../../src/store/environment';
 import { addMeasurement, changeMeasurement, showMeasurementType } from '../../src/store/progress/actions';
 import { selectLatestMeasurements, selectMeasurementById } from '../../src/store/progress/selectors';
 import { spacing } from '../../src/theme';
-import { formatDay, joinDetails } from '../../src/utils/format';
-import { formatMeasurement, getMeasurementUnit, MEASUREMENT_NAMES } from '../../src/utils/progressFormat';
+import { formatDay, formatShortDate, joinDetails } from '../../src/utils/format';
+import {
+    formatMeasurement,
+    getMeasurementUnit,
+    MEASUREMENT_NAMES,
+    MEASUREMENT_OPTIONS,
+} from '../../src/utils/progressFormat';
 
 /** Takes `type` and `date` for a new entry, `measurementId` to edit one, or `failedWriteId`. */
 const MeasurementFormScreen = ({ route }) => {
     const dispatch = useDispatch();
+    const showSnackbar = useSnackbar();
     const deleteMeasurement = useMeasurementDeletion();
     const units = useSelector(selectUnits);
     const today = useSelector(selectToday);
@@ -54,6 +61,10 @@ const MeasurementFormScreen = ({ route }) => {
         onSubmit: async measurement => {
             await dispatch((isNew ? addMeasurement : changeMeasurement)(measurement, { failedWriteId }));
             dispatch(showMeasurementType(measurement.type));
+            // An earlier entry may be below the visible rows.
+            if (measurement.date !== today) {
+                showSnackbar(`Saved for ${formatShortDate(measurement.date, today)}`);
+            }
             leave();
         },
     });
@@ -83,7 +94,13 @@ const MeasurementFormScreen = ({ route }) => {
                 }
             />
             <ScreenScrollView contentStyle={styles.content}>
-                {!record && <MeasurementTypeField {...form.getFieldProps('type')} />}
+                {!record && (
+                    <ChipSelector
+                        label="Measurement type"
+                        options={MEASUREMENT_OPTIONS}
+                        {...form.getFieldProps('type')}
+                    />
+                )}
                 <TextField
                     label={MEASUREMENT_NAMES[type]}
                     inputMode="decimal"

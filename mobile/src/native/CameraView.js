@@ -12,7 +12,7 @@ const CameraView = ({ ref, facing, style }) => {
             ref={cameraRef}
             cameraType={CAMERA_TYPES[facing]}
             flashMode="off"
-            resizeMode="cover"
+            resizeMode="contain"
             style={style}
         />
     );

@@ -101,7 +101,7 @@ describe('a photo added offline', () => {
         expect(services.fileStore.getUri(photo.file)).toBe(file.uri);
     });
 
-    test('trades its file for the media key once the server has it', async () => {
+    test('has a media key and no local file once the server has it', async () => {
         await uploadPhoto();
 
         expect(selectPhotos(store.getState())).toMatchObject([{ mediaKey: 'media-key' }]);

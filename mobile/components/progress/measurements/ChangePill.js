@@ -2,7 +2,7 @@ import { formatShortDate } from '../../../src/utils/format';
 import { describeChange } from '../../../src/utils/progressFormat';
 import Pill from '../../Pill';
 
-/** The change from `first` to `last`. It is green only when it is towards `goal`; no change is a bad one. */
+/** The change from `first` to `last`. It is green when it is towards `goal`, and neutral otherwise. */
 const ChangePill = ({ first, last, goal, units, today }) => {
     const { direction, amount } = describeChange(first, last, units);
     const since = `since ${formatShortDate(first.date, today)}`;

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { formatDay } from '../../../src/utils/format';
+import { PROVIDER_NAMES } from '../../../src/utils/healthFormat';
 import { splitMeasurement } from '../../../src/utils/progressFormat';
 import Button from '../../Button';
 import ListCard from '../../ListCard';
@@ -9,8 +10,6 @@ import ValueText from '../ValueText';
 
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_INCREMENT = 30;
-
-const PROVIDER_NAMES = { appleHealth: 'Apple Health', healthConnect: 'Health Connect' };
 
 const describeSource = ({ source, provider }, authorName) =>
     source === 'manual' ? `Entered by ${authorName}` : `From ${PROVIDER_NAMES[provider] ?? 'a device'}`;

@@ -6,7 +6,7 @@ import { selectHabitStreaks } from '../habits/selectors';
 import { selectBadges } from '../training/selectors';
 import { selectGoals } from './selectors';
 
-// The snapshot's range of badges. An older one arrives with history, and is no news.
+// The snapshot's range of badges. An older one arrives with history, and is not celebrated.
 const RECENT_DAY_COUNT = 7;
 
 /** A badge that was awarded offline has no id yet. */
