@@ -41,7 +41,9 @@ describe('creating', () => {
     });
 
     test('a request cannot mark a goal achieved', async () => {
-        expect(await addGoal(client, { ...WEIGHT_GOAL, status: 'achieved' })).toMatchObject({ status: 'active' });
+        expect(await addGoal(client, { ...WEIGHT_GOAL, status: 'achieved' })).toMatchObject({
+            status: 'active',
+        });
     });
 
     test('a goal past the limit is refused and not stored', async () => {
@@ -100,7 +102,10 @@ describe('a weight goal from 72 to 66 kg', () => {
     test('is active again when its target moves on', async () => {
         await addMeasurement(client, { value: 66 });
 
-        expect(await changeGoal(goal, { targetValue: 64 })).toMatchObject({ status: 'active', progressPercent: 75 });
+        expect(await changeGoal(goal, { targetValue: 64 })).toMatchObject({
+            status: 'active',
+            progressPercent: 75,
+        });
     });
 
     test('is not achieved while abandoned', async () => {

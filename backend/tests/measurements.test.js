@@ -11,7 +11,8 @@ beforeEach(async () => {
     client = await server.createClient({ coach });
 });
 
-const listValues = async (query = '') => (await listItems(client, `/measurements${query}`)).map(({ value }) => value);
+const listValues = async (query = '') =>
+    (await listItems(client, `/measurements${query}`)).map(({ value }) => value);
 
 describe('recording', () => {
     test('a value is stored unrounded', async () => {

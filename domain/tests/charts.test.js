@@ -28,9 +28,15 @@ describe('downsamplePoints', () => {
 
 describe('listAxisTicks', () => {
     test.each([
-        [[72, 68.4, 66], [66, 68, 70, 72]],
+        [
+            [72, 68.4, 66],
+            [66, 68, 70, 72],
+        ],
         [[68.4], [67, 68, 69]],
-        [[21.4, 21.5], [21.4, 21.5]],
+        [
+            [21.4, 21.5],
+            [21.4, 21.5],
+        ],
     ])('%j gives %j', (values, expected) => {
         expect(listAxisTicks(values)).toEqual(expected);
     });

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { computeProgressPercent, countWeekWorkouts, evaluateGoal, isOverdue, validateGoal } from '../src/goals.js';
+import {
+    computeProgressPercent,
+    countWeekWorkouts,
+    evaluateGoal,
+    isOverdue,
+    validateGoal,
+} from '../src/goals.js';
 
 const OPTIONS = { seed: 20260610, numRuns: 1000 };
 const TODAY = '2026-06-10';
@@ -66,7 +72,12 @@ describe('evaluateGoal', () => {
     const evaluate = fields => evaluateGoal({ status: 'active', measurementType: null, ...fields }, readings);
 
     test('a goal that reaches its target names the entry that achieved it', () => {
-        const goal = evaluate({ type: 'measurement', measurementType: 'waist', startValue: 82, targetValue: 76 });
+        const goal = evaluate({
+            type: 'measurement',
+            measurementType: 'waist',
+            startValue: 82,
+            targetValue: 76,
+        });
 
         expect(goal).toMatchObject({ status: 'achieved', achievedMeasurementId: 'waist-entry' });
     });

@@ -32,7 +32,10 @@ describe('validation', () => {
     });
 
     test('a future date is rejected', () => {
-        const errors = validateMeasurement({ type: 'weight', value: 70, date: '2026-06-11' }, { today: '2026-06-10' });
+        const errors = validateMeasurement(
+            { type: 'weight', value: 70, date: '2026-06-11' },
+            { today: '2026-06-10' },
+        );
 
         expect(errors).toEqual({ date: 'The date can’t be in the future' });
     });
@@ -47,7 +50,8 @@ describe('listDailyMeasurements', () => {
         createdAt: '2026-06-10T07:00:00Z',
         ...fields,
     });
-    const listValues = (...measurements) => listDailyMeasurements(measurements, 'weight').map(({ value }) => value);
+    const listValues = (...measurements) =>
+        listDailyMeasurements(measurements, 'weight').map(({ value }) => value);
     const LATER = { createdAt: '2026-06-10T09:00:00Z' };
 
     test('prefers a manual value to a later device value', () => {

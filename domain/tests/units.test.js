@@ -26,7 +26,12 @@ describe('input', () => {
     test('135 lb is still 135 lb after an unedited save in metric', () => {
         const storedValue = parseQuantity('135', 'mass', 'imperial');
 
-        const savedValue = parseQuantity(toInputText(storedValue, 'mass', 'metric'), 'mass', 'metric', storedValue);
+        const savedValue = parseQuantity(
+            toInputText(storedValue, 'mass', 'metric'),
+            'mass',
+            'metric',
+            storedValue,
+        );
 
         expect(formatQuantity(savedValue, 'mass', 'imperial')).toBe('135 lb');
     });
@@ -52,11 +57,16 @@ describe('round trips', () => {
 
     test('unedited saves in any units keep the stored value', () => {
         const anyValue = fc.double({ min: 0.1, max: 1000, noNaN: true });
-        const property = fc.property(anyValue, anyQuantity, fc.array(anyUnits), (value, quantity, unitList) => {
-            const saveUnedited = (storedValue, units) =>
-                parseQuantity(toInputText(storedValue, quantity, units), quantity, units, storedValue);
-            expect(unitList.reduce(saveUnedited, value)).toBe(value);
-        });
+        const property = fc.property(
+            anyValue,
+            anyQuantity,
+            fc.array(anyUnits),
+            (value, quantity, unitList) => {
+                const saveUnedited = (storedValue, units) =>
+                    parseQuantity(toInputText(storedValue, quantity, units), quantity, units, storedValue);
+                expect(unitList.reduce(saveUnedited, value)).toBe(value);
+            },
+        );
 
         fc.assert(property, OPTIONS);
     });

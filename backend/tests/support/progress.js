@@ -10,7 +10,8 @@ export const buildMeasurement = fields => ({
     ...fields,
 });
 
-export const addMeasurement = (client, fields) => getBody(client.post('/measurements', buildMeasurement(fields)));
+export const addMeasurement = (client, fields) =>
+    getBody(client.post('/measurements', buildMeasurement(fields)));
 
 /** Stores a weight for each of the `dayCount` days up to `lastDate`, bypassing the API for speed. */
 export const insertDailyWeights = (server, client, { lastDate, dayCount }) =>
