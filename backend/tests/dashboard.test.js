@@ -227,6 +227,18 @@ describe('assigning a plan to several clients', () => {
         expect(result.assignedClientIds).toHaveLength(2);
     });
 
+    test('skips a client who follows a customized copy of the plan', async () => {
+        const { coach, clients, clientIds, plan } = await createPractice();
+        const enrollment = await startPlan(coach, clients[0], plan, server.getToday());
+        await getBody(
+            coach.put(`/enrollments/${enrollment.id}/plan`, { ...plan, days: plan.days.slice(0, -1) }),
+        );
+
+        const result = await getBody(coach.post('/plan-assignments', { planId: plan.id, clientIds }));
+
+        expect(result.skippedClientIds).toEqual([clients[0].id]);
+    });
+
     test('assigns nothing when one id is not a client of the caller', async () => {
         const { coach, clients, clientIds, plan } = await createPractice();
 

@@ -99,7 +99,7 @@ test('check-in review and notifications', async ({ demoUsers, openPhone, capture
     await phone.tap('Skip');
     await phone.tap('Skip');
     await capture(phone, 'check-in-review-end');
-    await phone.tap('Done');
+    await phone.tap('Finish review');
     await phone.tap(/^Notifications/);
     await capture(phone, 'notifications-coach');
 });

@@ -11,6 +11,7 @@ import ScreenScrollView from '../ScreenScrollView';
 import TextField from '../TextField';
 import UserAvatar from '../UserAvatar';
 import CheckInCard from './CheckInCard';
+import CheckInContext from './CheckInContext';
 
 /** Give it the check-in's id as `key`, so that the next check-in starts with an empty reply. */
 const CheckInReviewForm = ({ checkIn, onReviewed, onSkip }) => {
@@ -42,6 +43,7 @@ const CheckInReviewForm = ({ checkIn, onReviewed, onSkip }) => {
                     multiline
                     {...form.getFieldProps('text')}
                 />
+                <CheckInContext clientId={checkIn.userId} />
             </ScreenScrollView>
             <ActionFooter error={form.formError}>
                 <Button label="Skip" variant="neutral" disabled={hasReply} onPress={onSkip} />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { selectUnits } from '../../src/store/account/selectors';
 import { selectToday } from '../../src/store/environment';
-import { formatCount, formatDay, formatDuration, joinDetails } from '../../src/utils/format';
+import { formatCount, formatDay, joinDetails } from '../../src/utils/format';
 import { formatBestValue } from '../../src/utils/trainingFormat';
 import IconTile from '../IconTile';
 import ListRow from '../ListRow';
@@ -25,7 +25,7 @@ const ClientLogRow = ({ log, clientName, hasDate = true }) => {
             }
             subtitle={joinDetails(
                 hasDate && formatDay(log.date, today),
-                formatDuration(log.durationSec),
+                `${Math.max(1, Math.round(log.durationSec / 60))} min`,
                 log.setCount > 0 && formatCount(log.setCount, 'set'),
                 log.commentCount > 0 && formatCount(log.commentCount, 'comment'),
             )}

@@ -32,7 +32,7 @@ const ClientLogsTab = ({ client, onOpenTab }) => {
                     icon="calendar-outline"
                     tone="accent"
                     title="No plan right now"
-                    message={`Assign one below, and ${clientName} picks the start date.`}
+                    message={`Assign one to get ${clientName} started.`}
                 />
             )}
 
@@ -53,6 +53,7 @@ const ClientLogsTab = ({ client, onOpenTab }) => {
                 </>
             )}
 
+            <SectionHeader title="Records" />
             <ListCard>
                 <ListRow
                     title="Schedule"

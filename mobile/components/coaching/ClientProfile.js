@@ -7,6 +7,7 @@ import { spacing } from '../../src/theme';
 import { formatCompliance, getComplianceTone } from '../../src/utils/clientFormat';
 import { joinDetails } from '../../src/utils/format';
 import { formatEnrollmentStatus, listOpenEnrollments } from '../../src/utils/planWeeks';
+import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import Row from '../Row';
 import StatRow from '../StatRow';
@@ -46,6 +47,19 @@ const ClientProfile = ({ client }) => {
                             ? joinDetails(enrollment.planTitle, formatEnrollmentStatus(enrollment))
                             : 'No plan'}
                     </AppText>
+                    {Boolean(client.injuries) && (
+                        <Row gap={spacing.xs}>
+                            <AppIcon name="bandage-outline" size={14} color="warning" />
+                            <AppText
+                                variant="small"
+                                color="warning"
+                                numberOfLines={1}
+                                style={styles.injuries}
+                            >
+                                {client.injuries}
+                            </AppText>
+                        </Row>
+                    )}
                 </View>
             </Row>
             <StatRow stats={listStats(client, units)} />
@@ -56,6 +70,7 @@ const ClientProfile = ({ client }) => {
 const styles = StyleSheet.create({
     identity: { marginBottom: spacing.xs },
     names: { flex: 1, gap: spacing.xxs },
+    injuries: { flex: 1 },
 });
 
 export default ClientProfile;

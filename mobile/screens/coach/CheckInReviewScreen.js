@@ -31,7 +31,7 @@ const CheckInReviewScreen = ({ navigation, route }) => {
                     ? `${formatCount(skippedIds.length, 'skipped check-in')} will wait for you.`
                     : 'Every check-in is reviewed.'
             }
-            action={{ label: 'Done', onPress: navigation.goBack }}
+            action={{ label: 'Finish review', onPress: navigation.goBack }}
         />
     );
 

@@ -35,7 +35,6 @@ const ClientNoteScreen = ({ route }) => {
                     label="Notes"
                     placeholder="Goals, preferences, things to follow up"
                     multiline
-                    numberOfLines={8}
                     {...form.getFieldProps('text')}
                 />
                 <Notice

@@ -2,6 +2,7 @@ import { COMPLIANCE_DAY_COUNT } from '@matside/domain/coaching';
 import { addDays } from '@matside/domain/dates';
 import { useState } from 'react';
 import ActionFooter from '../../components/ActionFooter';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ClientItemRow from '../../components/coaching/ClientItemRow';
 import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
@@ -55,7 +56,16 @@ const ClientScheduleScreen = ({ navigation, route }) => {
             <ClientScreenHeader title="Schedule" clientName={clientName} />
             <QueryList
                 query={query}
-                header={<SegmentedControl options={PERIODS} value={periodName} onChange={setPeriodName} />}
+                header={
+                    <>
+                        <SegmentedControl options={PERIODS} value={periodName} onChange={setPeriodName} />
+                        {query.currentData?.length > 0 && (
+                            <AppText variant="small" color="onSurfaceMuted">
+                                Tap a workout to move it, or an activity to edit it.
+                            </AppText>
+                        )}
+                    </>
+                }
                 emptyState={{
                     icon: 'calendar-outline',
                     title: 'Nothing scheduled',
