@@ -1,10 +1,7 @@
 import { chooseVideo, dragBlock, getPlanDay, openBuilder } from '../support/builder.js';
 import { test } from './fixtures.js';
 
-const scrollToEnd = async ({ page }) => {
-    await page.mouse.move(8, 300);
-    await page.mouse.wheel(0, 5000);
-};
+
 
 test('builder lists', async ({ demoUsers, openPhone, capture }) => {
     const phone = await openPhone(demoUsers.theo);
@@ -49,7 +46,7 @@ test('exercise editor', async ({ demoUsers, openPhone, capture }) => {
     await phone.tap('Cancel upload');
     await chooseVideo(phone, { name: 'notes.mp4', mimeType: 'video/mp4', buffer: Buffer.from('notes') });
     await capture(phone, 'exercise-editor-refused');
-    await scrollToEnd(phone);
+    await phone.getByRole('checkbox', 'Triceps').scrollIntoViewIfNeeded();
     await capture(phone, 'exercise-editor-end');
 });
 
@@ -85,7 +82,7 @@ test('plan editor', async ({ demoUsers, openPhone, capture }) => {
     await phone.tap('Copy week');
     await capture(phone, 'plan-editor-copy-week');
     await phone.tap('Close');
-    await scrollToEnd(phone);
+    await phone.getByRole('switch', 'Publish').scrollIntoViewIfNeeded();
     await capture(phone, 'plan-editor-end');
     await phone.tap('Save');
     await capture(phone, 'plan-editor-in-use');
@@ -99,7 +96,7 @@ test('plan editor', async ({ demoUsers, openPhone, capture }) => {
 
 test('customizing a plan', async ({ demoUsers, openPhone, capture }) => {
     const phone = await openPhone(demoUsers.theo);
-    await phone.tap(/^Nora/);
+    await phone.tap(/^Oskar/);
     await phone.tap('Customize');
     await capture(phone, 'plan-editor-client');
     await phone.tap('Back');

@@ -23,6 +23,13 @@ const MOVE_DOWN_ACTION = { name: 'moveDown', label: 'Move down' };
 const formatSummary = (block, units) =>
     joinDetails(formatBlockTarget(block), block.weightKg && formatQuantity(block.weightKg, 'mass', units));
 
+const getPillProps = ({ format, isWarmUp, circuitId }) => {
+    if (isWarmUp) {
+        return { label: 'Warm-up', tone: 'warning' };
+    }
+    return circuitId ? { label: circuitId, icon: 'repeat', tone: 'accent' } : { label: FORMAT_LABELS[format] };
+};
+
 /** A block of the workout editor. `handle` is its drag handle, and `actions` are from useBlockActions. */
 const BlockCard = ({ block, index, isLast, isOpen, isLinkedToNext, handle, actions }) => {
     const styles = useThemedStyles(createStyles);
@@ -56,10 +63,7 @@ const BlockCard = ({ block, index, isLast, isOpen, isLinkedToNext, handle, actio
                         </AppText>
                     </View>
                     {!isOpen && (
-                        <Pill
-                            label={block.isWarmUp ? 'Warm-up' : FORMAT_LABELS[block.format]}
-                            tone={block.isWarmUp ? 'warning' : 'neutral'}
-                        />
+                        <Pill {...getPillProps(block)} />
                     )}
                 </Touchable>
                 {isOpen && (

@@ -8,7 +8,7 @@ import Touchable from '../Touchable';
 /** One day of the grid. `mark` is from assignMarks, and absent on a rest day. */
 const PlanCell = ({ dayIndex, name, mark, isSelected, isLocked, onSelect }) => {
     const { colors } = useAppTheme();
-    const { color, fill } = TONES[mark?.tone ?? 'neutral'];
+    const { color, fill } = mark ? TONES[mark.tone] : { fill: 'background' };
     const isFilled = isSelected && Boolean(mark);
     return (
         <Touchable

@@ -16,6 +16,7 @@ import WeekMenu from './WeekMenu';
 import WorkoutPalette from './WorkoutPalette';
 
 const NONE = [];
+const MAX_PAGE_WORKOUT_COUNT = 6;
 const MIN_TALL_WINDOW_HEIGHT = 760;
 
 const listRange = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
@@ -34,6 +35,13 @@ const findOpenDayIndex = (lockedDayIndexes, firstDayIndex) => {
         dayIndex++;
     }
     return dayIndex;
+};
+
+/** The workouts of the page, or only those of `week` when the page has too many to offer. */
+const collectNearbyWorkoutIds = (pageDays, week) => {
+    const collectIds = days => new Set(days.map(day => day.workoutId));
+    const pageIds = collectIds(pageDays);
+    return pageIds.size <= MAX_PAGE_WORKOUT_COUNT ? pageIds : collectIds(pageDays.filter(day => day.week === week));
 };
 
 /** The title, length and days of a plan form. `lockedDayIndexes` cannot be changed. */
@@ -67,6 +75,7 @@ const PlanScheduleEditor = ({ form, lockedDayIndexes = NONE, foreignWorkouts = N
         setChosenDayIndex(isOnPage ? openDayIndex : firstDayIndex);
     };
 
+    const nearbyIds = collectNearbyWorkoutIds(pageDays, selectedDay.week);
     const isSelectionLocked = lockedDayIndexes.includes(selectedDayIndex);
 
     return (
@@ -103,9 +112,7 @@ const PlanScheduleEditor = ({ form, lockedDayIndexes = NONE, foreignWorkouts = N
                         action={{ label: 'Copy week', onPress: () => setIsWeekMenuOpen(true) }}
                     />
                     <WorkoutPalette
-                        marks={marks.filter(
-                            ({ id }) => offeredIds.includes(id) || pageDays.some(day => day.workoutId === id),
-                        )}
+                        marks={marks.filter(({ id }) => offeredIds.includes(id) || nearbyIds.has(id))}
                         workoutId={getWorkoutId(selectedDayIndex)}
                         onChange={changeWorkout}
                         onBrowse={() =>

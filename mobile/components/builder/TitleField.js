@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { sizes, spacing, typography, useAppTheme } from '../../src/theme';
+import { spacing, typography, useAppTheme } from '../../src/theme';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import Row from '../Row';
@@ -12,25 +12,35 @@ const TitleField = ({ label, placeholder, summary, value, error, onChange, style
     return (
         <View style={style}>
             <Row gap={0}>
-                <TextInput
-                    ref={inputRef}
-                    aria-label={label}
-                    value={value}
-                    placeholder={placeholder}
-                    placeholderTextColor={colors.onSurfaceMuted}
-                    selectionColor={colors.primary}
-                    maxFontSizeMultiplier={1.5}
-                    autoCapitalize="words"
-                    enterKeyHint="done"
-                    onChangeText={onChange}
-                    style={[styles.input, { color: colors.onSurface }]}
-                />
+                <View style={styles.box}>
+                    {/* An input does not take the width of its text, so this copy sizes the box. */}
+                    <AppText aria-hidden variant="title" style={styles.sizer}>
+                        {value || placeholder}
+                    </AppText>
+                    <TextInput
+                        ref={inputRef}
+                        aria-label={label}
+                        value={value}
+                        placeholder={placeholder}
+                        placeholderTextColor={colors.onSurfaceMuted}
+                        selectionColor={colors.primary}
+                        maxFontSizeMultiplier={1.5}
+                        multiline
+                        scrollEnabled={false}
+                        autoCapitalize="words"
+                        enterKeyHint="done"
+                        submitBehavior="blurAndSubmit"
+                        onChangeText={text => onChange(text.replace(/\n/g, ' '))}
+                        style={[styles.input, { color: colors.onSurface }]}
+                    />
+                </View>
                 <IconButton
                     icon="create-outline"
                     label="Rename"
                     color="onSurfaceVariant"
                     iconSize={20}
                     onPress={() => inputRef.current.focus()}
+                    style={styles.button}
                 />
             </Row>
             <AppText variant="small" color={error ? 'danger' : 'onSurfaceMuted'} style={styles.summary}>
@@ -41,15 +51,20 @@ const TitleField = ({ label, placeholder, summary, value, error, onChange, style
 };
 
 const styles = StyleSheet.create({
+    box: { flexShrink: 1 },
+    sizer: { paddingVertical: spacing.sm, paddingRight: spacing.sm, opacity: 0 },
     input: {
         ...typography.title,
-        flex: 1,
-        minWidth: 0,
-        minHeight: sizes.touchTarget,
-        padding: 0,
+        position: 'absolute',
+        inset: 0,
+        overflow: 'hidden',
+        paddingHorizontal: 0,
+        paddingVertical: spacing.sm,
+        textAlignVertical: 'top',
         outlineWidth: 0,
         outlineStyle: 'solid',
     },
+    button: { marginLeft: -spacing.md },
     summary: { marginTop: -spacing.xs },
 });
 

@@ -91,7 +91,7 @@ const VideoField = ({ label, hint, value, upload, isFollowAlong, onChange }) => 
                         Add a video
                     </AppText>
                     <AppText variant="small" color="onSurfaceMuted">
-                        {`${hint} Up to ${MAX_VIDEO_MEGABYTES} MB.`}
+                        {`${hint}\nUp to ${MAX_VIDEO_MEGABYTES} MB.`}
                     </AppText>
                 </View>
             </Touchable>

@@ -1,21 +1,26 @@
-const MARK_TONES = ['primary', 'accent', 'success', 'warning', 'danger'];
+const MARK_TONES = ['primary', 'accent', 'success', 'warning'];
 
-const listInitials = title => (title.match(/[^\s&+\-–/]+/g) ?? ['?']).map(word => [...word][0].toUpperCase());
-
-/** Candidates from shortest to most specific: "Squat & Press 2" gives S, S2, SP and SP2. */
-const listLabels = title => {
-    const initials = listInitials(title);
-    const suffix = initials.length > 1 ? initials.at(-1) : '';
-    return [initials[0], initials[0] + suffix, initials.slice(0, 2).join(''), initials.slice(0, 3).join('')];
+/** Splits "Squat & Press 2" into its series, "Squat & Press", and its number. */
+const parseTitle = title => {
+    const [, series, number = ''] = /^(.*?)(?: (\d{1,2}))?$/s.exec(title);
+    return { series, number };
 };
 
-/** Gives each of `workouts` a short label that no earlier one has, and a tone, for the cells of the grid. */
+const listInitials = text => (text.match(/[^\s&+\-–/]+/g) ?? ['?']).map(word => [...word][0].toUpperCase());
+
+/**
+ * Gives each of `workouts` a short label that no earlier one has, and a tone, for the cells of the grid.
+ * The workouts of a numbered series share a tone.
+ */
 export const assignMarks = workouts => {
+    const seriesNames = [...new Set(workouts.map(workout => parseTitle(workout.title).series))];
     const usedLabels = new Set();
     return workouts.map((workout, index) => {
-        const labels = listLabels(workout.title);
-        const label = labels.find(candidate => !usedLabels.has(candidate)) ?? `${labels[0]}${index + 1}`;
+        const { series, number } = parseTitle(workout.title);
+        const [firstInitial, secondInitial = ''] = listInitials(series);
+        const candidates = [firstInitial + number, firstInitial + secondInitial + number];
+        const label = candidates.find(text => !usedLabels.has(text)) ?? `${firstInitial}·${index + 1}`;
         usedLabels.add(label);
-        return { ...workout, label, tone: MARK_TONES[index % MARK_TONES.length] };
+        return { ...workout, label, tone: MARK_TONES[seriesNames.indexOf(series) % MARK_TONES.length] };
     });
 };
