@@ -1,8 +1,6 @@
 import { chooseVideo, dragBlock, getPlanDay, openBuilder } from '../support/builder.js';
 import { test } from './fixtures.js';
 
-
-
 test('builder lists', async ({ demoUsers, openPhone, capture }) => {
     const phone = await openPhone(demoUsers.theo);
     await openBuilder(phone, 'Plans');

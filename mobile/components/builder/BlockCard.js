@@ -1,7 +1,7 @@
 import { validateBlock } from '@matside/domain/library';
 import { formatQuantity } from '@matside/domain/units';
 import { hasErrors } from '@matside/domain/validation';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectUnits } from '../../src/store/account/selectors';
 import { selectExerciseById } from '../../src/store/training/selectors';
@@ -17,6 +17,9 @@ import Row from '../Row';
 import Touchable from '../Touchable';
 import BlockFields, { FORMAT_LABELS } from './BlockFields';
 
+// Below this width, in points at the user's font scale, the pill would squeeze the name.
+const MIN_WIDTH_FOR_PILL = 350;
+
 const MOVE_UP_ACTION = { name: 'moveUp', label: 'Move up' };
 const MOVE_DOWN_ACTION = { name: 'moveDown', label: 'Move down' };
 
@@ -27,7 +30,9 @@ const getPillProps = ({ format, isWarmUp, circuitId }) => {
     if (isWarmUp) {
         return { label: 'Warm-up', tone: 'warning' };
     }
-    return circuitId ? { label: circuitId, icon: 'repeat', tone: 'accent' } : { label: FORMAT_LABELS[format] };
+    return circuitId
+        ? { label: circuitId, icon: 'repeat', tone: 'accent' }
+        : { label: FORMAT_LABELS[format] };
 };
 
 /** A block of the workout editor. `handle` is its drag handle, and `actions` are from useBlockActions. */
@@ -38,6 +43,8 @@ const BlockCard = ({ block, index, isLast, isOpen, isLinkedToNext, handle, actio
     const parsedBlock = parseBlockDraft(block, units);
     const errors = validateBlock(parsedBlock, units);
     const isInvalid = hasErrors(errors);
+    const { width, fontScale } = useWindowDimensions();
+    const hasPill = !isOpen && width / fontScale >= MIN_WIDTH_FOR_PILL;
 
     return (
         <View style={[styles.card, isOpen && styles.openCard, isInvalid && styles.invalidCard]}>
@@ -62,9 +69,7 @@ const BlockCard = ({ block, index, isLast, isOpen, isLinkedToNext, handle, actio
                             {isInvalid ? 'Check this block' : formatSummary(parsedBlock, units)}
                         </AppText>
                     </View>
-                    {!isOpen && (
-                        <Pill {...getPillProps(block)} />
-                    )}
+                    {hasPill && <Pill {...getPillProps(block)} />}
                 </Touchable>
                 {isOpen && (
                     <IconButton

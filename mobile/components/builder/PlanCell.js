@@ -7,8 +7,8 @@ import Touchable from '../Touchable';
 
 /** One day of the grid. `mark` is from assignMarks, and absent on a rest day. */
 const PlanCell = ({ dayIndex, name, mark, isSelected, isLocked, onSelect }) => {
-    const { colors } = useAppTheme();
-    const { color, fill } = mark ? TONES[mark.tone] : { fill: 'background' };
+    const { colors, isDark } = useAppTheme();
+    const { color, fill } = mark ? TONES[mark.tone] : { fill: isDark ? 'surfaceMuted' : 'background' };
     const isFilled = isSelected && Boolean(mark);
     return (
         <Touchable

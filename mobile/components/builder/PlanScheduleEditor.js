@@ -41,7 +41,9 @@ const findOpenDayIndex = (lockedDayIndexes, firstDayIndex) => {
 const collectNearbyWorkoutIds = (pageDays, week) => {
     const collectIds = days => new Set(days.map(day => day.workoutId));
     const pageIds = collectIds(pageDays);
-    return pageIds.size <= MAX_PAGE_WORKOUT_COUNT ? pageIds : collectIds(pageDays.filter(day => day.week === week));
+    return pageIds.size <= MAX_PAGE_WORKOUT_COUNT
+        ? pageIds
+        : collectIds(pageDays.filter(day => day.week === week));
 };
 
 /** The title, length and days of a plan form. `lockedDayIndexes` cannot be changed. */
