@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useBackButton from '../src/hooks/useBackButton';
+import useSnackbar from '../src/hooks/useSnackbar';
 import { radii, spacing, useThemedStyles } from '../src/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -22,17 +23,20 @@ const renderLockedBackdrop = props => renderBackdrop({ ...props, pressBehavior: 
 const BottomSheet = ({ title, isLocked, onClose, children }) => {
     const styles = useThemedStyles(createStyles);
     const insets = useSafeAreaInsets();
+    const showSnackbar = useSnackbar();
     const sheetRef = useRef(null);
     const isMountedRef = useRef(false);
 
     useEffect(() => {
         isMountedRef.current = true;
         Keyboard.dismiss();
+        // A snackbar would cover the sheet's buttons.
+        showSnackbar(null);
         sheetRef.current.present();
         return () => {
             isMountedRef.current = false;
         };
-    }, []);
+    }, [showSnackbar]);
 
     useBackButton(onClose);
 

@@ -15,7 +15,7 @@ const SnackbarProvider = ({ children }) => {
     const styles = useThemedStyles(createStyles);
     const { bottom } = useSafeAreaInsets();
     const [snackbar, setSnackbar] = useState(null);
-    const showSnackbar = useCallback((message, action) => setSnackbar({ message, action }), []);
+    const showSnackbar = useCallback((message, action) => setSnackbar(message && { message, action }), []);
 
     useEffect(() => {
         if (snackbar) {

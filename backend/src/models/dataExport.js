@@ -7,7 +7,13 @@ const OWNER_COLUMN_NAMES = ['user_id', 'sender_id', 'owner_coach_id', 'uploader_
 const COACH_TEXT_TABLE_NAMES = ['client_notes', 'check_in_replies'];
 
 // Credentials, and rows that are derived from exported ones.
-const INTERNAL_TABLE_NAMES = ['sessions', 'deleted_records', 'performances', 'notifications'];
+const INTERNAL_TABLE_NAMES = [
+    'sessions',
+    'deleted_records',
+    'performances',
+    'notifications',
+    'import_fingerprints',
+];
 
 /** Finds the exported tables through the schema, so that a new table of user data is included. */
 export const listExportedTables = async database =>
