@@ -1,3 +1,4 @@
+import pino from 'pino';
 import { loadConfig } from '../config.js';
 import { createLogger } from '../logger.js';
 import { createSmtpMailer } from '../mailer.js';
@@ -6,7 +7,7 @@ import { createPool } from '../models/database.js';
 import { runService } from '../runService.js';
 
 const config = loadConfig(process.env);
-const logger = createLogger(config.logLevel);
+const logger = createLogger(config.logLevel, pino.destination({ sync: false }));
 
 await runService({
     config,

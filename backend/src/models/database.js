@@ -20,13 +20,14 @@ const toCamelCase = name => name.replace(/_(.)/g, (_, letter) => letter.toUpperC
 
 export const toSnakeCase = name => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
-const statementNamesByText = new Map();
+// `{ name, keys }`: the name under which a statement is prepared, and the keys of its rows.
+const statementsByText = new Map();
 
-const getStatementName = text => {
-    if (!statementNamesByText.has(text)) {
-        statementNamesByText.set(text, `matside_${statementNamesByText.size}`);
+const getStatement = text => {
+    if (!statementsByText.has(text)) {
+        statementsByText.set(text, { name: `matside_${statementsByText.size}`, keys: null });
     }
-    return statementNamesByText.get(text);
+    return statementsByText.get(text);
 };
 
 /**
@@ -35,13 +36,9 @@ const getStatementName = text => {
  * @param database A pool, or the client of a transaction.
  */
 export const queryRows = async (database, { text, values }) => {
-    const { fields, rows } = await database.query({
-        name: getStatementName(text),
-        text,
-        values,
-        rowMode: 'array',
-    });
-    const keys = fields.map(field => toCamelCase(field.name));
+    const statement = getStatement(text);
+    const { fields, rows } = await database.query({ name: statement.name, text, values, rowMode: 'array' });
+    const keys = (statement.keys ??= fields.map(field => toCamelCase(field.name)));
     return rows.map(row => {
         const record = {};
         keys.forEach((key, index) => (record[key] = row[index]));

@@ -54,6 +54,7 @@ export const startApp =
             sync.stop();
             stopNetworkMonitor();
             stopPersistingQueries();
+            dispatch(remoteApi.util.resetApiState());
             clearInterval(dateTimer);
             appStateSubscription.remove();
         };
