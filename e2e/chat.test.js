@@ -1,6 +1,13 @@
 import { endConnection } from '../backend/src/services/coachConnections.js';
+import { MAX_SNAPSHOT_THREAD_COUNT } from '../backend/src/services/snapshotSections/chat.js';
 import { createImage } from '../backend/tests/support/media.js';
-import { connectUser, createConversation, seedMessages, sendText } from '../backend/tests/support/social.js';
+import {
+    connectUser,
+    createClients,
+    createConversation,
+    seedMessages,
+    sendText,
+} from '../backend/tests/support/social.js';
 import { addPlan, assignPlan, listItems } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 import { logSets, openPlayer, scheduleWorkout, SQUAT } from './support/player.js';
@@ -146,6 +153,35 @@ test('a coach sends one message to several clients', async ({ server, openPhone 
     await expect
         .poll(() => Promise.all(clients.map(getLastText)))
         .toEqual(['No session on Friday', undefined, 'No session on Friday']);
+});
+
+test.describe('a thread that the snapshot leaves out', () => {
+    let coach, client, threadId;
+    test.beforeEach(async ({ server }) => {
+        // Threads with no message are ordered by name, so Nora's is the last.
+        ({ coach, client, threadId } = await createConversation(server));
+        await createClients(server, coach, MAX_SNAPSHOT_THREAD_COUNT);
+    });
+
+    test('is found by search and takes a message', async ({ openPhone }) => {
+        const phone = await openPhone(coach);
+        await phone.openTab('Messages');
+        await phone.fill('Search conversations', 'Nora');
+        await phone.tap(/^Nora, No messages/);
+
+        await sendMessage(phone, 'Nora', 'Welcome');
+
+        await pollMessages(client, threadId).toMatchObject([{ text: 'Welcome' }]);
+    });
+
+    test('counts as unread when a message arrives', async ({ server, openPhone }) => {
+        const phone = await openPhone(coach);
+        await phone.getText('Needs attention').waitFor();
+
+        await sendText(await connectUser(server, client), threadId, 'Hello');
+
+        await expect(phone.getByRole('button', 'Messages, 1 unread')).toBeVisible();
+    });
 });
 
 test('disconnecting closes the open thread', async ({ server, openPhone }) => {

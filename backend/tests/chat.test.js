@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { endConnection } from '../src/services/coachConnections.js';
+import { MAX_SNAPSHOT_THREAD_COUNT } from '../src/services/snapshotSections/chat.js';
 import { queueUnreadEmails } from '../src/services/unreadEmails.js';
 import { uploadImage } from './support/media.js';
 import { setUpServer } from './support/setUpServer.js';
-import { connectUser, createConversation, seedMessages, sendText } from './support/social.js';
+import { connectUser, createClients, createConversation, seedMessages, sendText } from './support/social.js';
 import { addLog, getBody, listItems } from './support/training.js';
 
 const POLL_OPTIONS = { timeout: 15_000 };
@@ -146,6 +147,28 @@ describe('reading', () => {
         await clientSocket.request('typing', { threadId });
 
         await pollEvents(coachSocket, 'typing').toEqual([{ threadId, userId: client.id, isTyping: true }]);
+    });
+});
+
+describe('a coach with more threads than the snapshot holds', () => {
+    beforeEach(async () => {
+        await sendAsClient('Unread, and older than the others');
+        for (const otherClient of await createClients(server, coach, MAX_SNAPSHOT_THREAD_COUNT)) {
+            const [thread] = await listItems(otherClient, '/threads');
+            await seedMessages(server, thread.id, 1);
+        }
+    });
+
+    test('gets the unread threads first in the snapshot', async () => {
+        const { threads, hasMoreThreads } = await getBody(coach.get('/snapshot'));
+
+        expect(threads.items).toHaveLength(MAX_SNAPSHOT_THREAD_COUNT);
+        expect(threads.items[0].id).toBe(threadId);
+        expect(hasMoreThreads).toBe(true);
+    });
+
+    test('gets every thread from GET /threads', async () => {
+        expect(await listItems(coach, '/threads')).toHaveLength(MAX_SNAPSHOT_THREAD_COUNT + 1);
     });
 });
 

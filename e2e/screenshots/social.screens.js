@@ -74,6 +74,15 @@ test('chat states', async ({ server, openPhone, capture }) => {
     const newPhone = await openPhone(await server.createClient());
     await newPhone.tap('Messages');
     await capture(newPhone, 'chat-list-empty');
+
+    const newCoachPhone = await openPhone(await server.createCoach());
+    await newCoachPhone.openTab('Messages');
+    await capture(newCoachPhone, 'chat-list-empty-coach');
+    await newCoachPhone.openTab('Community');
+    await capture(newCoachPhone, 'community-no-groups-coach');
+    await newCoachPhone.tap('Create a group');
+    await newCoachPhone.tap('Create group');
+    await capture(newCoachPhone, 'community-group-form-error');
 });
 
 test('communities of a client', async ({ demoUsers: { nora, oskar }, openPhone, capture }) => {
@@ -124,4 +133,12 @@ test('community states', async ({ server, openPhone, capture }) => {
     await phone.page.unrouteAll();
     await phone.tap('Try again');
     await capture(phone, 'community-feed-empty');
+    await phone.tap('All groups');
+    await phone.tap('Blocked members');
+    await capture(phone, 'community-blocked-empty');
+
+    const beforeLaunch = page => page.route('**/posts?*', () => {});
+    const coachPhone = await openPhone(coach, { beforeLaunch });
+    await coachPhone.openTab('Community');
+    await capture(coachPhone, 'community-feed-loading');
 });

@@ -5,7 +5,7 @@ paths:
       operationId: listThreads
       responses:
         200:
-          description: The caller's threads, the most recently active first.
+          description: All of the caller's threads, the unread ones first and then the most recently active.
           content: { application/json: { schema: { $ref: '#/components/schemas/ThreadList' } } }
   /threads/{id}/messages:
     parameters: [{ $ref: '#/components/parameters/Id' }]
@@ -121,3 +121,4 @@ schemas:
       isTyping: { type: boolean, default: true }
 snapshotProperties:
   threads: { $ref: '#/components/schemas/ThreadList' }
+  hasMoreThreads: { type: boolean, description: '`threads` holds only the first 60 of `GET /threads`.' }

@@ -20,18 +20,23 @@ const selectThreads = (userId, condition) => sql`
     ${selectFromThreadsOf(userId)}
     LEFT JOIN messages latest
         ON latest.thread_id = threads.id AND latest.sequence_number = threads.last_sequence_number
-    WHERE ${condition}
-    ORDER BY latest.sent_at DESC NULLS LAST, partner.display_name`;
+    WHERE ${condition}`;
 
 const toThread = ({ sequenceNumber, senderId, text, imageKey, sentAt, ...thread }) => ({
     ...thread,
     lastMessage: sequenceNumber && { sequenceNumber, senderId, text, imageKey, sentAt },
 });
 
-/** Leaves out the read-only threads in which nothing was said. */
-export const listUserThreads = async (database, userId) => {
+/** Unread threads first, then the most recently active. Leaves out read-only threads that have no message. */
+export const listUserThreads = async (database, userId, limit = null) => {
     const isListed = sql`threads.coach_connection_id IS NOT NULL OR threads.last_sequence_number > 0`;
-    return (await queryRows(database, selectThreads(userId, isListed))).map(toThread);
+    const rows = await queryRows(
+        database,
+        sql`SELECT * FROM (${selectThreads(userId, isListed)}) listed
+            ORDER BY unread_count > 0 DESC, sent_at DESC NULLS LAST, partner_name
+            LIMIT ${limit}`,
+    );
+    return rows.map(toThread);
 };
 
 export const findThread = async (database, userId, id) => {

@@ -38,6 +38,14 @@ export const createConversation = async server => {
     return { coach, client, threadId };
 };
 
+/** Creates the clients "Client 1" to "Client <clientCount>" of `coach`. */
+export const createClients = (server, coach, clientCount) =>
+    Promise.all(
+        Array.from({ length: clientCount }, (_, index) =>
+            server.createClient({ coach, displayName: `Client ${index + 1}` }),
+        ),
+    );
+
 export const sendText = (socket, threadId, text, fields) =>
     socket.request('message:send', { threadId, clientId: randomUUID(), text, ...fields });
 

@@ -11,11 +11,14 @@ import { buildMessageRows } from '../../src/utils/chatFormat';
 import EmptyState from '../EmptyState';
 import ErrorState from '../ErrorState';
 import FailedWriteCard from '../FailedWriteCard';
+import PageLoader from '../PageLoader';
 import ScreenScrollView from '../ScreenScrollView';
 import MessageBubble from './MessageBubble';
-import PageLoader from './PageLoader';
 import ThreadSkeleton from './ThreadSkeleton';
 import TypingIndicator from './TypingIndicator';
+
+// A new message moves the list only when the user is already at its end.
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
 const getRowKey = ({ message }) => `${message.senderId}:${message.clientId}`;
 
@@ -83,6 +86,7 @@ const MessageList = ({ thread, isPartnerTyping, listRef }) => {
             )}
             initialNumToRender={15}
             onEndReached={history.loadOlder}
+            maintainVisibleContentPosition={SCROLL_ANCHORING}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             ListHeaderComponent={

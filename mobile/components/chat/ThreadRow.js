@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectMessageWrites } from '../../src/store/chat/selectors';
@@ -13,12 +14,16 @@ import Pill from '../Pill';
 import Row from '../Row';
 import UserAvatar from '../UserAvatar';
 
+const selectHasWrite = (state, threadId, status) =>
+    selectMessageWrites(state).some(write => write.status === status && write.payload.threadId === threadId);
+
 const ThreadRow = ({ thread }) => {
     const navigation = useNavigation();
     const userId = useSelector(selectUserId);
     const today = useSelector(selectToday);
     const timezone = useSelector(selectTimezone);
-    const writes = useSelector(selectMessageWrites).filter(write => write.payload.threadId === thread.id);
+    const hasPendingWrite = useSelector(state => selectHasWrite(state, thread.id, 'pending'));
+    const hasFailedWrite = useSelector(state => selectHasWrite(state, thread.id, 'failed'));
     const { partnerId, partnerName, lastMessage, unreadCount, isReadOnly } = thread;
     const isUnread = unreadCount > 0;
     const preview = lastMessage ? formatPreview(lastMessage, userId) : 'No messages yet. Say hello.';
@@ -53,12 +58,8 @@ const ThreadRow = ({ thread }) => {
                     >
                         {preview}
                     </AppText>
-                    {writes.some(write => write.status === 'pending') && (
-                        <Pill label="Pending" tone="warning" />
-                    )}
-                    {writes.some(write => write.status === 'failed') && (
-                        <Pill label="Not sent" tone="danger" />
-                    )}
+                    {hasPendingWrite && <Pill label="Pending" tone="warning" />}
+                    {hasFailedWrite && <Pill label="Not sent" tone="danger" />}
                     {isReadOnly && <Pill label="Closed" />}
                     <CountBadge count={unreadCount} />
                 </Row>
@@ -73,4 +74,4 @@ const styles = StyleSheet.create({
     text: { flex: 1 },
 });
 
-export default ThreadRow;
+export default memo(ThreadRow);

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import useContentActions from '../../src/hooks/useContentActions';
+import useModerationActions from '../../src/hooks/useModerationActions';
 import { spacing } from '../../src/theme';
 import ActionSheet from '../ActionSheet';
 import IconButton from '../IconButton';
 
 const ContentMenuButton = ({ content, onGone }) => {
     const [isOpen, setIsOpen] = useState(false);
-    const actions = useContentActions(content, onGone);
+    const actions = useModerationActions(content, onGone);
     const title = `${content.authorName}’s ${content.postId ? 'comment' : 'post'}`;
     return (
         <>

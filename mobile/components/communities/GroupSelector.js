@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { showCommunity } from '../../src/store/communities/actions';
 import { spacing } from '../../src/theme';
-import Chip from '../Chip';
+import ChipSelector from '../ChipSelector';
 import IconButton from '../IconButton';
 import Row from '../Row';
 
@@ -13,22 +13,15 @@ const GroupSelector = ({ communities, selectedId }) => {
     const navigation = useNavigation();
     return (
         <Row gap={0} style={styles.row}>
-            <ScrollView
-                horizontal
-                role="radiogroup"
-                aria-label="Group"
-                showsHorizontalScrollIndicator={false}
-                contentContainerStyle={styles.chips}
-            >
-                {communities.map(({ id, name }) => (
-                    <Chip
-                        key={id}
-                        label={name}
-                        isSelected={id === selectedId}
-                        onPress={() => dispatch(showCommunity(id))}
-                    />
-                ))}
-            </ScrollView>
+            <View style={styles.chips}>
+                <ChipSelector
+                    key={communities.length}
+                    label="Group"
+                    options={communities.map(({ id, name }) => ({ value: id, label: name }))}
+                    value={selectedId}
+                    onChange={id => dispatch(showCommunity(id))}
+                />
+            </View>
             <IconButton
                 icon="grid-outline"
                 iconSize={22}
@@ -42,12 +35,8 @@ const GroupSelector = ({ communities, selectedId }) => {
 
 const styles = StyleSheet.create({
     row: { paddingRight: spacing.sm, paddingBottom: spacing.xs },
-    chips: {
-        gap: spacing.sm,
-        paddingLeft: spacing.lg,
-        paddingRight: spacing.xs,
-        paddingVertical: spacing.xs,
-    },
+    // ChipSelector extends into the padding of its parent.
+    chips: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });
 
 export default GroupSelector;

@@ -1,4 +1,4 @@
-import useContentActions from '../../src/hooks/useContentActions';
+import useModerationActions from '../../src/hooks/useModerationActions';
 import { formatCount, joinDetails } from '../../src/utils/format';
 import Button from '../Button';
 import Card from '../Card';
@@ -9,7 +9,7 @@ import PostContent from './PostContent';
 
 /** A reported post or comment, with the coach's two choices. */
 const ReportedContentCard = ({ content, communityName }) => {
-    const { restore, remove } = useContentActions(content);
+    const { restore, remove } = useModerationActions(content);
     return (
         <Card role="article">
             <AuthorLine content={content} hasMenu={false} />

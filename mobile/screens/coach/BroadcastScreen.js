@@ -11,6 +11,7 @@ import StackHeader from '../../components/StackHeader';
 import TextField from '../../components/TextField';
 import useFormState from '../../src/hooks/useFormState';
 import useLeaveGuard from '../../src/hooks/useLeaveGuard';
+import useOlderThreads from '../../src/hooks/useOlderThreads';
 import useSnackbar from '../../src/hooks/useSnackbar';
 import { queueBroadcast } from '../../src/store/chat/actions';
 import { formatCount } from '../../src/utils/format';
@@ -33,6 +34,7 @@ const BroadcastScreen = () => {
     });
     const leave = useLeaveGuard(form.values.text !== '');
     const { clientIds } = form.values;
+    const olderThreads = useOlderThreads();
 
     return (
         <Screen>
@@ -54,7 +56,7 @@ const BroadcastScreen = () => {
                         clientIds.length > 0 ? `Send to ${formatCount(clientIds.length, 'client')}` : 'Send'
                     }
                     isFlexible
-                    isLoading={form.isSubmitting}
+                    isLoading={form.isSubmitting || olderThreads.isLoading}
                     onPress={form.submit}
                 />
             </ActionFooter>

@@ -1,35 +1,36 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import Button from '../../components/Button';
+import NoThreadsState from '../../components/chat/NoThreadsState';
 import ThreadRow from '../../components/chat/ThreadRow';
 import EmptyState from '../../components/EmptyState';
 import OfflineBanner from '../../components/OfflineBanner';
+import PageLoader from '../../components/PageLoader';
 import Screen from '../../components/Screen';
 import ScreenList from '../../components/ScreenList';
 import SearchField from '../../components/SearchField';
 import SnapshotContent from '../../components/SnapshotContent';
 import StackHeader from '../../components/StackHeader';
 import TopBar from '../../components/TopBar';
+import useOlderThreads from '../../src/hooks/useOlderThreads';
 import useRefresh from '../../src/hooks/useRefresh';
 import { selectUser } from '../../src/store/account/selectors';
 import { selectThreads } from '../../src/store/chat/selectors';
 import { spacing } from '../../src/theme';
+import { matchesSearch } from '../../src/utils/clientFormat';
 
 const MIN_SEARCHABLE_THREAD_COUNT = 7;
 
-const EMPTY_MESSAGES_BY_ROLE = {
-    coach: 'Share your connect code. Each client who enters it gets a conversation with you here.',
-    client: 'Enter your coach’s connect code in Settings, and you can message them here.',
-};
+const renderThread = ({ item }) => <ThreadRow thread={item} />;
 
 /** A tab for a coach, and a pushed screen for a client. */
 const ThreadListScreen = ({ navigation }) => {
     const role = useSelector(selectUser)?.role;
-    const threads = useSelector(selectThreads);
+    const threads = useSelector(selectThreads, shallowEqual);
+    const olderThreads = useOlderThreads();
     const refresh = useRefresh();
     const [search, setSearch] = useState('');
-    const searchTerm = search.trim().toLowerCase();
     const canBroadcast = role === 'coach' && threads.filter(thread => !thread.isReadOnly).length > 1;
 
     return (
@@ -37,8 +38,8 @@ const ThreadListScreen = ({ navigation }) => {
             {role === 'coach' ? <TopBar title="Messages" /> : <StackHeader title="Messages" />}
             <ScreenList
                 refresh={refresh}
-                data={threads.filter(thread => (thread.partnerName ?? '').toLowerCase().includes(searchTerm))}
-                renderItem={({ item }) => <ThreadRow thread={item} />}
+                data={threads.filter(thread => matchesSearch(thread.partnerName, search))}
+                renderItem={renderThread}
                 contentStyle={styles.stack}
                 ListHeaderComponent={
                     <View style={styles.stack}>
@@ -63,24 +64,23 @@ const ThreadListScreen = ({ navigation }) => {
                 }
                 ListEmptyComponent={
                     <SnapshotContent>
-                        {searchTerm ? (
+                        {threads.length > 0 ? (
                             <EmptyState
                                 icon="search-outline"
                                 title="No one by that name"
                                 message="Check the spelling."
                             />
                         ) : (
-                            <EmptyState
-                                icon="chatbubbles-outline"
-                                title="No messages"
-                                message={EMPTY_MESSAGES_BY_ROLE[role]}
-                                action={{
-                                    label: 'Open Settings',
-                                    onPress: () => navigation.navigate('Settings'),
-                                }}
-                            />
+                            <NoThreadsState isCoach={role === 'coach'} />
                         )}
                     </SnapshotContent>
+                }
+                ListFooterComponent={
+                    <PageLoader
+                        isLoading={olderThreads.isLoading}
+                        errorMessage={olderThreads.isError && 'We couldn’t load older conversations.'}
+                        onRetry={olderThreads.refetch}
+                    />
                 }
             />
         </Screen>

@@ -8,10 +8,12 @@ import MessageList from '../../components/chat/MessageList';
 import ThreadComposer from '../../components/chat/ThreadComposer';
 import ThreadHeader from '../../components/chat/ThreadHeader';
 import EmptyState from '../../components/EmptyState';
+import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SnapshotContent from '../../components/SnapshotContent';
 import StackHeader from '../../components/StackHeader';
+import useOlderThreads from '../../src/hooks/useOlderThreads';
 import useThreadReceipt from '../../src/hooks/useThreadReceipt';
 import { useIsPartnerTyping } from '../../src/hooks/useTyping';
 import { selectThreadWithUser } from '../../src/store/chat/selectors';
@@ -50,25 +52,31 @@ const ThreadScreen = ({ route }) => {
     const dispatch = useDispatch();
     const { userId, sharedLog } = route.params;
     const thread = useSelector(state => selectThreadWithUser(state, userId));
+    const olderThreads = useOlderThreads();
     if (thread) {
         return <Conversation key={thread.id} thread={thread} sharedLog={sharedLog} />;
     }
+
+    const renderUnavailable = () => (
+        <EmptyState
+            icon="chatbubbles-outline"
+            tone="neutral"
+            title="This conversation isn’t available"
+            message="You may no longer be connected to this person."
+            action={{ label: 'Refresh', variant: 'secondary', onPress: () => dispatch(synchronize()) }}
+        />
+    );
+
     return (
         <Screen>
             <StackHeader title="Messages" />
             <ScreenScrollView>
                 <SnapshotContent>
-                    <EmptyState
-                        icon="chatbubbles-outline"
-                        tone="neutral"
-                        title="This conversation isn’t available"
-                        message="You may no longer be connected to this person."
-                        action={{
-                            label: 'Refresh',
-                            variant: 'secondary',
-                            onPress: () => dispatch(synchronize()),
-                        }}
-                    />
+                    {olderThreads.isUninitialized ? (
+                        renderUnavailable()
+                    ) : (
+                        <QueryContent query={olderThreads}>{renderUnavailable}</QueryContent>
+                    )}
                 </SnapshotContent>
             </ScreenScrollView>
         </Screen>

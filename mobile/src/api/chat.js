@@ -3,6 +3,9 @@ import { emitNotification, emitRequest, notifyListeners } from './socket';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
+/** @returns {Promise<Schemas['Thread'][]>} */
+export const listThreads = async () => (await fetchPage('/threads')).items;
+
 /** @returns {Promise<Schemas['MessagePage']>} */
 export const listMessages = (threadId, params) => fetchPage(`/threads/${threadId}/messages`, params);
 

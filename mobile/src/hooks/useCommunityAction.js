@@ -1,31 +1,16 @@
 import { useDispatch } from 'react-redux';
 import { refetchCommunities } from '../store/communities/queries';
-import useConfirmation from './useConfirmation';
-import useSnackbar from './useSnackbar';
+import useRequestAction from './useRequestAction';
 
-/**
- * Returns `runAction({ confirmation, sendRequest, successMessage })` for a change that needs the network.
- * It asks first if there is a `confirmation`, tells the user the outcome, and resolves to whether it succeeded.
- */
+/** Like useRequestAction, and refetches the groups and feeds after a success. */
 const useCommunityAction = () => {
     const dispatch = useDispatch();
-    const askConfirmation = useConfirmation();
-    const showSnackbar = useSnackbar();
-
-    return async ({ confirmation, sendRequest, successMessage }) => {
-        if (confirmation && !(await askConfirmation({ isDestructive: true, ...confirmation }))) {
-            return false;
-        }
-        try {
-            await sendRequest();
-        } catch (error) {
-            showSnackbar(error.message);
-            return false;
-        }
-        dispatch(refetchCommunities());
-        showSnackbar(successMessage);
-        return true;
-    };
+    const runAction = useRequestAction();
+    return ({ sendRequest, ...options }) =>
+        runAction({
+            ...options,
+            sendRequest: () => sendRequest().then(() => dispatch(refetchCommunities())),
+        });
 };
 
 export default useCommunityAction;

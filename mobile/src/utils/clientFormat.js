@@ -82,7 +82,8 @@ const normalizeName = name =>
         .toLowerCase();
 
 /** Ignores case and accents. */
-export const filterClientsByName = (clients, searchText) => {
-    const term = normalizeName(searchText.trim());
-    return clients.filter(client => normalizeName(client.displayName ?? '').includes(term));
-};
+export const matchesSearch = (name, searchText) =>
+    normalizeName(name ?? '').includes(normalizeName(searchText.trim()));
+
+export const filterClientsByName = (clients, searchText) =>
+    clients.filter(client => matchesSearch(client.displayName, searchText));

@@ -2,9 +2,10 @@ import { v4 as generateUuid } from 'uuid';
 import { listMessages, sendReadReceipt } from '../../api/chat';
 import { receiveRecords } from '../records';
 import { selectUserId } from '../session';
+import { requestSnapshot } from '../sync';
 import { queueWrite } from '../writeActions';
 import { applyReceipt, getHistoryName, getRefetchPosition, hasOlderMessages, mergeMessages } from './history';
-import { selectHistory, selectThreadWithUser } from './selectors';
+import { selectHistory, selectThreads, selectThreadWithUser } from './selectors';
 
 const PAGE_SIZE = 50;
 const MAX_REFETCH_COUNT = 200;
@@ -23,7 +24,13 @@ const updateHistory = (threadId, getChanges, userId) => async (dispatch, getStat
 const addMessages = (threadId, newMessages, userId) =>
     updateHistory(threadId, ({ messages }) => ({ messages: mergeMessages(messages, newMessages) }), userId);
 
-export const receiveMessage = message => addMessages(message.threadId, [message]);
+export const receiveMessage = message => (dispatch, getState) => {
+    // A thread that the last snapshot left out is in the next one, since it is now the most recently active.
+    if (!selectThreads(getState()).some(thread => thread.id === message.threadId)) {
+        dispatch(requestSnapshot());
+    }
+    return dispatch(addMessages(message.threadId, [message]));
+};
 
 export const receiveReceipt = receipt => (dispatch, getState) => {
     const isOwn = receipt.readerId === selectUserId(getState());

@@ -1,10 +1,11 @@
 import { sumBy } from '@matside/domain/numbers';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { createCollectionSelectors } from '../records';
 import { selectUserId } from '../session';
 import { selectWrites } from '../writeQueue';
 import { threads, writeTypes } from './definition';
 import { EMPTY_HISTORY, getHistoryName } from './history';
+import { selectAllThreadsQuery } from './queries';
 
 const threadSelectors = createCollectionSelectors(threads);
 
@@ -16,8 +17,23 @@ export const selectMessageWrites = createSelector([selectWrites], writes =>
     writes.filter(write => write.type in writeTypes),
 );
 
-/** Adds what the socket has delivered since the snapshot that `thread` came with. */
-const updateThread = (thread, { messages, readThrough }, userId) => {
+export const selectHasMoreThreads = state => Boolean(state.records.hasMoreThreads);
+
+/** The threads of the snapshot, then the older ones that useOlderThreads has loaded. */
+const selectStoredThreads = createSelector(
+    [
+        threadSelectors.selectAll,
+        threadSelectors.selectEntities,
+        state => selectHasMoreThreads(state) && selectAllThreadsQuery(state).data,
+    ],
+    (recentThreads, recentThreadsById, allThreads) => [
+        ...recentThreads,
+        ...(allThreads || []).filter(({ id }) => !recentThreadsById[id]),
+    ],
+);
+
+/** Adds what the socket has delivered since `thread` was fetched. An unchanged thread keeps its identity. */
+const updateThread = weakMapMemoize((thread, { messages, readThrough }, userId) => {
     const snapshotNumber = thread.lastMessage?.sequenceNumber ?? 0;
     const newerMessages = messages.filter(message => message.sequenceNumber > snapshotNumber);
     const newUnreadCount = newerMessages.filter(
@@ -29,7 +45,7 @@ const updateThread = (thread, { messages, readThrough }, userId) => {
         lastMessage: newerMessages.at(-1) ?? thread.lastMessage,
         unreadCount: (readThrough >= snapshotNumber ? 0 : thread.unreadCount) + newUnreadCount,
     };
-};
+});
 
 const compareByActivity = (first, second) =>
     (second.lastMessage?.sentAt ?? '').localeCompare(first.lastMessage?.sentAt ?? '') ||
@@ -37,7 +53,7 @@ const compareByActivity = (first, second) =>
 
 /** The most recently active first. */
 export const selectThreads = createSelector(
-    [threadSelectors.selectAll, state => state.records, selectUserId],
+    [selectStoredThreads, state => state.records, selectUserId],
     (storedThreads, records, userId) =>
         storedThreads
             .map(thread => updateThread(thread, getHistory(records, thread.id), userId))

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { spacing, useAppTheme } from '../../src/theme';
-import Notice from '../Notice';
+import { spacing, useAppTheme } from '../src/theme';
+import Notice from './Notice';
 
 /** The end of a paged list: a spinner while the next page loads, or a way to try again. */
 const PageLoader = ({ isLoading, errorMessage, onRetry }) => {

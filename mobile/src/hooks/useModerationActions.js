@@ -9,7 +9,7 @@ import useCommunityAction from './useCommunityAction';
  * Returns the ActionSheet actions `restore`, `report`, `block` and `remove` for a post or comment.
  * One that the user may not take is false. `onGone` runs when the content is no longer shown to the user.
  */
-const useContentActions = (content, onGone) => {
+const useModerationActions = (content, onGone) => {
     const user = useSelector(selectUser);
     const runAction = useCommunityAction();
     const noun = content.postId ? 'comment' : 'post';
@@ -83,4 +83,4 @@ const useContentActions = (content, onGone) => {
     };
 };
 
-export default useContentActions;
+export default useModerationActions;
