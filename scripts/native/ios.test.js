@@ -110,6 +110,15 @@ describe('assets', () => {
     });
 });
 
+test('the scene manifest names a delegate class that exists', () => {
+    const [scene] = info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const className = scene.UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
+
+    expect(readText(`ios/Matside/${className}.swift`)).toContain(
+        `class ${className}: UIResponder, UIWindowSceneDelegate`,
+    );
+});
+
 test('the Podfile sets up each permission that the app requests', () => {
     const requested = listMatches(readText('src/native/permissions.js'), /PERMISSIONS\.IOS\.(\w+)/g);
     const [, setupList] = /setup_permissions\(\[(.*?)\]\)/s.exec(readText('ios/Podfile'));
