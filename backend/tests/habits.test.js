@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '@matside/domain/dates';
 import { MAX_HABIT_COUNT } from '@matside/domain/habits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { addHabit, checkHabit, checkHabitDays } from './support/nutrition.js';
@@ -68,8 +69,32 @@ describe('checks', () => {
 
         const { habits, habitChecks } = await getBody(client.get('/snapshot'));
 
-        expect(habitChecks.items).toHaveLength(28);
+        expect(habitChecks.countsByHabitId[habit.id]).toHaveLength(28);
         expect(habits.items[0].currentStreak).toBe(34);
+    });
+
+    test('the snapshot has a count of 0 for a day without a check', async () => {
+        const from = addDays(TODAY, -27);
+        await checkHabit(client, habit, addDays(from, 2), { count: 5 });
+        await checkHabit(client, habit, from);
+
+        const { habitChecks } = await getBody(client.get('/snapshot'));
+
+        expect(habitChecks).toEqual({ from, countsByHabitId: { [habit.id]: [1, 0, 5] } });
+    });
+
+    test('the snapshot of 50 habits with a check on each of 28 days is under 35 KB', async () => {
+        await Promise.all(Array.from({ length: MAX_HABIT_COUNT - 1 }, () => addHabit(client)));
+        await server.pool.query(
+            `INSERT INTO habit_checks (user_id, habit_id, date, count, updated_at)
+             SELECT user_id, id, $2::date - days_ago, 8, now()
+             FROM habits, generate_series(0, 27) days_ago WHERE user_id = $1`,
+            [client.id, TODAY],
+        );
+
+        const snapshot = await getBody(client.get('/snapshot'));
+
+        expect(JSON.stringify(snapshot).length).toBeLessThan(35_000);
     });
 
     test('ten years of broken streaks leave 15 runs on the habit', async () => {

@@ -166,6 +166,15 @@ schemas:
     properties:
       items: { type: array, items: { $ref: '#/components/schemas/HabitCheck' } }
       nextCursor: { $ref: '#/components/schemas/NextCursor' }
+  RecentHabitCounts:
+    type: object
+    required: [from, countsByHabitId]
+    properties:
+      from: { $ref: '#/components/schemas/Date' }
+      countsByHabitId:
+        type: object
+        description: The count of each day, from `from` to the habit's last check.
+        additionalProperties: { type: array, items: { type: integer } }
 snapshotProperties:
   habits: { $ref: '#/components/schemas/HabitPage' }
-  habitChecks: { $ref: '#/components/schemas/HabitCheckPage' }
+  habitChecks: { $ref: '#/components/schemas/RecentHabitCounts' }

@@ -61,10 +61,10 @@ export const findHabitCheck = (database, { habitId, date }) =>
 export const listHabitCounts = (database, habitId) =>
     queryRows(database, sql`SELECT date, count FROM habit_checks WHERE habit_id = ${habitId} ORDER BY date`);
 
-/** Selects only the columns that the app reads, which halves the size of these rows in the snapshot. */
+/** `dayIndex` is the number of days from `from` to the check's date. */
 export const listUserCounts = (database, userId, from) =>
     queryRows(
         database,
-        sql`SELECT habit_id, date, count FROM habit_checks
+        sql`SELECT habit_id, date - ${from}::date AS day_index, count FROM habit_checks
             WHERE user_id = ${userId} AND date >= ${from} AND count > 0`,
     );

@@ -1,7 +1,8 @@
-import { addDays } from '@matside/domain/dates';
+import { addDays, listDates } from '@matside/domain/dates';
 import { selectToday } from '../../src/store/environment';
 import { addHabit, changeHabit, setHabitCount } from '../../src/store/habits/actions';
-import { selectActiveHabits, selectHabitStreaks } from '../../src/store/habits/selectors';
+import { selectActiveHabits, selectHabitCount, selectHabitStreaks } from '../../src/store/habits/selectors';
+import { receiveRecords } from '../../src/store/records';
 import { selectBadges } from '../../src/store/training/selectors';
 import { setUpFakeApi } from '../support/fakeApi';
 import { createSignedInServices, launchStore } from '../support/phone';
@@ -81,4 +82,15 @@ test('a habit added offline can be checked', async () => {
     expect(selectHabitStreaks(store.getState())).toContainEqual(
         expect.objectContaining({ habit: expect.objectContaining({ id: habit.id }), currentStreak: 1 }),
     );
+});
+
+test('the count arrays of a snapshot become dated checks', async () => {
+    const habit = await launchWithStreak(1, 0);
+
+    await store.dispatch(
+        receiveRecords({ habitChecks: { from: '2026-06-08', countsByHabitId: { [habit.id]: [3, 0, 1] } } }),
+    );
+
+    const counts = listDates('2026-06-08', 3).map(date => selectHabitCount(store.getState(), habit.id, date));
+    expect(counts).toEqual([3, 0, 1]);
 });

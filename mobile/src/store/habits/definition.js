@@ -1,3 +1,4 @@
+import { addDays } from '@matside/domain/dates';
 import { changeHabitTarget, isCheckMet } from '@matside/domain/habits';
 import { evaluateRuns, updateRuns } from '@matside/domain/streaks';
 import { toLocalDate } from '@matside/domain/timezones';
@@ -9,11 +10,23 @@ export const getCheckId = ({ habitId, date }) => `${habitId}:${date}`;
 
 export const habits = defineCollection({ name: 'habits' });
 
-export const habitChecks = defineCollection({
+const checkCollection = defineCollection({
     name: 'habitChecks',
     selectId: getCheckId,
     fetchRange: listHabitChecks,
 });
+
+const expandCounts = ({ from, countsByHabitId }) =>
+    Object.entries(countsByHabitId).flatMap(([habitId, counts]) =>
+        counts.flatMap((count, index) => (count > 0 ? { habitId, date: addDays(from, index), count } : [])),
+    );
+
+/** A loaded range lists its checks as `items`; the snapshot has one array of counts for each habit instead. */
+export const habitChecks = {
+    ...checkCollection,
+    replaceRange: (records, range) =>
+        checkCollection.replaceRange(records, { ...range, items: range.items ?? expandCounts(range) }),
+};
 
 export const collections = [habits, habitChecks];
 
