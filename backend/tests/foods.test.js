@@ -21,6 +21,9 @@ describe('search', () => {
         ['chicken bre', 'Chicken breast, roasted'],
         ['Raspberry', 'Raspberries, raw'],
         ['aubergine', 'Eggplant, raw'],
+        ['beetroot', 'Beets, raw'],
+        ['bacon', 'Bacon, fried'],
+        ['spaghetti', 'Pasta, cooked'],
         ['jalapeño', 'Peppers, jalapeno, raw'],
         ['big ripe banana', 'Banana'],
     ])('"%s" has "%s" among the first three results', async (query, expectedName) => {

@@ -30,6 +30,7 @@ export const COMMON_FOODS = [
     { id: '23568', name: 'Ground beef, cooked', aliases: ['beef', 'ground beef', 'mince'] },
     { id: '13447', name: 'Beef steak, grilled', aliases: ['beef', 'steak'] },
     { id: '07029', name: 'Ham, sliced', aliases: ['ham'], portions: { '1 slice': 28 } },
+    { id: '10862', name: 'Bacon, fried', aliases: ['bacon'] },
     { id: '10061', name: 'Pork tenderloin, roasted', aliases: ['pork'] },
     { id: '07064', name: 'Pork sausage, cooked', aliases: ['sausage'], portions: { '1 link': 23 } },
     { id: '17002', name: 'Lamb, cooked', aliases: ['lamb'] },
@@ -57,7 +58,7 @@ export const COMMON_FOODS = [
     {
         id: '20121',
         name: 'Pasta, cooked',
-        aliases: ['pasta', 'penne', 'macaroni'],
+        aliases: ['pasta', 'spaghetti', 'penne', 'macaroni'],
         portions: { '1 cup': 124 },
     },
     { id: '20029', name: 'Couscous, cooked', aliases: ['couscous'] },

@@ -4,7 +4,7 @@ import { COMMON_FOODS } from '../foods/commonFoods.js';
 import { readFoods } from '../foods/readFoods.js';
 
 // Increase it after a change to the USDA release, to foods/readFoods.js or to src/services/foodWords.js.
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 export const loadContent = async database => {
     const version = createHash('sha256')

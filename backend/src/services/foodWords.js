@@ -4,6 +4,7 @@ const STOP_WORDS = new Set(['a', 'and', 'in', 'of', 'or', 's', 'the', 'to', 'wit
 const SYNONYMS = new Map(
     Object.entries({
         aubergine: 'eggplant',
+        beetroot: 'beet',
         courgette: 'zucchini',
         donut: 'doughnut',
         minced: 'ground',
