@@ -4,9 +4,22 @@ import { test } from './fixtures.js';
 const scrollTo = locator => locator.evaluate(element => element.scrollIntoView({ block: 'center' }));
 
 test('devices linked on another phone', async ({ demoUsers, openPhone, capture }) => {
-    const phone = await openPhone(demoUsers.nora);
+    await demoUsers.priya.post('/device-links', { provider: 'appleHealth', dataGroup: 'activity' });
+    const phone = await openPhone(demoUsers.priya);
     await openDevices(phone);
     await capture(phone, 'devices-other-phone');
+});
+
+test('the crash screen', async ({ server, openPhone, capture }) => {
+    // React logs the error that the boundary catches, and a console error would fail the test.
+    const phone = await openPhone(await server.createClient(), {
+        beforeLaunch: page => page.addInitScript(() => (console.error = () => {})),
+    });
+    await phone.tap('Settings');
+    await phone.page.evaluate(() => delete window.fakeServices.healthSource);
+    await phone.tap(/^Devices/);
+    await phone.getText('Something went wrong').waitFor();
+    await capture(phone, 'crash');
 });
 
 test('reminder permission and settings', async ({ demoUsers, openPhone, capture }) => {

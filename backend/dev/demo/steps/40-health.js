@@ -1,5 +1,4 @@
 import { addDays, listDates, MILLISECONDS_PER_DAY } from '@matside/domain/dates';
-import { upsertDeviceLink } from '../../../src/models/deviceLinks.js';
 import { importHealthData } from '../../../src/services/healthImports.js';
 
 const DAY_COUNT = 60;
@@ -16,6 +15,7 @@ const buildMetric = (date, index, typicalSteps) => ({
     sleepMinutes: Math.round(430 + 45 * Math.sin(index * 1.7)),
 });
 
+/** Adds no device link: a link belongs to the phone that made it, and any other phone asks to reconnect. */
 export const addDemoData = async (context, { users, today }) => {
     const dates = listDates(addDays(today, 1 - DAY_COUNT), DAY_COUNT);
     const now = context.clock.now();
@@ -26,7 +26,5 @@ export const addDemoData = async (context, { users, today }) => {
             metrics: dates.map((date, index) => buildMetric(date, index, typicalSteps)),
             workouts: [{ externalId: 'demo-run', title: 'Run', startedAt, durationSec: 1860 }],
         });
-        const link = { provider, dataGroup: 'activity', lastSyncAt: new Date(now) };
-        await upsertDeviceLink(context.pool, users[name].id, link);
     }
 };
