@@ -2,6 +2,7 @@ import { addHabit, addMeal, checkHabit, checkHabitDays } from '../backend/tests/
 import { listItems } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 import { openNutrition } from './support/nutrition.js';
+import { openClientTab } from './support/progress.js';
 
 const NEW_YORK = 'America/New_York';
 
@@ -109,6 +110,44 @@ test('a coach assigns one habit to every client', async ({ server, openPhone }) 
 
     await expect(phone.getByRole('button', /^Stretch From coach Theo/)).toBeVisible();
     await expectStored(otherClient, '/habits', [{ title: 'Stretch', assignedBy: coach.id }]);
+});
+
+const openWalkAsCoach = async openPhone => {
+    const phone = await openPhone(coach);
+    await openClientTab(phone, client, 'Habits');
+    await phone.tap(/^Morning walk/);
+    return phone;
+};
+
+test('a coach’s edit of a habit shows on the client’s open phone', async ({ openPhone }) => {
+    await addHabit(client);
+    const clientPhone = await openPhone(client);
+    const coachPhone = await openWalkAsCoach(openPhone);
+
+    await coachPhone.tap('Increase Times a day');
+    await coachPhone.tap('Save');
+
+    await expect(getWalkRow(clientPhone)).toContainText('0 of 2');
+});
+
+test('a coach archives a client’s habit', async ({ openPhone }) => {
+    await addHabit(client);
+    const phone = await openWalkAsCoach(openPhone);
+
+    await phone.tap('Archive habit');
+
+    await expect(phone.getByRole('button', /^Morning walk Longest streak/)).toBeVisible();
+    await expectStored(client, '/habits', [{ isArchived: true }]);
+});
+
+test('a coach restores a client’s archived habit', async ({ openPhone }) => {
+    const habit = await addHabit(client);
+    await client.put(`/habits/${habit.id}`, { isArchived: true });
+    const phone = await openWalkAsCoach(openPhone);
+
+    await phone.tap('Restore habit');
+
+    await expectStored(client, '/habits', [{ isArchived: false }]);
 });
 
 test('a check at 01:25 UTC in New York is dated the day before', async ({ server, openPhone }) => {

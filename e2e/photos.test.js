@@ -1,11 +1,13 @@
 import { addPhoto } from '../backend/tests/support/progress.js';
 import { getBody, listItems } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
-import { chooseLibraryPhoto, openProgressTab } from './support/progress.js';
+import { chooseLibraryPhoto, openClientTab, openProgressTab } from './support/progress.js';
 
+let coach;
 let client;
 test.beforeEach(async ({ server }) => {
-    client = await server.createClient({ coach: await server.createCoach() });
+    coach = await server.createCoach();
+    client = await server.createClient({ coach });
 });
 
 const openPhotos = async openPhone => {
@@ -93,6 +95,17 @@ test('the switch on a photo shares it', async ({ server, openPhone }) => {
     await phone.getByRole('switch', 'Share with Theo').click();
 
     await expect.poll(listPhotos).toMatchObject([{ sharedWithCoach: true }]);
+});
+
+test('a coach’s open Photos tab drops a photo when it is unshared', async ({ server, openPhone }) => {
+    const photo = await addPhoto(server, client, { sharedWithCoach: true });
+    const phone = await openPhone(coach);
+    await openClientTab(phone, client, 'Photos');
+    await expect(phone.getByRole('img', /^Front photo/)).toBeVisible();
+
+    await getBody(client.put(`/photos/${photo.id}`, { sharedWithCoach: false }));
+
+    await expect(phone.getText('No shared photos')).toBeVisible();
 });
 
 test('a deleted photo is gone', async ({ server, openPhone }) => {

@@ -1,4 +1,5 @@
 import { getCurrentStreak, isDateInRun } from '@matside/domain/streaks';
+import { memo } from 'react';
 import useHabitCheck from '../../src/hooks/useHabitCheck';
 import { getCheckId } from '../../src/store/habits/definition';
 import ListRow from '../ListRow';
@@ -31,4 +32,4 @@ const HabitRow = ({ habit, date, today, isDisabled }) => {
     );
 };
 
-export default HabitRow;
+export default memo(HabitRow);

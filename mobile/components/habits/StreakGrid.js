@@ -1,6 +1,7 @@
 import { addDays, listDates } from '@matside/domain/dates';
 import { HABIT_HISTORY_DAY_COUNT } from '@matside/domain/habits';
 import { findCurrentRun, isDateInRun } from '@matside/domain/streaks';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, useThemedStyles } from '../../src/theme';
 import { formatDate } from '../../src/utils/format';
@@ -66,4 +67,4 @@ const createStyles = ({ colors }) =>
         todayCell: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.primary },
     });
 
-export default StreakGrid;
+export default memo(StreakGrid);

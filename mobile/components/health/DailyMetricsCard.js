@@ -1,11 +1,10 @@
 import { addDays, listDates } from '@matside/domain/dates';
-import { toLocalDate } from '@matside/domain/timezones';
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
+import useClientToday from '../../src/hooks/useClientToday';
 import { selectToday } from '../../src/store/environment';
 import { useListClientMetricsQuery } from '../../src/store/health/queries';
 import { selectDailyMetrics } from '../../src/store/health/selectors';
-import { getCurrentTime } from '../../src/store/time';
 import IconTile from '../IconTile';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
@@ -39,8 +38,7 @@ const OwnMetrics = () => {
 };
 
 const ClientMetrics = ({ client }) => {
-    const dispatch = useDispatch();
-    const today = toLocalDate(dispatch(getCurrentTime()), client.timezone);
+    const today = useClientToday(client);
     const dates = listWeekDates(today);
     const query = useListClientMetricsQuery({ userId: client.id, from: dates[0], to: today });
     return (

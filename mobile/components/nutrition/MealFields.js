@@ -13,6 +13,9 @@ const MACRO_PROPS = { suffix: 'g', inputMode: 'decimal', placeholder: '0' };
 const MealFields = ({ form, today, children }) => {
     const portionRef = useRef(null);
     const kcalRef = useRef(null);
+    const proteinRef = useRef(null);
+    const carbsRef = useRef(null);
+    const fatRef = useRef(null);
     const getNutrientProps = field => ({ style: styles.nutrient, ...form.getFieldProps(field) });
     return (
         <>
@@ -38,13 +41,26 @@ const MealFields = ({ form, today, children }) => {
                     label="Calories"
                     suffix="kcal"
                     inputMode="numeric"
+                    nextRef={proteinRef}
                     {...getNutrientProps('kcal')}
                 />
-                <TextField label="Protein" {...MACRO_PROPS} {...getNutrientProps('proteinG')} />
+                <TextField
+                    ref={proteinRef}
+                    label="Protein"
+                    nextRef={carbsRef}
+                    {...MACRO_PROPS}
+                    {...getNutrientProps('proteinG')}
+                />
             </Row>
             <Row gap={spacing.md} style={styles.nutrients}>
-                <TextField label="Carbs" {...MACRO_PROPS} {...getNutrientProps('carbsG')} />
-                <TextField label="Fat" {...MACRO_PROPS} {...getNutrientProps('fatG')} />
+                <TextField
+                    ref={carbsRef}
+                    label="Carbs"
+                    nextRef={fatRef}
+                    {...MACRO_PROPS}
+                    {...getNutrientProps('carbsG')}
+                />
+                <TextField ref={fatRef} label="Fat" {...MACRO_PROPS} {...getNutrientProps('fatG')} />
             </Row>
             {children}
             <DateTimeField label="Date" maxDate={today} {...form.getFieldProps('date')} />

@@ -2,7 +2,8 @@ import { formatNumber } from '@matside/domain/numbers';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../src/theme';
 import { joinDetails } from '../../src/utils/format';
-import { describeMealSource, formatKcal, formatProtein } from '../../src/utils/nutritionFormat';
+import { describeImport } from '../../src/utils/healthFormat';
+import { formatKcal, formatProtein } from '../../src/utils/nutritionFormat';
 import AppText from '../AppText';
 import ListRow from '../ListRow';
 import PendingPill from '../PendingPill';
@@ -11,7 +12,7 @@ import Row from '../Row';
 import FoodHints from './FoodHints';
 
 const MealRow = ({ meal, onPress }) => {
-    const sourceLabel = describeMealSource(meal);
+    const sourceLabel = describeImport(meal);
     return (
         <ListRow
             title={meal.name}

@@ -1,5 +1,6 @@
 import { parseInteger } from '@matside/domain/numbers';
 import { validateNutritionTarget } from '@matside/domain/nutrition';
+import { useRef } from 'react';
 import useFormState from '../../src/hooks/useFormState';
 import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
@@ -8,6 +9,7 @@ import Notice from '../Notice';
 import TextField from '../TextField';
 
 const TargetSheet = ({ target, onSave, onClose }) => {
+    const proteinRef = useRef(null);
     const form = useFormState({
         initialValues: { kcal: String(target.kcal ?? ''), proteinG: String(target.proteinG ?? '') },
         parse: values => ({ kcal: parseInteger(values.kcal), proteinG: parseInteger(values.proteinG) }),
@@ -24,12 +26,15 @@ const TargetSheet = ({ target, onSave, onClose }) => {
                 label="Calorie target"
                 suffix="kcal"
                 inputMode="numeric"
+                nextRef={proteinRef}
                 {...form.getFieldProps('kcal')}
             />
             <TextField
+                ref={proteinRef}
                 label="Protein target"
                 suffix="g"
                 inputMode="numeric"
+                onSubmitEditing={form.submit}
                 {...form.getFieldProps('proteinG')}
             />
             <Notice message={form.formError} />

@@ -1,7 +1,6 @@
-import { toLocalDate } from '@matside/domain/timezones';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useServices } from '../../src/services/context';
+import useClientToday from '../../src/hooks/useClientToday';
 import { selectUnits } from '../../src/store/account/selectors';
 import {
     useClientBadgesQuery,
@@ -58,9 +57,8 @@ const ClientMeasurements = ({ client, goals, units, today }) => {
 
 /** The goals, measurements and badges of `client`, in the coach's units. */
 const ClientProgressTab = ({ client }) => {
-    const { clock } = useServices();
     const units = useSelector(selectUnits);
-    const today = toLocalDate(clock.now(), client.timezone);
+    const today = useClientToday(client);
     const goalQuery = useClientGoalsQuery(client.id);
     const badgeQuery = useClientBadgesQuery(client.id);
     return (

@@ -88,7 +88,7 @@ const AddFoodScreen = ({ navigation, route }) => {
                         <CopyMealRow
                             date={date}
                             meals={previousMeals}
-                            onPress={() => !isSaving && saveFoods([...selectedFoods, ...previousMeals])}
+                            onPress={() => saveFoods([...selectedFoods, ...previousMeals])}
                         />
                     )}
                 </ListCard>

@@ -20,8 +20,10 @@ import { selectToday } from '../../src/store/environment';
 import { addMeal, changeMeal, removeMeals, restoreMeal } from '../../src/store/nutrition/actions';
 import { selectMealById } from '../../src/store/nutrition/selectors';
 import { selectWriteById } from '../../src/store/writeQueue';
+import { formatShortDate } from '../../src/utils/format';
+import { describeImport } from '../../src/utils/healthFormat';
 import { formatNutrientFields, parseMealValues, toMealValues } from '../../src/utils/mealForm';
-import { describeMealSource, formatServings } from '../../src/utils/nutritionFormat';
+import { formatServings } from '../../src/utils/nutritionFormat';
 
 const SERVING_RANGE = { min: 0.25, max: 10 };
 
@@ -45,6 +47,10 @@ const MealFormScreen = ({ route }) => {
         validate: fields => validateMeal(fields, { today, storedDate: storedMeal?.date }),
         onSubmit: async fields => {
             await dispatch((isEditing ? changeMeal : addMeal)({ ...meal, ...fields }, { failedWriteId }));
+            // The day that the user returns to no longer lists it.
+            if (fields.date !== meal.date) {
+                showSnackbar(`Saved for ${formatShortDate(fields.date, today)}`);
+            }
             leave();
         },
     });
@@ -79,7 +85,7 @@ const MealFormScreen = ({ route }) => {
                 }
             />
             <ScreenScrollView>
-                <Notice tone="neutral" icon="sync-outline" message={describeMealSource(meal)} />
+                <Notice tone="neutral" icon="sync-outline" message={describeImport(meal)} />
                 <MealFields form={form} today={today}>
                     {listFoodHints(typedFood).length > 0 && (
                         <Row isWrapping>

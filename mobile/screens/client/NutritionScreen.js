@@ -56,7 +56,7 @@ const NutritionScreen = ({ navigation, route }) => {
                             tone="warning"
                             icon="cloud-offline-outline"
                             message="We couldn’t load this week, so some meals may be missing. You can still add food."
-                            action={{ label: 'Retry', onPress: reload }}
+                            action={{ label: 'Try again', onPress: reload }}
                         />
                     )}
                     {isEmpty && status === 'loaded' && (

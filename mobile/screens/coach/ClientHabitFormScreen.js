@@ -25,6 +25,12 @@ const ClientHabitFormScreen = ({ route }) => {
     });
     const leave = useLeaveGuard(form.isDirty);
 
+    const toggleArchived = () =>
+        saveChanges({ isArchived: !habit.isArchived }).then(
+            () => showSnackbar(`${habit.title} ${habit.isArchived ? 'restored' : 'archived'}`),
+            error => showSnackbar(error.message),
+        );
+
     return (
         <HabitFormLayout title={`${clientName}’s habit`} form={form} storedHabit={habit}>
             <Button
@@ -32,9 +38,7 @@ const ClientHabitFormScreen = ({ route }) => {
                 icon="archive-outline"
                 variant="neutral"
                 disabled={isLoading}
-                onPress={() =>
-                    saveChanges({ isArchived: !habit.isArchived }).catch(error => showSnackbar(error.message))
-                }
+                onPress={toggleArchived}
             />
         </HabitFormLayout>
     );

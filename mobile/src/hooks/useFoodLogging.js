@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { logFoods, removeMeals } from '../store/nutrition/actions';
 import { formatCount } from '../utils/format';
@@ -7,8 +8,14 @@ import useSnackbar from './useSnackbar';
 const useFoodLogging = () => {
     const dispatch = useDispatch();
     const showSnackbar = useSnackbar();
+    // A second tap can arrive before the foods are stored and their row leaves the screen.
+    const isSavingRef = useRef(false);
 
     return async (foods, destination) => {
+        if (isSavingRef.current) {
+            return false;
+        }
+        isSavingRef.current = true;
         try {
             const meals = await dispatch(logFoods(foods, destination));
             showSnackbar(`${formatCount(meals.length, 'food')} added to ${destination.mealType}`, {
@@ -19,6 +26,8 @@ const useFoodLogging = () => {
         } catch {
             showSnackbar('We couldn’t save that. Try again.');
             return false;
+        } finally {
+            isSavingRef.current = false;
         }
     };
 };

@@ -3,6 +3,10 @@ import { formatShortDate } from './format';
 
 export const PROVIDER_NAMES = { appleHealth: 'Apple Health', healthConnect: 'Health Connect' };
 
+/** "From Apple Health" for an imported meal or measurement, and null for a manual one. */
+export const describeImport = ({ source, provider }) =>
+    source === 'device' ? `From ${PROVIDER_NAMES[provider] ?? 'your health app'}` : null;
+
 /** "7 h 20 min". */
 export const formatSleep = minutes => `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 

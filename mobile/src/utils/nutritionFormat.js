@@ -2,8 +2,6 @@ import { formatNumber } from '@matside/domain/numbers';
 import { MAX_PORTION_LENGTH, MEAL_TYPES } from '@matside/domain/nutrition';
 import { capitalize, joinDetails } from './format';
 
-const PROVIDER_NAMES = { appleHealth: 'Apple Health', healthConnect: 'Health Connect' };
-
 export const MEAL_TYPE_OPTIONS = MEAL_TYPES.map(value => ({ value, label: capitalize(value) }));
 
 export const formatKcal = kcal => `${formatNumber(kcal)} kcal`;
@@ -13,9 +11,6 @@ export const formatProtein = grams => `${formatNumber(grams)} g protein`;
 /** "1 bowl · 310 kcal · 18 g protein". */
 export const describeFood = food =>
     joinDetails(food.portion, formatKcal(food.kcal), formatProtein(food.proteinG));
-
-export const describeMealSource = ({ source, provider }) =>
-    source === 'device' ? `From ${PROVIDER_NAMES[provider] ?? 'your health app'}` : null;
 
 /** "1 bowl" or "1.5 × 1 bowl". */
 export const formatServings = (servingCount, portion) =>

@@ -1,4 +1,4 @@
-import { Image as ImageCompressor } from 'react-native-compressor';
+import { Image as ImageCompressor, Video as VideoCompressor } from 'react-native-compressor';
 import ImageCropPicker from 'react-native-image-crop-picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import mediaPicker from '../../src/native/mediaPicker';
@@ -53,5 +53,24 @@ test('a compressed image is a JPEG with a file URI', async () => {
         uri: 'file:///cache/small.jpg',
         name: 'photo.jpg',
         type: 'image/jpeg',
+    });
+});
+
+test('the library offers videos as MP4', async () => {
+    launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///cache/picked.mp4' }] });
+
+    expect(await mediaPicker.selectVideo()).toBe('file:///cache/picked.mp4');
+    expect(launchImageLibrary).toHaveBeenLastCalledWith(
+        expect.objectContaining({ mediaType: 'video', formatAsMp4: true }),
+    );
+});
+
+test('a compressed video is an MP4 with a file URI', async () => {
+    VideoCompressor.compress.mockResolvedValue('/cache/small.mp4');
+
+    expect(await mediaPicker.compressVideo(URI)).toEqual({
+        uri: 'file:///cache/small.mp4',
+        name: 'video.mp4',
+        type: 'video/mp4',
     });
 });

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { formatDay } from '../../../src/utils/format';
-import { PROVIDER_NAMES } from '../../../src/utils/healthFormat';
+import { describeImport } from '../../../src/utils/healthFormat';
 import { splitMeasurement } from '../../../src/utils/progressFormat';
 import Button from '../../Button';
 import ListCard from '../../ListCard';
@@ -10,9 +10,6 @@ import ValueText from '../ValueText';
 
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_INCREMENT = 30;
-
-const describeSource = ({ source, provider }, authorName) =>
-    source === 'manual' ? `Entered by ${authorName}` : `From ${PROVIDER_NAMES[provider] ?? 'a device'}`;
 
 const getSortKey = ({ date, source, createdAt }) => `${date} ${source} ${createdAt}`;
 
@@ -36,7 +33,7 @@ const MeasurementList = ({ type, measurements, authorName, units, today, onSelec
                     key={entry.id}
                     title={formatDay(entry.date, today)}
                     titleAccessory={<PendingPill recordId={entry.id} />}
-                    subtitle={describeSource(entry, authorName)}
+                    subtitle={describeImport(entry) ?? `Entered by ${authorName}`}
                     trailing={<ValueText variant="heading" {...splitMeasurement(entry, units)} />}
                     hasChevron={false}
                     onPress={onSelect && (() => onSelect(entry))}
