@@ -84,6 +84,15 @@ describe('a coach is notified', () => {
         ]);
     });
 
+    test('of a client who connects', async () => {
+        const coach = await server.createCoach();
+        const client = await server.createClient();
+
+        await getBody(client.put('/me/coach', { connectCode: coach.connectCode }));
+
+        expect(await listNotifications(coach)).toMatchObject([{ kind: 'clientConnected', clientId: client.id }]);
+    });
+
     test('once of all the bests of a log', async () => {
         const users = await createCoachAndClient(server);
 

@@ -64,6 +64,15 @@ test('the dashboard gives every reason for attention', async () => {
     }
 });
 
+test('the dashboard loads with one request', async () => {
+    launchApp(await createCoachServices());
+
+    await screen.findByText('Milo');
+
+    const { requests } = await api.getState();
+    expect(requests.filter(({ path }) => path.startsWith('/clients'))).toHaveLength(1);
+});
+
 test('a dashboard that fails to load can be retried', async () => {
     const services = await createCoachServices();
     await api.stubResponse('GET', '/clients', { status: 500, times: 1 });
