@@ -90,7 +90,9 @@ describe('a coach is notified', () => {
 
         await getBody(client.put('/me/coach', { connectCode: coach.connectCode }));
 
-        expect(await listNotifications(coach)).toMatchObject([{ kind: 'clientConnected', clientId: client.id }]);
+        expect(await listNotifications(coach)).toMatchObject([
+            { kind: 'clientConnected', clientId: client.id },
+        ]);
     });
 
     test('once of all the bests of a log', async () => {

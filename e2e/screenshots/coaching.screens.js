@@ -109,9 +109,9 @@ test('a client’s check-ins and notifications', async ({ demoUsers, openPhone, 
     await phone.tap(/^Notifications/);
     await capture(phone, 'notifications-client');
     await phone.tap('Back');
-    await scrollTo(phone, 'Weekly check-in');
+    await scrollTo(phone, 'Your week');
     await capture(phone, 'check-in-prompt');
-    await phone.tap(/^Weekly check-in/);
+    await phone.tap(/^Your week/);
     await capture(phone, 'check-in-history');
     await phone.tap('New check-in');
     await capture(phone, 'check-in-form');

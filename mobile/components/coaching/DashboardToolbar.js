@@ -57,7 +57,7 @@ const DashboardToolbar = ({ clients, searchText, onSearch, onInvite }) => {
                 <Notice
                     tone="primary"
                     icon="clipboard-outline"
-                    message={`${formatCount(checkInCount, 'check-in')} waiting for you`}
+                    message={`${formatCount(checkInCount, 'check-in')} waiting`}
                     action={{ label: 'Start review', onPress: () => navigation.navigate('CheckInReview') }}
                 />
             )}
