@@ -13,7 +13,7 @@ const UNTRANSPILED_PACKAGES = [
     'internmap',
 ];
 
-module.exports = {
+const sharedOptions = {
     preset: '@react-native/jest-preset',
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -21,6 +21,18 @@ module.exports = {
     modulePaths: ['<rootDir>/node_modules'],
     roots: ['<rootDir>/tests'],
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+};
+
+module.exports = {
+    projects: [
+        { ...sharedOptions, displayName: 'ios' },
+        {
+            ...sharedOptions,
+            displayName: 'android',
+            haste: { defaultPlatform: 'android', platforms: ['android', 'ios', 'native'] },
+            testMatch: ['**/everyScreen.test.js'],
+        },
+    ],
     testTimeout: 120_000,
     maxWorkers: 2,
 };

@@ -33,7 +33,7 @@ const TABS_BY_ROLE = {
     coach: () => require('./CoachTabs').default,
 };
 
-const listScreens = role =>
+export const listScreens = role =>
     Object.assign(
         { Tabs: TABS_BY_ROLE[role] },
         ...FEATURE_ROUTES.flatMap(routes => [routes.shared, routes[role]]),
