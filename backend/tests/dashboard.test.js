@@ -130,7 +130,7 @@ describe('attention reasons', () => {
     });
 });
 
-test('the dashboard runs one statement for any number of clients', async () => {
+test('the dashboard runs two statements for any number of clients', async () => {
     const coach = await server.createCoach();
     await Promise.all(Array.from({ length: 12 }, () => server.createClient({ coach })));
     const pool = { query: vi.fn(statement => server.pool.query(statement)) };
@@ -138,7 +138,14 @@ test('the dashboard runs one statement for any number of clients', async () => {
     const clients = await summarizeClients({ ...server.context, pool }, coach);
 
     expect(clients).toHaveLength(12);
-    expect(pool.query).toHaveBeenCalledOnce();
+    expect(pool.query).toHaveBeenCalledTimes(2);
+});
+
+test('a client in a zone that PostgreSQL does not know gets their local date', async () => {
+    const { coach, client } = await createCoachAndClient(server, { timezone: 'US/Pacific-New' });
+    server.clock.setTime('2026-06-10T03:00:00Z');
+
+    expect((await getClientSummary(coach, client)).today).toBe('2026-06-09');
 });
 
 test('a client cannot list clients', async () => {

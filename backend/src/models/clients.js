@@ -37,11 +37,19 @@ const OPEN_PLANS = sql`
     ) ORDER BY created_at DESC), '[]')
     FROM enrollments WHERE user_id = users.id AND status <> 'completed'`;
 
+/** Returns the `id` and `timezone` of every client of `coachId`, or of `clientId` alone. */
+export const listClientTimezones = (database, coachId, clientId) =>
+    queryRows(
+        database,
+        sql`SELECT users.id, timezone FROM coach_connections JOIN users ON users.id = client_id
+            WHERE coach_id = ${coachId} ${clientId ? sql`AND client_id = ${clientId}` : empty}`,
+    );
+
 /**
- * Returns the figures of every client of `coachId`, or of `clientId` alone, in one statement
- * whose cost does not grow with the clients' history.
+ * Returns the figures of `clients`, each `{ id, today }`, in one statement whose cost does not grow with
+ * their history. The caller supplies `today` because PostgreSQL rejects some zone names that Node accepts.
  */
-export const listClientFigures = (database, { coachId, clientId, now }) =>
+export const listClientFigures = (database, coachId, clients) =>
     queryRows(
         database,
         sql`SELECT users.id, display_name, timezone, today, coach_connections.created_at AS connected_at,
@@ -55,7 +63,7 @@ export const listClientFigures = (database, { coachId, clientId, now }) =>
                         AND kind = 'personalBest') AS recent_best_count
             FROM coach_connections
             JOIN users ON users.id = client_id AND deleted_at IS NULL
-            CROSS JOIN LATERAL (SELECT (${now}::timestamptz AT TIME ZONE timezone)::date AS today) local_time
+            JOIN jsonb_to_recordset(${JSON.stringify(clients)}) AS client (id uuid, today date) ON client.id = users.id
             CROSS JOIN LATERAL (
                 SELECT count(*) FILTER (WHERE status = 'done') AS done_count,
                     count(*) FILTER (WHERE status = 'missed') AS missed_count
@@ -63,7 +71,7 @@ export const listClientFigures = (database, { coachId, clientId, now }) =>
                 WHERE user_id = users.id AND date > today - ${COMPLIANCE_DAY_COUNT}::integer AND date <= today
             ) items
             LEFT JOIN LATERAL (${LAST_ACTIVITY}) activity ON true
-            WHERE coach_id = ${coachId} ${clientId ? sql`AND client_id = ${clientId}` : empty}
+            WHERE coach_id = ${coachId}
             ORDER BY lower(display_name), users.id`,
     );
 

@@ -1,7 +1,8 @@
 import { getCompliancePercent, listAttentionReasons, validateClientNote } from '@matside/domain/coaching';
 import { MILLISECONDS_PER_DAY } from '@matside/domain/dates';
+import { toLocalDate } from '@matside/domain/timezones';
 import { assertFound, assertValid } from '../errors.js';
-import { findClientNote, listClientFigures, saveClientNote } from '../models/clients.js';
+import { findClientNote, listClientFigures, listClientTimezones, saveClientNote } from '../models/clients.js';
 import { listCurrentEnrollments } from '../models/enrollments.js';
 import { logSummaryTable } from '../models/logSummaries.js';
 import { scheduledItemTable } from '../models/scheduledItems.js';
@@ -28,7 +29,9 @@ const toSummary = ({ activityKind, activityTitle, occurredAt, ...figures }, now)
 /** Summarizes every client of `coach`, or `clientId` alone. */
 export const summarizeClients = async ({ pool, clock }, coach, clientId) => {
     const now = clock.now();
-    const rows = await listClientFigures(pool, { coachId: coach.id, clientId, now: new Date(now) });
+    const clients = await listClientTimezones(pool, coach.id, clientId);
+    const datedClients = clients.map(({ id, timezone }) => ({ id, today: toLocalDate(now, timezone) }));
+    const rows = await listClientFigures(pool, coach.id, datedClients);
     return rows.map(row => toSummary(row, now));
 };
 

@@ -8,11 +8,13 @@ import { createNotifications } from './notifications.js';
 import { consumeRateLimit } from './rateLimits.js';
 import { insertOnce, notifyParticipants } from './records.js';
 
+const isParticipant = (user, client) => [client?.id, client?.coachId].includes(user.id);
+
 /** Reads access and the connection from one row, so that a change of coach cannot separate them. */
 const getLogAndClient = async (database, caller, logId) => {
     const log = await logTable.find(database, logId);
     const client = log && (await findUser(database, log.userId));
-    assertFound(client && [client.id, client.coachId].includes(caller.id), 'Log', logId);
+    assertFound(isParticipant(caller, client), 'Log', logId);
     return { log, client };
 };
 
@@ -64,8 +66,9 @@ export const commentOnLog = async (context, author, logId, input) => {
 export const removeLogComment = async (context, author, id) => {
     const comment = await logCommentTable.find(context.pool, id);
     if (comment) {
-        assertFound(comment.userId === author.id, 'Comment', id);
-        const { client } = await getLogAndClient(context.pool, author, comment.logId);
+        const log = await logTable.find(context.pool, comment.logId);
+        const client = log && (await findUser(context.pool, log.userId));
+        assertFound(comment.userId === author.id && isParticipant(author, client), 'Comment', id);
         await logCommentTable.remove(context.pool, comment);
         notifyParticipants(context, author, client);
     }
