@@ -25,7 +25,8 @@ export const createRequestValidators = (contract, config) => [
         apiSpec: structuredClone(contract),
         ajvFormats: { mode: 'full' },
         formats: { timezone: { type: 'string', validate: isValidTimezone } },
-        validateRequests: { allErrors: true, removeAdditional: true },
+        // Collecting every error takes quadratic time on a long array, so validation stops at the first.
+        validateRequests: { allErrors: false, removeAdditional: true },
         validateResponses: config.shouldValidateResponses ?? false,
         validateSecurity: false,
         fileUploader: getUploadOptions(config),
