@@ -83,6 +83,32 @@ test('yesterday’s lunch is copied in one tap', async ({ openPhone }) => {
     await expectStoredMeals(TODAY, [{ mealType: 'lunch' }, { mealType: 'lunch' }]);
 });
 
+test('a double tap copies yesterday’s meal once', async ({ openPhone }) => {
+    await addMeal(client, { date: '2026-06-09', kcal: 300 });
+    const phone = await openNutrition(await openPhone(client));
+
+    await phone.getByRole('button', /^Copy yesterday’s lunch/).evaluate(row => {
+        row.click();
+        row.click();
+    });
+
+    await expect(phone.getText('1 food added to lunch')).toBeVisible();
+    await expectEaten(phone, '300 kcal');
+    await expectStoredMeals(TODAY, [{ kcal: 300 }]);
+});
+
+test('a meal moved to another day names that day', async ({ openPhone }) => {
+    await addMeal(client, { date: TODAY, name: 'Soup' });
+    const phone = await openNutrition(await openPhone(client));
+    await phone.tap(/^Soup/);
+
+    await phone.tap(/^Date/);
+    await phone.pickValue('2026-06-08');
+    await phone.tap('Save');
+
+    await expect(phone.getText('Saved for 8 Jun')).toBeVisible();
+});
+
 test('a searched food is logged with the nutrients of its portion', async ({ openPhone }) => {
     const phone = await openNutrition(await openPhone(client));
     await phone.tap('Add food to snack');

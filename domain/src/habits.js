@@ -10,7 +10,7 @@ import {
 
 export const HABIT_TARGET_RANGE = { min: 1, max: 100 };
 export const HABIT_COUNT_RANGE = { min: 0, max: 1000 };
-export const MAX_HABIT_TITLE_LENGTH = 80;
+const MAX_HABIT_TITLE_LENGTH = 80;
 export const MAX_HABIT_COUNT = 50;
 
 /** The number of days, ending today, that the history grid shows and that the phone holds checks for. */

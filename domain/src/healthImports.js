@@ -9,7 +9,7 @@ import {
 import { toLocalDate, toTimestamp } from './timezones.js';
 
 export const DATA_GROUPS = ['activity', 'body', 'nutrition'];
-export const MAX_IMPORT_LIST_LENGTH = 1000;
+const MAX_IMPORT_LIST_LENGTH = 1000;
 
 const FIRST_IMPORT_DAY_COUNT = 30;
 // A watch or another app can write to the store days late.

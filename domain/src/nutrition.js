@@ -12,10 +12,10 @@ import {
 
 export const MEAL_TYPES = ['breakfast', 'lunch', 'snack', 'dinner'];
 export const KCAL_RANGE = { min: 0, max: 5000 };
-export const MACRO_RANGE_G = { min: 0, max: 1250 };
-export const KCAL_TARGET_RANGE = { min: 500, max: 10_000 };
-export const PROTEIN_TARGET_RANGE_G = { min: 10, max: 500 };
-export const MAX_FOOD_NAME_LENGTH = 200;
+const MACRO_RANGE_G = { min: 0, max: 1250 };
+const KCAL_TARGET_RANGE = { min: 500, max: 10_000 };
+const PROTEIN_TARGET_RANGE_G = { min: 10, max: 500 };
+const MAX_FOOD_NAME_LENGTH = 200;
 export const MAX_PORTION_LENGTH = 100;
 export const MAX_FOOD_QUERY_LENGTH = 100;
 

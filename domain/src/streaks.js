@@ -2,7 +2,7 @@
 // Lists of runs are ordered earliest first.
 import { addDays, countDaysBetween } from './dates.js';
 
-export const STREAK_BADGES = [7, 30, 100].map(dayCount => ({ kind: `streak${dayCount}`, dayCount }));
+const STREAK_BADGES = [7, 30, 100].map(dayCount => ({ kind: `streak${dayCount}`, dayCount }));
 
 const countRunDays = ({ startDate, endDate }) => countDaysBetween(startDate, endDate) + 1;
 
@@ -47,8 +47,7 @@ export const getCurrentStreak = (runs, today) => {
     return run ? countRunDays({ ...run, endDate: run.endDate < today ? run.endDate : today }) : 0;
 };
 
-export const getLongestStreak = runs =>
-    runs.reduce((longest, run) => Math.max(longest, countRunDays(run)), 0);
+const getLongestStreak = runs => runs.reduce((longest, run) => Math.max(longest, countRunDays(run)), 0);
 
 /** `earnedBadgeDays` is the length of the habit's longest badge so far, or 0. */
 export const listUnearnedBadges = earnedBadgeDays =>

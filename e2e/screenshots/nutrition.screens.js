@@ -56,6 +56,20 @@ test('nutrition states', async ({ server, openPhone, capture }) => {
     await capture(phone, 'food-search-offline');
 });
 
+test('an earlier week, loading and failing', async ({ server, openPhone, capture }) => {
+    const phone = await openNutrition(await openPhone(await server.createClient()));
+    const openDay = async date => {
+        await phone.tap(/^Choose a day/);
+        await phone.pickValue(date);
+    };
+    await phone.page.route('**/meals?*', () => {});
+    await openDay('2025-03-12');
+    await capture(phone, 'nutrition-loading');
+    await phone.page.route('**/meals?*', route => route.abort());
+    await openDay('2025-02-12');
+    await capture(phone, 'nutrition-error');
+});
+
 test('habits', async ({ demoUsers, openPhone, capture }) => {
     const phone = await openPhone(demoUsers.nora);
     await phone.getByRole('checkbox', /^Stretch/).scrollIntoViewIfNeeded();

@@ -1,9 +1,8 @@
 import { getMetricValue } from '@matside/domain/dailyMetrics';
 import { getWeekStart } from '@matside/domain/dates';
-import { findLatestMeasurement, getMeasurementQuantity } from '@matside/domain/measurements';
+import { findLatestMeasurement } from '@matside/domain/measurements';
 import { formatNumber } from '@matside/domain/numbers';
 import { sumNutrients } from '@matside/domain/nutrition';
-import { getUnitLabel, toDisplayValue } from '@matside/domain/units';
 import { createSelector } from '@reduxjs/toolkit';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -15,6 +14,7 @@ import { selectMeasurements } from '../../src/store/progress/selectors';
 import { selectLogs } from '../../src/store/training/selectors';
 import { radii, useThemedStyles } from '../../src/theme';
 import { formatSleepClock } from '../../src/utils/healthFormat';
+import { splitMeasurement } from '../../src/utils/progressFormat';
 import StatRow from '../StatRow';
 
 const NO_VALUE = '–';
@@ -44,9 +44,8 @@ const selectBodyStats = createSelector([selectMeasurements, selectUnits], (measu
         if (!latest) {
             return { label, value: NO_VALUE };
         }
-        const quantity = getMeasurementQuantity(type);
-        const value = formatNumber(toDisplayValue(latest.value, quantity, units), 1);
-        return { label, value, unit: getUnitLabel(quantity, units) };
+        const { number, unit } = splitMeasurement(latest, units);
+        return { label, value: number, unit };
     }),
 );
 

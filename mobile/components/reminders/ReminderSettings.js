@@ -1,3 +1,4 @@
+import { formatLeadTime } from '@matside/domain/reminders';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../src/services/context';
@@ -8,8 +9,12 @@ import { selectNotificationPermission } from '../../src/store/reminders/selector
 import IconTile from '../IconTile';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
+import OptionSheet from '../OptionSheet';
 import ToggleRow from '../ToggleRow';
-import LeadTimeSheet, { describeLeadTime } from './LeadTimeSheet';
+
+const describeLeadTime = minutes => (minutes > 0 ? `${formatLeadTime(minutes)} before` : 'At the start time');
+
+const LEAD_TIME_OPTIONS = [0, 10, 15, 30, 60, 120].map(value => ({ value, label: describeLeadTime(value) }));
 
 const ReminderSettings = () => {
     const dispatch = useDispatch();
@@ -62,7 +67,9 @@ const ReminderSettings = () => {
                 />
             </ListCard>
             {isChoosingLeadTime && (
-                <LeadTimeSheet
+                <OptionSheet
+                    title="Remind me"
+                    options={LEAD_TIME_OPTIONS}
                     value={user.reminderMinutes}
                     onChange={reminderMinutes => dispatch(changeProfile({ reminderMinutes }))}
                     onClose={() => setIsChoosingLeadTime(false)}

@@ -81,7 +81,7 @@ const HabitActions = ({ habit, onLeave }) => {
         showSnackbar(`${habit.title} archived`, { label: 'Undo', onPress: () => setArchived(false) });
     };
 
-    const handleDelete = async () => {
+    const confirmHabitDeletion = async () => {
         const isConfirmed = await askConfirmation({
             title: 'Delete this habit?',
             message: 'Its history goes with it. The badges you earned stay.',
@@ -97,7 +97,7 @@ const HabitActions = ({ habit, onLeave }) => {
     return habit.isArchived ? (
         <>
             <Button label="Restore habit" variant="secondary" onPress={() => setArchived(false)} />
-            <Button label="Delete habit" variant="danger" onPress={handleDelete} />
+            <Button label="Delete habit" variant="danger" onPress={confirmHabitDeletion} />
         </>
     ) : (
         <Button label="Archive habit" icon="archive-outline" variant="neutral" onPress={handleArchive} />

@@ -40,7 +40,7 @@ const DaySummary = ({ metCount, habitCount }) => (
                 {TITLES_BY_REMAINING_COUNT[habitCount - metCount] ?? `${habitCount - metCount} to go today`}
             </AppText>
             <AppText variant="small" color="onSurfaceMuted">
-                Each square is a day of the last 4 weeks
+                Your last 4 weeks, day by day
             </AppText>
         </View>
     </Row>

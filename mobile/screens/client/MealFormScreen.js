@@ -63,7 +63,7 @@ const MealFormScreen = ({ route }) => {
         form.setValues({ ...form.values, ...nutrientFields, portion: formatServings(count, meal.portion) });
     };
 
-    const handleDelete = async () => {
+    const deleteWithUndo = async () => {
         await dispatch(removeMeals([meal]));
         showSnackbar(`${meal.name} deleted`, { label: 'Undo', onPress: () => dispatch(restoreMeal(meal)) });
         leave();
@@ -79,7 +79,7 @@ const MealFormScreen = ({ route }) => {
                             icon="trash-outline"
                             label="Delete food"
                             color="danger"
-                            onPress={handleDelete}
+                            onPress={deleteWithUndo}
                         />
                     )
                 }

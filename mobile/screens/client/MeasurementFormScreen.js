@@ -72,7 +72,7 @@ const MeasurementFormScreen = ({ route }) => {
     const { type } = form.values;
     const latest = !record && latestMeasurements.find(measurement => measurement.type === type);
 
-    const handleDelete = async () => {
+    const confirmEntryDeletion = async () => {
         if (await deleteMeasurement(record)) {
             leave();
         }
@@ -88,7 +88,7 @@ const MeasurementFormScreen = ({ route }) => {
                             icon="trash-outline"
                             label="Delete entry"
                             color="danger"
-                            onPress={handleDelete}
+                            onPress={confirmEntryDeletion}
                         />
                     )
                 }

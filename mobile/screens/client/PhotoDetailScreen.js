@@ -18,7 +18,7 @@ const PhotoDetailScreen = ({ route, navigation }) => {
     const askConfirmation = useConfirmation();
     const photo = useSelector(state => selectPhotoById(state, photoId));
 
-    const handleDelete = async () => {
+    const confirmPhotoDeletion = async () => {
         const isConfirmed = await askConfirmation({
             title: 'Delete this photo?',
             message: 'It can’t be brought back.',
@@ -44,7 +44,7 @@ const PhotoDetailScreen = ({ route, navigation }) => {
                             icon="trash-outline"
                             label="Delete photo"
                             color="danger"
-                            onPress={handleDelete}
+                            onPress={confirmPhotoDeletion}
                         />
                     )
                 }

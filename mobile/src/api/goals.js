@@ -9,6 +9,6 @@ export const listGoals = params => fetchAllItems('/goals', params);
 /** @param {Schemas['GoalInput']} goal */
 export const createGoal = goal => http.post('/goals', goal);
 
-export const updateGoal = ({ id, ...changes }) => http.put(`/goals/${id}`, changes);
+export const replaceGoal = ({ id, ...changes }) => http.put(`/goals/${id}`, changes);
 
 export const deleteGoal = ({ id }) => http.delete(`/goals/${id}`);

@@ -14,7 +14,7 @@ import { v4 as generateId } from 'uuid';
 const PENDING_DIRECTORY = `${DocumentDirectoryPath}/pending-uploads`;
 const CACHE_DIRECTORY = `${DocumentDirectoryPath}/downloads`;
 
-const createDirectory = directory => mkdir(directory, { NSURLIsExcludedFromBackupKey: true });
+const ensureStoreDirectory = directory => mkdir(directory, { NSURLIsExcludedFromBackupKey: true });
 
 const removeFile = async filePath => {
     if (await exists(filePath)) {
@@ -33,7 +33,7 @@ export default {
     /** Copies a picked file to where it survives restarts, and returns a JSON-safe stored file. */
     persist: async ({ uri, name, type }) => {
         const storedFile = { storedName: `${generateId()}.${type.split('/')[1]}`, name, type };
-        await createDirectory(PENDING_DIRECTORY);
+        await ensureStoreDirectory(PENDING_DIRECTORY);
         await copyFile(uri, getPendingPath(storedFile));
         return storedFile;
     },
@@ -55,7 +55,7 @@ export default {
     /** The file gets `name` only once it is complete. */
     downloadToCache: async (name, url) => {
         const partialPath = getCachePath(`${name}.partial`);
-        await createDirectory(CACHE_DIRECTORY);
+        await ensureStoreDirectory(CACHE_DIRECTORY);
         try {
             const { statusCode } = await downloadFile({ fromUrl: url, toFile: partialPath, cacheable: false })
                 .promise;

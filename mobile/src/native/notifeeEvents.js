@@ -11,7 +11,7 @@ export const listenToReminderEvents = onBackgroundDone => {
     let pendingPress = null;
     let lastPressedId = null;
 
-    const handlePress = ({ id, data }) => {
+    const deliverPress = ({ id, data }) => {
         // After a cold start, Android can report one press both as an event and as the initial notification.
         if (id === lastPressedId) {
             return;
@@ -30,7 +30,7 @@ export const listenToReminderEvents = onBackgroundDone => {
         if (type === EventType.ACTION_PRESS && pressAction.id === DONE_ACTION_ID) {
             await handleDone(notification);
         } else if (type === EventType.PRESS && notification.data?.kind) {
-            handlePress(notification);
+            deliverPress(notification);
         }
     };
 

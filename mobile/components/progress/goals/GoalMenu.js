@@ -23,7 +23,7 @@ const GoalMenu = ({ goal, onClose }) => {
         showSnackbar('Moved to past goals', { label: 'Undo', onPress: () => setStatus('active') });
     };
 
-    const handleDelete = async () => {
+    const confirmGoalDeletion = async () => {
         const isConfirmed = await askConfirmation({
             title: 'Delete this goal?',
             message: 'Your measurements, steps and workouts stay as they are.',
@@ -55,7 +55,7 @@ const GoalMenu = ({ goal, onClose }) => {
                 icon: 'archive-outline',
                 onPress: handleAbandon,
             },
-        { label: 'Delete goal', icon: 'trash-outline', isDestructive: true, onPress: handleDelete },
+        { label: 'Delete goal', icon: 'trash-outline', isDestructive: true, onPress: confirmGoalDeletion },
     ];
 
     return <ActionSheet title={getGoalTitle(goal)} actions={actions} onClose={onClose} />;

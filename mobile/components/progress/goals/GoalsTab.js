@@ -11,7 +11,7 @@ import TabBody from '../TabBody';
 import GoalList from './GoalList';
 import GoalMenu from './GoalMenu';
 
-const WRITE_TYPES = ['createGoal', 'updateGoal', 'deleteGoal'];
+const WRITE_TYPES = ['createGoal', 'replaceGoal', 'deleteGoal'];
 
 const GoalsTab = () => {
     const navigation = useNavigation();

@@ -11,7 +11,7 @@ import ValueText from '../ValueText';
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_INCREMENT = 30;
 
-const getSortKey = ({ date, source, createdAt }) => `${date} ${source} ${createdAt}`;
+const getEntryOrderKey = ({ date, source, createdAt }) => `${date} ${source} ${createdAt}`;
 
 /** The entries of `type`, latest first, both manual and imported. Without `onSelect`, it is read-only. */
 const MeasurementList = ({ type, measurements, authorName, units, today, onSelect }) => {
@@ -20,7 +20,7 @@ const MeasurementList = ({ type, measurements, authorName, units, today, onSelec
         () =>
             measurements
                 .filter(measurement => measurement.type === type)
-                .sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1)),
+                .sort((first, second) => (getEntryOrderKey(first) < getEntryOrderKey(second) ? 1 : -1)),
         [measurements, type],
     );
     if (entries.length === 0) {

@@ -59,7 +59,13 @@ const MeasurementsTab = () => {
             />
             <HistoryNotice history={history} />
             {measurements.some(measurement => measurement.type === type) ? (
-                <TrendCard {...sharedProps} goals={goals} range={range} onRangeChange={setRange} />
+                <TrendCard
+                    {...sharedProps}
+                    goals={goals}
+                    range={range}
+                    isLoading={history.status === 'loading'}
+                    onRangeChange={setRange}
+                />
             ) : (
                 <EmptyState
                     icon="analytics-outline"

@@ -1,26 +1,25 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing, useThemedStyles } from '../../../src/theme';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { radii, sizes, spacing, useAppTheme, useThemedStyles } from '../../../src/theme';
 import AppIcon from '../../AppIcon';
 import AppText from '../../AppText';
-import BottomSheet from '../../BottomSheet';
-import ListRow from '../../ListRow';
+import OptionSheet from '../../OptionSheet';
 import Touchable from '../../Touchable';
 import { RANGES } from './ranges';
 
-const RangeSelector = ({ value, onChange }) => {
+const OPTIONS = RANGES.map(range => ({ value: range, label: range.label }));
+
+/** While `isLoading`, the chart may lack the earlier part of the range. */
+const RangeSelector = ({ value, isLoading, onChange }) => {
+    const { colors } = useAppTheme();
     const styles = useThemedStyles(createStyles);
     const [isOpen, setIsOpen] = useState(false);
-
-    const chooseRange = range => {
-        setIsOpen(false);
-        onChange(range);
-    };
 
     return (
         <>
             <Touchable
                 aria-label={`Range: ${value.label}`}
+                aria-busy={isLoading}
                 hitSlop={spacing.xs}
                 onPress={() => setIsOpen(true)}
                 style={styles.button}
@@ -28,24 +27,20 @@ const RangeSelector = ({ value, onChange }) => {
                 <AppText variant="smallStrong" color="onSurfaceVariant">
                     {value.label}
                 </AppText>
-                <AppIcon name="chevron-down" size={16} color="onSurfaceVariant" />
+                {isLoading ? (
+                    <ActivityIndicator color={colors.primary} />
+                ) : (
+                    <AppIcon name="chevron-down" size={20} color="onSurfaceVariant" />
+                )}
             </Touchable>
             {isOpen && (
-                <BottomSheet title="Range" onClose={() => setIsOpen(false)}>
-                    <View role="radiogroup" aria-label="Range" style={styles.rows}>
-                        {RANGES.map(range => (
-                            <ListRow
-                                key={range.label}
-                                role="radio"
-                                aria-checked={range === value}
-                                title={range.label}
-                                trailing={range === value && <AppIcon name="checkmark" color="primary" />}
-                                hasChevron={false}
-                                onPress={() => chooseRange(range)}
-                            />
-                        ))}
-                    </View>
-                </BottomSheet>
+                <OptionSheet
+                    title="Range"
+                    options={OPTIONS}
+                    value={value}
+                    onChange={onChange}
+                    onClose={() => setIsOpen(false)}
+                />
             )}
         </>
     );
@@ -64,7 +59,6 @@ const createStyles = ({ colors }) =>
             borderWidth: StyleSheet.hairlineWidth,
             borderColor: colors.border,
         },
-        rows: { marginHorizontal: -spacing.lg },
     });
 
 export default RangeSelector;

@@ -32,7 +32,7 @@ const buildGoalLine = (goal, units) => {
 };
 
 /** The latest value of `type`, and its chart over `range` with the line of an active goal. */
-const TrendCard = ({ type, measurements, goals, range, units, today, onRangeChange }) => {
+const TrendCard = ({ type, measurements, goals, range, units, today, isLoading, onRangeChange }) => {
     const from = getRangeStart(range, today);
     const { latest, first, points } = useMemo(() => {
         const daily = listDailyMeasurements(measurements, type);
@@ -48,6 +48,7 @@ const TrendCard = ({ type, measurements, goals, range, units, today, onRangeChan
     }, [measurements, type, from, units]);
     const goal = goals.find(other => other.status === 'active' && getGoalMeasurementType(other) === type);
 
+    const emptyMessage = from ? 'No entries in this range. Try a longer one.' : 'No entries yet.';
     const describeChart = () => {
         const describePoint = entry =>
             `${formatMeasurement(entry, units)} on ${formatShortDate(entry.date, today)}`;
@@ -62,7 +63,7 @@ const TrendCard = ({ type, measurements, goals, range, units, today, onRangeChan
                     unitVariant="body"
                     {...(latest ? splitMeasurement(latest, units) : { number: '–' })}
                 />
-                <RangeSelector value={range} onChange={onRangeChange} />
+                <RangeSelector value={range} isLoading={isLoading} onChange={onRangeChange} />
             </Row>
             {points.length > 1 && (
                 <Row>
@@ -80,7 +81,7 @@ const TrendCard = ({ type, measurements, goals, range, units, today, onRangeChan
             ) : (
                 <View style={styles.emptyChart}>
                     <AppText color="onSurfaceMuted" align="center">
-                        {from ? 'No entries in this range. Try a longer one.' : 'No entries yet.'}
+                        {isLoading ? 'Loading…' : emptyMessage}
                     </AppText>
                 </View>
             )}

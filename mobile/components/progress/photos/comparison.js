@@ -5,11 +5,11 @@ import { describeChange } from '../../../src/utils/progressFormat';
 const MAX_WEIGHT_DISTANCE_DAYS = 7;
 const MIN_DAY_COUNT_FOR_WEEKS = 14;
 
-const getSortKey = ({ date, createdAt }) => `${date} ${createdAt}`;
+const getPhotoOrderKey = ({ date, createdAt }) => `${date} ${createdAt}`;
 
 /** Earliest first. */
 export const sortPhotos = photos =>
-    [...photos].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+    [...photos].sort((first, second) => (getPhotoOrderKey(first) < getPhotoOrderKey(second) ? -1 : 1));
 
 /** The first date whose weight a comparison of `photos` can show; undefined without photos. */
 export const getWeightRangeStart = photos =>

@@ -31,7 +31,7 @@ export const removeMeasurement = ({ id, type, date }) => queueWrite('deleteMeasu
 export const addGoal = (fields, options) =>
     queueCreate('createGoal', { ...fields, ...ACTIVE_GOAL_FIELDS }, options);
 
-export const changeGoal = (goal, options) => queueWrite('updateGoal', goal, options);
+export const changeGoal = (goal, options) => queueWrite('replaceGoal', goal, options);
 
 export const removeGoal = goal => queueWrite('deleteGoal', goal);
 

@@ -1,5 +1,5 @@
 import { ACTIVE_GOAL_FIELDS } from '@matside/domain/goals';
-import { createGoal, deleteGoal, updateGoal } from '../../api/goals';
+import { createGoal, deleteGoal, replaceGoal } from '../../api/goals';
 import { getGoalTitle } from '../../utils/progressFormat';
 import { goals } from './collections';
 
@@ -18,8 +18,8 @@ export const goalWriteTypes = {
         describe: describeGoalWrite,
         correctionScreen: 'GoalForm',
     },
-    updateGoal: {
-        send: updateGoal,
+    replaceGoal: {
+        send: replaceGoal,
         apply: (records, { id, startValue, targetValue, deadline, status }) => {
             const storedGoal = goals.find(records, id);
             const isStillAchieved = status === 'achieved' && storedGoal?.targetValue === targetValue;
