@@ -54,7 +54,11 @@ components:
     Date: { type: string, format: date }
     NullableDate: { type: string, format: date, nullable: true }
     Time: { type: string, pattern: '^([01]\d|2[0-3]):[0-5]\d$' }
-    Timestamp: { type: string, format: date-time }
+    Timestamp:
+      type: string
+      format: date-time
+      # `format` alone admits a leap second and an offset without minutes, which Date cannot parse.
+      pattern: '^.{10}T\d\d:\d\d:[0-5]\d(\.\d+)?(Z|[+-]\d\d:\d\d)$'
     Timezone: { type: string, format: timezone, maxLength: 64, description: An IANA name. }
     NextCursor: { type: string, nullable: true, description: Pass it as `cursor` for the next page. }
     Problem:

@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import { collectErrors, hasErrors } from '@matside/domain/validation';
 
 /** An error that the API reports as `application/problem+json`. */
@@ -43,11 +44,15 @@ export const createUnauthorizedError = detail =>
 
 const MAX_DESCRIBED_VALUE_LENGTH = 80;
 
+// JSON.stringify overflows the stack on a deeply nested value.
+const formatValue = value =>
+    typeof value === 'object' ? inspect(value, { depth: 1, breakLength: Infinity }) : JSON.stringify(value);
+
 /** Describes the value at the dotted path `field` of `input`; passwords are never echoed. */
 export const describeField = (field, input) => {
     const value = field.split('.').reduce((parent, key) => parent?.[key], input);
     const isEchoed = value !== undefined && !/password/i.test(field);
-    return isEchoed ? `${field}=${JSON.stringify(value).slice(0, MAX_DESCRIBED_VALUE_LENGTH)}` : field;
+    return isEchoed ? `${field}=${formatValue(value).slice(0, MAX_DESCRIBED_VALUE_LENGTH)}` : field;
 };
 
 /** Throws a 400 when `messagesByField`, the result of domain checks on `input`, holds a message. */

@@ -2,6 +2,7 @@ import { MILLISECONDS_PER_MINUTE } from '@matside/domain/dates';
 import { unzipSync } from 'fflate';
 import { beforeEach, expect, test } from 'vitest';
 import { uploadImage } from './support/media.js';
+import { insertDailyWeights } from './support/progress.js';
 import { setUpServer } from './support/setUpServer.js';
 import { addExercise, addLog, getBody } from './support/training.js';
 
@@ -60,4 +61,21 @@ test('a link expires after 5 minutes', async () => {
     server.clock.advance(5 * MILLISECONDS_PER_MINUTE + 1000);
 
     expect((await fetch(link)).status).toBe(403);
+});
+
+test('a long history has one header and every row', async () => {
+    await insertDailyWeights(server, client, { lastDate: server.getToday(), dayCount: 1200 });
+
+    const lines = (await downloadFiles())['measurements.csv'].trim().split('\n');
+
+    expect(lines).toHaveLength(1201);
+    expect(lines.filter(line => line.includes('user_id'))).toEqual([lines[0]]);
+});
+
+test('an archive is built at most 10 times an hour, even with one link', async () => {
+    const link = await createLink();
+
+    const responses = await Promise.all(Array.from({ length: 11 }, () => fetch(link)));
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([...Array(10).fill(200), 429]);
 });

@@ -64,6 +64,7 @@ CREATE TABLE enrollments (
 );
 CREATE INDEX ON enrollments (user_id, created_at, id);
 CREATE INDEX ON enrollments (plan_id);
+CREATE INDEX ON enrollments (assigned_by);
 
 -- ref_id is the workout's id, or an activity's own id. due_at follows from date, time and the user's zone.
 CREATE TABLE scheduled_items (

@@ -31,6 +31,7 @@ CREATE TABLE posts (
 );
 CREATE INDEX ON posts (community_id, created_at, id);
 CREATE INDEX ON posts (user_id);
+CREATE INDEX ON posts (id) WHERE hidden;
 CREATE INDEX ON posts (image_key) WHERE image_key IS NOT NULL;
 
 CREATE TABLE post_comments (
@@ -43,6 +44,7 @@ CREATE TABLE post_comments (
 );
 CREATE INDEX ON post_comments (post_id, created_at, id);
 CREATE INDEX ON post_comments (user_id);
+CREATE INDEX ON post_comments (id) WHERE hidden;
 
 CREATE TABLE post_likes (
     post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,

@@ -6,6 +6,9 @@ const MAX_REPORTED_ERROR_COUNT = 20;
 // SQLSTATE class 22: a value that passed the contract but does not fit its column, such as year 0000.
 const DATA_EXCEPTION_PATTERN = /^22...$/;
 
+// A write found the record that it refers to, and a concurrent request then deleted it.
+const FOREIGN_KEY_VIOLATION = '23503';
+
 const describeViolation = ({ errorCode = '', message }) => {
     const limit = formatNumber(Number(/\d+/.exec(message)?.[0]));
     const messagesByKeyword = {
@@ -42,6 +45,9 @@ const toProblem = (error, request) => {
     }
     if (error.status === 400 && error.errors) {
         return toContractProblem(error, request);
+    }
+    if (error.code === FOREIGN_KEY_VIOLATION) {
+        return createNotFoundError('The record referenced by', error.constraint).problem;
     }
     if (error.status === 413) {
         return {

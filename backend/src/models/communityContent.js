@@ -72,7 +72,8 @@ export const defineCommunityContent = ({
             queryRows(
                 database,
                 sql`${selectContent(coach)} AND communities.user_id = ${coach.id}
-                    AND (${content}.hidden OR ${content}.id IN (SELECT target_id FROM ${reports}))
+                    AND ${content}.id = ANY (ARRAY(
+                        SELECT target_id FROM ${reports} UNION SELECT id FROM ${content} WHERE hidden))
                     ORDER BY ${content}.hidden DESC, ${content}.created_at DESC
                     LIMIT ${MAX_REPORTED_ROW_COUNT}`,
             ),

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { ZipArchive } from 'archiver';
 import { stringify } from 'csv-stringify/sync';
 import { assertFound } from '../errors.js';
@@ -18,12 +19,24 @@ const FILE_EXTENSIONS = {
     'video/x-m4v': 'm4v',
 };
 
-// The byte order mark makes spreadsheets read UTF-8; escaping keeps text such as "=1+1" from running.
+const CSV_BATCH_ROW_COUNT = 500;
+
+// Escaping keeps text such as "=1+1" from running.
 const CSV_OPTIONS = {
-    header: true,
-    bom: true,
     escape_formulas: true,
     cast: { boolean: String, date: date => date.toISOString() },
+};
+
+/** Works in batches, so that a long history does not stall other requests. */
+const formatCsv = async rows => {
+    let text = '';
+    for (let offset = 0; offset < rows.length; offset += CSV_BATCH_ROW_COUNT) {
+        const batch = rows.slice(offset, offset + CSV_BATCH_ROW_COUNT);
+        // The byte order mark makes spreadsheets read UTF-8.
+        text += stringify(batch, { ...CSV_OPTIONS, header: offset === 0, bom: offset === 0 });
+        await yieldToEventLoop();
+    }
+    return text;
 };
 
 const toSnakeCaseKeys = record =>
@@ -58,6 +71,7 @@ export const createExportLink = async (context, user) => {
 export const openExportArchive = async (context, userId, query) => {
     const { pool, mediaStore } = context;
     verifyLink(context, `export:${userId}`, query);
+    await consumeRateLimit(context, 'dataExport', `download:${userId}`);
     const rowsByName = {
         profile: [toSnakeCaseKeys(assertFound(await findUser(pool, userId), 'User', userId))],
     };
@@ -68,7 +82,7 @@ export const openExportArchive = async (context, userId, query) => {
 
     const archive = new ZipArchive();
     for (const [name, rows] of Object.entries(rowsByName).filter(([, tableRows]) => tableRows.length > 0)) {
-        archive.append(stringify(rows, CSV_OPTIONS), { name: `${name}.csv` });
+        archive.append(await formatCsv(rows), { name: `${name}.csv` });
     }
     for (const media of rowsByName.media) {
         archive.file(mediaStore.getPath(media.key), {

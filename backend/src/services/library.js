@@ -28,6 +28,9 @@ export const EXERCISES = {
     prepare: async (database, coach, input) => {
         assertValid(validateExercise(input), input);
         await assertAttachable(database, coach, input.videoKey, 'video');
+        for (const field of ['easierExerciseId', 'harderExerciseId'].filter(name => input[name])) {
+            await assertAllVisible(database, coach, exerciseTable, [input[field]], field);
+        }
         return { ...input, name: input.name.trim() };
     },
 };

@@ -46,7 +46,7 @@ export const removeContent = async (context, user, content, id) => {
         throw new ApiError({
             status: 403,
             code: 'forbidden',
-            detail: `${content.table.name} record ${id} has authorId=${authorId}`,
+            detail: `${content.table.name} record ${id} has another author`,
             message: 'Only its author or the coach can delete this.',
         });
     }
