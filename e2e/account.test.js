@@ -11,9 +11,9 @@ const createAccount = async phone => {
     await phone.fill('What should we call you?', 'Nora');
 };
 
-const signIn = async (phone, { email }) => {
+const signIn = async (phone, { email, password = TEST_PASSWORD }) => {
     await phone.fill('Email', email);
-    await phone.fill('Password', TEST_PASSWORD);
+    await phone.fill('Password', password);
     await phone.tap('Sign in');
 };
 
@@ -72,6 +72,21 @@ test('a forgotten password is replaced with the emailed code', async ({ server, 
     await phone.tap('Save and sign in');
 
     await expect(phone.getByRole('heading', 'Today')).toBeVisible();
+});
+
+test('a wrong password offers no Retry', async ({ server, openPhone }) => {
+    const phone = await openPhone();
+
+    await signIn(phone, { ...(await server.createClient()), password: 'not the password' });
+
+    await expect(phone.page.getByRole('alert')).toBeVisible();
+    await expect(phone.getByRole('button', 'Retry')).toBeHidden();
+});
+
+test('Sign in shows without scrolling on a 320 × 568 phone', async ({ openPhone }) => {
+    const phone = await openPhone(undefined, { viewport: { width: 320, height: 568 } });
+
+    await expect(phone.getByRole('button', 'Sign in')).toBeInViewport({ ratio: 1 });
 });
 
 test('a sign-in that gets no answer times out and can be retried', async ({ server, openPhone }) => {

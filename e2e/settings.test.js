@@ -79,3 +79,15 @@ test('deleting the account returns to Sign-in', async ({ server, openPhone }) =>
     await expect(phone.getText('Welcome back')).toBeVisible();
     expect((await client.get('/me')).status).toBe(401);
 });
+
+test('closing the profile sheet asks before it discards typed text', async ({ server, openPhone }) => {
+    const phone = await openPhone(await server.createClient());
+    await phone.tap('Settings');
+    await phone.tap('Equipment and injuries');
+    await phone.fill('Injuries or limits', 'Sore left knee');
+
+    await phone.tap('Close');
+    await phone.tap('Keep editing');
+
+    await expect(phone.getField('Injuries or limits')).toHaveValue('Sore left knee');
+});

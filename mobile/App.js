@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import AppErrorBoundary from './components/AppErrorBoundary';
 import UserThemeProvider from './components/UserThemeProvider';
-import RootNavigator from './navigation/RootNavigator';
+import StageNavigator from './navigation/StageNavigator';
 import { ServicesContext } from './src/services/context';
 import { createAppStore } from './src/store/createAppStore';
 import { startApp } from './src/store/lifecycle';
@@ -23,7 +23,7 @@ const App = ({ services }) => {
                     <SafeAreaProvider>
                         <UserThemeProvider>
                             <AppErrorBoundary>
-                                <RootNavigator />
+                                <StageNavigator />
                             </AppErrorBoundary>
                         </UserThemeProvider>
                     </SafeAreaProvider>

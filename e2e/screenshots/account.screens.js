@@ -7,6 +7,10 @@ test('signed-out screens', async ({ openPhone, capture }) => {
     await phone.fill('Password', 'wrong');
     await phone.tap('Sign in');
     await capture(phone, 'sign-in-error');
+    await phone.setAirplaneMode(true);
+    await phone.tap('Sign in');
+    await capture(phone, 'sign-in-offline');
+    await phone.setAirplaneMode(false);
     await phone.tap('Forgot password?');
     await capture(phone, 'password-reset');
     await phone.tap('Send code');

@@ -16,6 +16,7 @@ test('Settings and its sheets', async ({ server, openPhone, capture }) => {
     await captureSheet(phone, capture, /Connect with a coach/, 'settings-connect');
     await captureSheet(phone, capture, /I’m a coach/, 'settings-invite');
     await captureSheet(phone, capture, 'Change password', 'settings-password');
+    await captureSheet(phone, capture, 'Sign out', 'settings-sign-out');
     await captureSheet(phone, capture, 'Delete account', 'settings-delete');
     await capture(phone, 'settings-end');
 });

@@ -6,7 +6,7 @@ import useSnackbar from '../../src/hooks/useSnackbar';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import Notice from '../Notice';
-import PasswordField from '../PasswordField';
+import MaskedTextField from '../MaskedTextField';
 
 const PasswordSheet = ({ onClose }) => {
     const showSnackbar = useSnackbar();
@@ -26,12 +26,12 @@ const PasswordSheet = ({ onClose }) => {
 
     return (
         <BottomSheet title="Change password" onClose={onClose}>
-            <PasswordField
+            <MaskedTextField
                 label="Current password"
                 nextRef={newPasswordRef}
                 {...form.getFieldProps('currentPassword')}
             />
-            <PasswordField
+            <MaskedTextField
                 ref={newPasswordRef}
                 label="New password"
                 isNew

@@ -3,10 +3,9 @@ import { useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import AuthLayout from '../../components/auth/AuthLayout';
 import AuthPrompt from '../../components/auth/AuthPrompt';
+import AuthSubmitButton from '../../components/auth/AuthSubmitButton';
 import EmailField from '../../components/auth/EmailField';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
-import PasswordField from '../../components/PasswordField';
+import MaskedTextField from '../../components/MaskedTextField';
 import useFormState from '../../src/hooks/useFormState';
 import { signUp } from '../../src/store/sessionActions';
 
@@ -22,15 +21,14 @@ const CreateAccountScreen = ({ navigation }) => {
     return (
         <AuthLayout title="Create your account">
             <EmailField nextRef={passwordRef} {...form.getFieldProps('email')} />
-            <PasswordField
+            <MaskedTextField
                 ref={passwordRef}
                 isNew
                 hint={`At least ${PASSWORD_LENGTH.min} characters`}
                 onSubmitEditing={form.submit}
                 {...form.getFieldProps('password')}
             />
-            <Notice message={form.formError} action={{ label: 'Retry', onPress: form.submit }} />
-            <Button label="Create account" isLoading={form.isSubmitting} onPress={form.submit} />
+            <AuthSubmitButton form={form} label="Create account" />
             <AuthPrompt
                 question="Already have an account?"
                 label="Sign in"

@@ -3,10 +3,9 @@ import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import AuthLayout from '../../components/auth/AuthLayout';
 import AuthPrompt from '../../components/auth/AuthPrompt';
-import Button from '../../components/Button';
+import AuthSubmitButton from '../../components/auth/AuthSubmitButton';
 import CodeField from '../../components/CodeField';
-import Notice from '../../components/Notice';
-import PasswordField from '../../components/PasswordField';
+import MaskedTextField from '../../components/MaskedTextField';
 import { confirmPasswordReset } from '../../src/api/auth';
 import useFormState from '../../src/hooks/useFormState';
 import { signIn } from '../../src/store/sessionActions';
@@ -27,15 +26,14 @@ const NewPasswordScreen = ({ navigation, route }) => {
         <AuthLayout title="Check your email">
             <AppText color="onSurfaceVariant">If {email} has an account, a code is on its way.</AppText>
             <CodeField label="Code" autoComplete="one-time-code" {...form.getFieldProps('code')} />
-            <PasswordField
+            <MaskedTextField
                 label="New password"
                 isNew
                 hint={`At least ${PASSWORD_LENGTH.min} characters`}
                 onSubmitEditing={form.submit}
                 {...form.getFieldProps('password')}
             />
-            <Notice message={form.formError} />
-            <Button label="Save and sign in" isLoading={form.isSubmitting} onPress={form.submit} />
+            <AuthSubmitButton form={form} label="Save and sign in" />
             <AuthPrompt question="No email?" label="Ask for a new code" onPress={() => navigation.goBack()} />
         </AuthLayout>
     );

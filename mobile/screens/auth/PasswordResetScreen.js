@@ -2,9 +2,8 @@ import { checkEmail } from '@matside/domain/accounts';
 import AppText from '../../components/AppText';
 import AuthLayout from '../../components/auth/AuthLayout';
 import AuthPrompt from '../../components/auth/AuthPrompt';
+import AuthSubmitButton from '../../components/auth/AuthSubmitButton';
 import EmailField from '../../components/auth/EmailField';
-import Button from '../../components/Button';
-import Notice from '../../components/Notice';
 import { requestPasswordReset } from '../../src/api/auth';
 import useFormState from '../../src/hooks/useFormState';
 
@@ -22,8 +21,7 @@ const PasswordResetScreen = ({ navigation, route }) => {
         <AuthLayout title="Reset your password">
             <AppText color="onSurfaceVariant">Enter your email and we’ll send you a code.</AppText>
             <EmailField enterKeyHint="send" onSubmitEditing={form.submit} {...form.getFieldProps('email')} />
-            <Notice message={form.formError} />
-            <Button label="Send code" isLoading={form.isSubmitting} onPress={form.submit} />
+            <AuthSubmitButton form={form} label="Send code" />
             <AuthPrompt
                 question="Remembered it?"
                 label="Back to sign in"

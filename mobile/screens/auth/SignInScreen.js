@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AuthLayout from '../../components/auth/AuthLayout';
 import AuthPrompt from '../../components/auth/AuthPrompt';
+import AuthSubmitButton from '../../components/auth/AuthSubmitButton';
 import EmailField from '../../components/auth/EmailField';
-import Button from '../../components/Button';
 import LinkButton from '../../components/LinkButton';
 import Notice from '../../components/Notice';
-import PasswordField from '../../components/PasswordField';
+import MaskedTextField from '../../components/MaskedTextField';
 import useFormState from '../../src/hooks/useFormState';
 import { selectSession } from '../../src/store/session';
 import { signIn } from '../../src/store/sessionActions';
@@ -36,7 +36,7 @@ const SignInScreen = ({ navigation }) => {
                 />
             )}
             <EmailField nextRef={passwordRef} {...form.getFieldProps('email')} />
-            <PasswordField
+            <MaskedTextField
                 ref={passwordRef}
                 onSubmitEditing={form.submit}
                 {...form.getFieldProps('password')}
@@ -46,8 +46,7 @@ const SignInScreen = ({ navigation }) => {
                 onPress={() => navigation.navigate('PasswordReset', { email: form.values.email })}
                 style={styles.resetLink}
             />
-            <Notice message={form.formError} action={{ label: 'Retry', onPress: form.submit }} />
-            <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submit} />
+            <AuthSubmitButton form={form} label="Sign in" />
             <AuthPrompt
                 question="New to Matside?"
                 label="Create an account"

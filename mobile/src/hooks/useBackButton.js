@@ -3,14 +3,14 @@ import { BackHandler, Platform } from 'react-native';
 
 /** While the caller is mounted, Android's back button calls `onPress` in place of navigating. */
 const useBackButton = onPress => {
-    const handlePress = useEffectEvent(() => {
+    const handleBackPress = useEffectEvent(() => {
         onPress();
         return true;
     });
 
     useEffect(() => {
         if (Platform.OS === 'android') {
-            const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
+            const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
             return () => subscription.remove();
         }
     }, []);

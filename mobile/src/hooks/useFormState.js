@@ -22,6 +22,7 @@ const useFormState = ({
     const [values, setValues] = useState(initialValues);
     const [errors, setErrors] = useState(initialErrors);
     const [formError, setFormError] = useState(null);
+    const [canRetry, setCanRetry] = useState(false);
     const [isSubmitting, setIsSubmitting] = useState(false);
     // State updates too late to stop a second tap in the same frame.
     const isSubmittingRef = useRef(false);
@@ -49,6 +50,7 @@ const useFormState = ({
         try {
             await onSubmit(input);
         } catch (error) {
+            setCanRetry(error.status === 0 || error.status >= 500);
             showErrors(
                 error.errors ?? {},
                 error.errors ? error.message : 'We couldn’t save that. Try again.',
@@ -63,6 +65,8 @@ const useFormState = ({
         values,
         errors,
         formError,
+        /** Whether the last submission failed on a timeout or an outage. */
+        canRetry,
         isSubmitting,
         isDirty: !shallowEqual(values, startValues),
         setValue,

@@ -34,7 +34,7 @@ const createNavigationTheme = ({ isDark, colors }) => ({
     },
 });
 
-const RootNavigator = () => {
+const StageNavigator = () => {
     const styles = useThemedStyles(createStyles);
     const navigationTheme = useThemedStyles(createNavigationTheme);
     const stage = useSelector(selectStage);
@@ -68,4 +68,4 @@ const createStyles = ({ colors }) =>
         root: { flex: 1, backgroundColor: colors.background },
     });
 
-export default RootNavigator;
+export default StageNavigator;

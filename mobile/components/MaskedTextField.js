@@ -2,7 +2,7 @@ import { useState } from 'react';
 import IconButton from './IconButton';
 import TextField from './TextField';
 
-const PasswordField = ({ label = 'Password', isNew, ...fieldProps }) => {
+const MaskedTextField = ({ label = 'Password', isNew, ...fieldProps }) => {
     const [isVisible, setIsVisible] = useState(false);
     return (
         <TextField
@@ -27,4 +27,4 @@ const PasswordField = ({ label = 'Password', isNew, ...fieldProps }) => {
     );
 };
 
-export default PasswordField;
+export default MaskedTextField;
