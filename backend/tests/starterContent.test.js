@@ -33,6 +33,17 @@ test('only the ends of the progressions lack an easier or a harder alternative',
     expect(listNamesWithout('harderExerciseId')).toEqual(['Plank row', 'Burpee', 'V-up']);
 });
 
+test.each(['easier', 'harder'])(
+    'an exercise with no %s alternative describes such a variation',
+    direction => {
+        const progressionEnds = exercises.filter(exercise => !exercise[`${direction}ExerciseId`]);
+
+        for (const { instructions } of progressionEnds) {
+            expect(instructions).toContain(`To make it ${direction}`);
+        }
+    },
+);
+
 test('an id depends on the key alone', () => {
     expect(getBuiltInExerciseId('gobletSquat')).toBe('092cae70-b3d0-5c1f-b27e-0e29134ac4c8');
 });

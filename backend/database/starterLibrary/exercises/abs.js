@@ -113,6 +113,7 @@ export default {
             'Lie on your back with your arms overhead.',
             'Lift your chest and legs, and reach for your shins.',
             'Lower with control.',
+            'To make it harder, pause for two seconds at the top and keep your heels off the floor between reps.',
         ],
         formCue: 'Your arms and legs rise together.',
         easier: 'sitUp',

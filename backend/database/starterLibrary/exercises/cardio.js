@@ -8,6 +8,7 @@ export default {
             'Stand tall with your elbows bent.',
             'Lift one knee while the opposite arm swings forward.',
             'Change sides at a brisk, even pace.',
+            'To make it easier, slow down, lift your knees less, or march sitting on a chair.',
         ],
         formCue: 'Stay tall and set each foot down quietly.',
         harder: 'jogInPlace',

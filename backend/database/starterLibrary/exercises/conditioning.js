@@ -60,6 +60,7 @@ export default {
             'Squat and put your hands on the floor.',
             'Jump your feet back to a high plank, then in again.',
             'Jump up with your arms overhead and land softly.',
+            'To make it harder, add a push-up in the plank.',
         ],
         formCue: 'Brace as your feet land so your hips don’t sag.',
         easier: 'stepBackBurpee',

@@ -8,6 +8,7 @@ export default {
             'Start on your hands and knees.',
             'Breathe out, round your back and let your head drop.',
             'Breathe in, let your belly sink and look slightly ahead.',
+            'To make it easier, do it sitting on a chair with your hands on your knees.',
         ],
         formCue: 'Move slowly, in time with your breath.',
         harder: 'birdDog',

@@ -120,6 +120,7 @@ export default {
             'Hold a high plank with your feet wide, gripping two dumbbells that can’t roll.',
             'Pull one dumbbell to your ribs while you press the other into the floor.',
             'Set it down gently and change arms.',
+            'To make it harder, bring your feet closer together or add a push-up between rows.',
         ],
         formCue: 'Don’t let your hips twist.',
         easier: 'bentOverRow',
