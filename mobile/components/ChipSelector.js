@@ -30,7 +30,7 @@ const ChipSelector = ({ label, options, value, onChange }) => {
         >
             {options.map(option => (
                 <View
-                    key={option.label}
+                    key={String(option.value)}
                     onLayout={option.value === initialValue ? revealInitialChip : undefined}
                 >
                     <Chip

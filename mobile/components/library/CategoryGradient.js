@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useAppTheme } from '../../src/theme';
 import Gradient from '../Gradient';
 
@@ -13,4 +14,4 @@ const CategoryGradient = ({ category = 'strength' }) => {
     return <Gradient {...(isDark ? DARK_GRADIENT : LIGHT_GRADIENTS[category])} />;
 };
 
-export default CategoryGradient;
+export default memo(CategoryGradient);

@@ -1,5 +1,5 @@
 import { searchExercises } from '@matside/domain/librarySearch';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import useRefresh from '../../src/hooks/useRefresh';
@@ -15,7 +15,10 @@ import ExerciseFilters from './ExerciseFilters';
 const NO_FILTERS = { query: '', category: null, equipment: null };
 
 // In rows. Each card is a drawing, so the list mounts little more than what is on screen.
-const VIRTUALIZATION_PROPS = { initialNumToRender: 4, maxToRenderPerBatch: 2, windowSize: 3 };
+const VIRTUALIZATION_PROPS = { initialNumToRender: 4, maxToRenderPerBatch: 2 };
+
+// In screen heights. A keystroke redraws every mounted card, so a search keeps fewer.
+const WINDOW_SIZES = { browsing: 3, searching: 2 };
 
 // Cards hold no state, so a search updates the mounted ones instead of replacing them.
 const getKeyByIndex = (_exercise, index) => String(index);
@@ -25,6 +28,7 @@ const ExerciseBrowser = ({ onSelect, header }) => {
     const index = useSelector(selectExerciseIndex);
     const ownedEquipment = useSelector(state => selectUser(state).equipment);
     const [filters, setFilters] = useState(NO_FILTERS);
+    const changeFilters = useCallback(changes => setFilters(previous => ({ ...previous, ...changes })), []);
     const exercises = useMemo(
         () => searchExercises(index, { ...filters, ownedEquipment }),
         [index, filters, ownedEquipment],
@@ -33,6 +37,7 @@ const ExerciseBrowser = ({ onSelect, header }) => {
     return (
         <ScreenList
             {...VIRTUALIZATION_PROPS}
+            windowSize={WINDOW_SIZES[filters.query ? 'searching' : 'browsing']}
             refresh={useRefresh()}
             data={exercises}
             keyExtractor={getKeyByIndex}
@@ -47,7 +52,7 @@ const ExerciseBrowser = ({ onSelect, header }) => {
                         filters={filters}
                         ownedEquipment={ownedEquipment}
                         resultCount={exercises.length}
-                        onChange={changes => setFilters({ ...filters, ...changes })}
+                        onChange={changeFilters}
                     />
                 </View>
             }

@@ -1,5 +1,5 @@
 import { EXERCISE_CATEGORIES } from '@matside/domain/library';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../src/theme';
 import { formatCount, joinDetails } from '../../src/utils/format';
@@ -13,6 +13,15 @@ import { getOptionLabel, listEquipmentOptions, toOptions } from './filterOptions
 import FilterSheet from './FilterSheet';
 
 const CATEGORY_OPTIONS = [{ value: null, label: 'All' }, ...toOptions(EXERCISE_CATEGORIES)];
+
+const CategoryChips = memo(({ value, onChange }) => (
+    <ChipSelector
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        value={value}
+        onChange={category => onChange({ category })}
+    />
+));
 
 /** `onChange` receives the changed fields of `filters`. */
 const ExerciseFilters = ({ filters, ownedEquipment, resultCount, onChange }) => {
@@ -40,12 +49,7 @@ const ExerciseFilters = ({ filters, ownedEquipment, resultCount, onChange }) => 
                     style={styles.filterButton}
                 />
             </Row>
-            <ChipSelector
-                label="Category"
-                options={CATEGORY_OPTIONS}
-                value={filters.category}
-                onChange={category => onChange({ category })}
-            />
+            <CategoryChips value={filters.category} onChange={onChange} />
             {hasEquipmentFilter && (
                 <Row style={styles.summary}>
                     <AppText

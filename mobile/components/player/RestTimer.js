@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useClockSeconds from '../../src/hooks/useClockSeconds';
 import useSessionChange from '../../src/hooks/useSessionChange';
@@ -14,8 +15,29 @@ import Row from '../Row';
 const EXTENSION_SECONDS = 15;
 const MIN_FULL_LABEL_WIDTH = 360;
 
-const RestTimer = ({ timer }) => {
+// Memoized, since the timer renders every second and with every logged set.
+const RestButtons = memo(() => {
     const changeSession = useSessionChange();
+    return (
+        <>
+            <Button
+                label={`+${EXTENSION_SECONDS} s`}
+                variant="neutral"
+                isCompact
+                style={styles.button}
+                onPress={() => changeSession(extendRest, { seconds: EXTENSION_SECONDS })}
+            />
+            <Button
+                label="Skip rest"
+                isCompact
+                style={styles.button}
+                onPress={() => changeSession(skipPhase)}
+            />
+        </>
+    );
+});
+
+const RestTimer = ({ timer }) => {
     const [{ setIndex, seconds }] = timer.phases;
     const { width, fontScale } = useWindowDimensions();
     const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH;
@@ -37,19 +59,7 @@ const RestTimer = ({ timer }) => {
                             {formatDuration(secondsLeft)}
                         </AppText>
                     </View>
-                    <Button
-                        label={`+${EXTENSION_SECONDS} s`}
-                        variant="neutral"
-                        isCompact
-                        style={styles.button}
-                        onPress={() => changeSession(extendRest, { seconds: EXTENSION_SECONDS })}
-                    />
-                    <Button
-                        label="Skip rest"
-                        isCompact
-                        style={styles.button}
-                        onPress={() => changeSession(skipPhase)}
-                    />
+                    <RestButtons />
                 </Row>
                 <LinearProgress fraction={secondsLeft / seconds} height={6} />
             </Card>

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import HistoryTab from '../../components/history/HistoryTab';
@@ -17,18 +19,30 @@ const SECTIONS = [
     { value: 'history', label: 'History' },
 ];
 
-const TrainScreen = ({ navigation, route }) => {
-    const section = route.params?.section ?? 'plans';
+const SectionContent = memo(({ section }) => {
+    const navigation = useNavigation();
     const hasSnapshot = useSelector(selectHasSnapshot);
-    const sectionContents = {
-        plans: <PlansTab />,
-        exercises: (
+    if (!hasSnapshot) {
+        return (
+            <ScreenScrollView>
+                <SnapshotContent />
+            </ScreenScrollView>
+        );
+    }
+    if (section === 'exercises') {
+        return (
             <ExerciseBrowser
                 onSelect={({ id }) => navigation.navigate('ExerciseDetail', { exerciseId: id })}
             />
-        ),
-        history: <HistoryTab />,
-    };
+        );
+    }
+    return section === 'history' ? <HistoryTab /> : <PlansTab />;
+});
+
+const TrainScreen = ({ navigation, route }) => {
+    const section = route.params?.section ?? 'plans';
+    // The header answers a tap first; the section renders after it.
+    const renderedSection = useDeferredValue(section, null);
 
     return (
         <Screen>
@@ -39,13 +53,7 @@ const TrainScreen = ({ navigation, route }) => {
                 onChange={value => navigation.setParams({ section: value })}
                 style={styles.sections}
             />
-            {hasSnapshot ? (
-                sectionContents[section]
-            ) : (
-                <ScreenScrollView>
-                    <SnapshotContent />
-                </ScreenScrollView>
-            )}
+            {renderedSection && <SectionContent section={renderedSection} />}
         </Screen>
     );
 };
