@@ -3,6 +3,7 @@ import { addExercise } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 import {
     getExerciseCard,
+    isFigureMoving,
     logGobletSquats,
     openBuiltInExerciseAsCoach,
     openExercise,
@@ -15,16 +16,6 @@ const openLibrary = async (openPhone, client, options) => {
     await getExerciseCard(phone, 'Bear hold').waitFor();
     return phone;
 };
-
-/** Resolves to whether any part of the figure moves during 30 animation frames, which outlast its holds. */
-const isFigureMoving = (phone, name) =>
-    phone.page.locator(`[aria-label="Demonstration of ${name}"]`).evaluate(async figure => {
-        const initialMarkup = figure.innerHTML;
-        for (let frameCount = 0; frameCount < 30; frameCount++) {
-            await new Promise(requestAnimationFrame);
-        }
-        return figure.innerHTML !== initialMarkup;
-    });
 
 test.describe('the exercise library', () => {
     test('search finds an exercise by muscle', async ({ server, openPhone }) => {

@@ -1,7 +1,9 @@
 import { fileURLToPath } from 'node:url';
+import { getBuiltInExerciseId } from '../backend/database/starterLibrary/buildLibrary.js';
 import { storeMediaFile } from '../backend/src/services/media.js';
 import { addExercise, listItems } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
+import { isFigureMoving } from './support/library.js';
 import { logSets, openPlayer, scheduleWorkout, SQUAT, waitForWorkoutLog } from './support/player.js';
 
 const ONE_SQUAT = { ...SQUAT, sets: 1 };
@@ -195,4 +197,92 @@ test('the last of 20 sets and its button stay above the keyboard', async ({ serv
 
     await expect(phone.getField('Set 20 reps')).toBeInViewport({ ratio: 1 });
     await expect(phone.getByRole('button', 'Log set 20')).toBeInViewport({ ratio: 1 });
+});
+
+test('a swap lists the easier and the harder exercise before the library', async ({ server, openPhone }) => {
+    const exerciseId = getBuiltInExerciseId('pushUp');
+    const phone = await openPlayer(openPhone, await scheduleWorkout(server, [{ ...ONE_SQUAT, exerciseId }]));
+
+    await phone.tap('Swap');
+
+    const choices = phone.page.getByRole('button', { name: /Easier$|Harder$|^Band curl/ });
+    await expect(choices).toHaveText([/Knee push-up/, /Decline push-up/, /Band curl/]);
+});
+
+test('the demonstration stops once it has scrolled away', async ({ server, openPhone }) => {
+    const block = { ...SQUAT, sets: 20, exerciseId: getBuiltInExerciseId('gobletSquat') };
+    const phone = await openPlayer(openPhone, await scheduleWorkout(server, [block]));
+    await expect.poll(() => isFigureMoving(phone, 'Goblet squat')).toBe(true);
+
+    await phone.getByRole('button', 'Log set 20').scrollIntoViewIfNeeded();
+
+    await expect.poll(() => isFigureMoving(phone, 'Goblet squat')).toBe(false);
+});
+
+test('Today leads to a shorter version of a long workout', async ({ server, openPhone }) => {
+    const phone = await openPhone(await scheduleWorkout(server, [{ ...SQUAT, sets: 20 }]));
+
+    await phone.tap(/^Short on time/);
+    await phone.openTab('10 min');
+
+    await expect(phone.getText(/^Trimmed to about/)).toBeVisible();
+});
+
+test('a log that the server rejects is corrected in its form', async ({ server, openPhone }) => {
+    const client = await scheduleWorkout(server, [ONE_SQUAT]);
+    const phone = await openPlayer(openPhone, client);
+    const json = { code: 'validation_failed', message: 'Check the reps' };
+    const rejection = { status: 400, json, headers: { 'Access-Control-Allow-Origin': '*' } };
+    await phone.page.route('**/logs', route => route.fulfill(rejection), { times: 1 });
+    await phone.tap('Log set 1');
+    await phone.tap('Finish workout');
+
+    await phone.tap('Fix');
+    await phone.getField(/set 1 reps$/i).fill('6');
+    await phone.tap('Save workout');
+
+    expect((await waitForWorkoutLog(client)).sets).toMatchObject([{ exerciseName: 'Back squat', reps: 6 }]);
+});
+
+test.describe('with a workout in progress', () => {
+    const leaveWorkout = async (server, openPhone) => {
+        const phone = await openPlayer(openPhone, await scheduleWorkout(server, [SQUAT]));
+        await phone.tap('Log set 1');
+        await phone.tap('Leave workout');
+        await phone.tap(/Finish later/);
+        return phone;
+    };
+
+    const startLaterWorkout = async phone => {
+        await phone.openTab('Train');
+        await phone.tap(/Active plan/);
+        await phone.tap(/Day 5/);
+        await phone.tap('Start now');
+    };
+
+    test('Today offers Resume in place of Start workout', async ({ server, openPhone }) => {
+        const phone = await leaveWorkout(server, openPhone);
+
+        await expect(phone.getByRole('button', 'Resume')).toBeVisible();
+        await expect(phone.getByRole('button', 'Start workout')).toBeHidden();
+    });
+
+    test('starting another one can be cancelled', async ({ server, openPhone }) => {
+        const phone = await leaveWorkout(server, openPhone);
+        await startLaterWorkout(phone);
+
+        await phone.tap('Keep it');
+
+        await phone.relaunch();
+        await expect(phone.getText('In progress · 1 of 3 sets')).toBeVisible();
+    });
+
+    test('starting another one discards its sets once confirmed', async ({ server, openPhone }) => {
+        const phone = await leaveWorkout(server, openPhone);
+        await startLaterWorkout(phone);
+
+        await phone.tap('Discard and start');
+
+        await expect(phone.getByRole('button', 'Log set 1')).toBeVisible();
+    });
 });

@@ -1,11 +1,17 @@
-import { addDays } from '@matside/domain/dates';
-import { addPlan, listItems, listSchedule, startPlan } from '../backend/tests/support/training.js';
+import { addDays, MILLISECONDS_PER_DAY } from '@matside/domain/dates';
+import {
+    addPlan,
+    assignPlan,
+    listItems,
+    listSchedule,
+    startPlan,
+} from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 
-const openRunningPlan = async (server, openPhone) => {
+const openRunningPlan = async (server, openPhone, { weeks = 1 } = {}) => {
     const coach = await server.createCoach();
     const client = await server.createClient({ coach });
-    await startPlan(coach, client, await addPlan(coach, { weeks: 1, dayNumbers: [1, 4] }), server.getToday());
+    await startPlan(coach, client, await addPlan(coach, { weeks, dayNumbers: [1, 4] }), server.getToday());
     const phone = await openPhone(client);
     await expect(phone.getByRole('button', 'Start workout')).toBeVisible();
     return { client, phone };
@@ -100,4 +106,46 @@ test('a scheduled activity is marked as done', async ({ server, openPhone }) => 
     await phone.tap('Mark as done');
 
     await expect.poll(() => listSchedule(client)).toMatchObject([{ title: 'Evening walk', status: 'done' }]);
+});
+
+test('a declined plan leaves Today and the server', async ({ server, openPhone }) => {
+    const coach = await server.createCoach();
+    const client = await server.createClient({ coach });
+    await assignPlan(coach, client, await addPlan(coach));
+    const phone = await openPhone(client);
+
+    await phone.tap(/Ready to start/);
+    await phone.tap('Decline');
+    await phone.tap('Decline plan');
+
+    await expect(phone.getText('Your mat is ready')).toBeVisible();
+    await expect.poll(() => listItems(client, '/enrollments')).toEqual([]);
+});
+
+test.describe('after a week offline', () => {
+    const openSecondWeek = async (server, openPhone) => {
+        const { phone } = await openRunningPlan(server, openPhone, { weeks: 2 });
+        await phone.setAirplaneMode(true);
+        await phone.page.evaluate(elapsedMilliseconds => {
+            window.fakeServices.clock.now = () => Date.now() + elapsedMilliseconds;
+            document.dispatchEvent(new Event('visibilitychange'));
+        }, 7 * MILLISECONDS_PER_DAY);
+        await phone.openTab('Train');
+        return phone;
+    };
+
+    test('the plan continues with today’s workout', async ({ server, openPhone }) => {
+        const phone = await openSecondWeek(server, openPhone);
+
+        await expect(phone.getText('Week 2 of 2')).toBeVisible();
+        await expect(phone.getText(/^Today at 18:00 · /)).toBeVisible();
+    });
+
+    test('the workouts of that week show as missed', async ({ server, openPhone }) => {
+        const phone = await openSecondWeek(server, openPhone);
+
+        await phone.tap(/Active plan/);
+
+        await expect(phone.getText('Missed')).toHaveCount(2);
+    });
 });

@@ -1,3 +1,5 @@
+import { addDays } from '@matside/domain/dates';
+import { addPlan, startPlan } from '../../backend/tests/support/training.js';
 import { test } from './fixtures.js';
 
 test('Today and the running plan', async ({ demoUsers, openPhone, capture }) => {
@@ -9,6 +11,10 @@ test('Today and the running plan', async ({ demoUsers, openPhone, capture }) => 
     await phone.tap(/Shift the rest/);
     await capture(phone, 'today-shift-plan');
     await phone.tap('Close');
+    await phone.tap(/^Options for/);
+    await phone.tap('Move this workout');
+    await capture(phone, 'today-move-workout');
+    await phone.tap('Close');
     await phone.tap('Add activity');
     await phone.tap('Save');
     await capture(phone, 'activity-form-error');
@@ -18,9 +24,34 @@ test('Today and the running plan', async ({ demoUsers, openPhone, capture }) => 
     await capture(phone, 'plans');
     await phone.tap(/Active plan/);
     await capture(phone, 'plan-detail-running');
+    await phone.getByRole('heading', 'Week 2').evaluate(heading => heading.scrollIntoView());
+    await capture(phone, 'plan-detail-scrolled');
+    await phone.tap('Leave');
+    await capture(phone, 'plan-leave');
+    await phone.tap('Cancel');
     await phone.tap('Back');
     await phone.tap(/Ready to start/);
     await capture(phone, 'plan-detail');
+    await phone.tap('Decline');
+    await capture(phone, 'plan-decline');
+});
+
+test('a rest day and a paused plan', async ({ server, openPhone, capture }) => {
+    const coach = await server.createCoach();
+    const client = await server.createClient({ coach });
+    const plan = await addPlan(coach, { title: 'Strength and mobility for busy parents, level two' });
+    await startPlan(coach, client, plan, addDays(server.getToday(), 1));
+    const phone = await openPhone(client);
+    await phone.getText('Rest day').waitFor();
+    await capture(phone, 'today-rest-day');
+    await phone.openTab('Train');
+    await phone.tap(/Active plan/);
+    await phone.tap('Pause');
+    await capture(phone, 'plan-detail-paused');
+    await phone.tap('Back');
+    await capture(phone, 'plans-paused');
+    await phone.openTab('Today');
+    await capture(phone, 'today-paused');
 });
 
 test('Today with no plan', async ({ demoUsers, openPhone, capture }) => {
@@ -57,4 +88,6 @@ test('Today before the first snapshot', async ({ server, openPhone, capture }) =
     await capture(phone, 'today-loading');
     await phone.setAirplaneMode(true);
     await capture(phone, 'today-error');
+    await phone.openTab('Train');
+    await capture(phone, 'train-error');
 });

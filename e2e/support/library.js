@@ -35,3 +35,13 @@ export const logGobletSquats = async (server, client, weightsKg) => {
         });
     }
 };
+
+/** Resolves to whether any part of the figure moves during 30 animation frames, which outlast its holds. */
+export const isFigureMoving = (phone, name) =>
+    phone.page.locator(`[aria-label="Demonstration of ${name}"]`).evaluate(async figure => {
+        const initialMarkup = figure.innerHTML;
+        for (let frameCount = 0; frameCount < 30; frameCount++) {
+            await new Promise(requestAnimationFrame);
+        }
+        return figure.innerHTML !== initialMarkup;
+    });

@@ -9,7 +9,7 @@ const DateTimePicker = ({ isOpen, mode, value, minDate, maxDate, onChange, onClo
     const { DatePicker } = useServices();
     const { isDark } = useAppTheme();
 
-    const handleConfirm = date => {
+    const confirmDate = date => {
         onClose();
         onChange(moment(date).format(FORMATS[mode]));
     };
@@ -23,7 +23,7 @@ const DateTimePicker = ({ isOpen, mode, value, minDate, maxDate, onChange, onClo
             maximumDate={maxDate ? moment(maxDate).endOf('day').toDate() : undefined}
             isDarkModeEnabled={isDark}
             themeVariant={isDark ? 'dark' : 'light'}
-            onConfirm={handleConfirm}
+            onConfirm={confirmDate}
             onCancel={onClose}
         />
     );

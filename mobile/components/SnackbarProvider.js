@@ -28,7 +28,7 @@ const SnackbarProvider = ({ children }) => {
         }
     }, [snackbar]);
 
-    const handleAction = () => {
+    const runAction = () => {
         setSnackbar(null);
         snackbar.action.onPress();
     };
@@ -42,11 +42,7 @@ const SnackbarProvider = ({ children }) => {
                         <AppText color="surface">{snackbar.message}</AppText>
                     </View>
                     {snackbar.action && (
-                        <LinkButton
-                            label={snackbar.action.label}
-                            color="primarySoft"
-                            onPress={handleAction}
-                        />
+                        <LinkButton label={snackbar.action.label} color="primarySoft" onPress={runAction} />
                     )}
                 </View>
             )}

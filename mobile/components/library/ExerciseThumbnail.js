@@ -17,24 +17,24 @@ const VIDEO_ICON = { name: 'play-circle' };
 const MAX_ICON_SIZE = 44;
 
 /** Draws after the text around it, so that a list answers input first. It hides while it is out of date. */
-const DeferredFigure = ({ demonstrationKey }) => {
+const DeferredFigure = ({ demonstrationKey, style }) => {
     const drawnKey = useDeferredValue(demonstrationKey, null);
     return (
-        <View style={[styles.figure, drawnKey !== demonstrationKey && styles.hidden]}>
+        <View style={[styles.figure, style, drawnKey !== demonstrationKey && styles.hidden]}>
             <Figure demonstrationKey={drawnKey} style={StyleSheet.absoluteFill} />
         </View>
     );
 };
 
 /** A still frame of the exercise, or an icon when it has no demonstration or is unknown. */
-const ExerciseThumbnail = ({ exerciseId, style }) => {
+const ExerciseThumbnail = ({ exerciseId, style, figureStyle }) => {
     const exercise = useSelector(state => selectExerciseById(state, exerciseId));
     const thumbnailStyle = StyleSheet.flatten([styles.thumbnail, style]);
     return (
         <View aria-hidden style={thumbnailStyle}>
             <CategoryGradient category={exercise?.category} />
             {hasDemonstration(exercise?.demonstrationKey) ? (
-                <DeferredFigure demonstrationKey={exercise.demonstrationKey} />
+                <DeferredFigure demonstrationKey={exercise.demonstrationKey} style={figureStyle} />
             ) : (
                 <AppIcon
                     {...CATEGORY_ICONS[exercise?.category ?? 'strength']}

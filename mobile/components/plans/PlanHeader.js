@@ -1,24 +1,37 @@
+import { summarizePlan } from '@matside/domain/librarySearch';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../src/store/account/selectors';
-import { selectWorkoutById } from '../../src/store/training/selectors';
-import { radii, spacing } from '../../src/theme';
+import { selectExercisesById, selectWorkoutsById } from '../../src/store/training/selectors';
+import { sizes, spacing } from '../../src/theme';
 import { capitalize, formatCount, joinDetails } from '../../src/utils/format';
 import { getCoverExerciseId } from '../../src/utils/trainingFormat';
 import AppText from '../AppText';
 import Card from '../Card';
 import ExerciseThumbnail from '../library/ExerciseThumbnail';
+import { formatEquipment } from '../library/filterOptions';
+import Pill from '../Pill';
 import Row from '../Row';
 import UserAvatar from '../UserAvatar';
+import AssignmentNotice from './AssignmentNotice';
 import PlanProgress from './PlanProgress';
 
-const PlanHeader = ({ plan, enrollment }) => {
+/** `enrollment` is the started one and `assignment` the one that waits, if the user has either. */
+const PlanHeader = ({ plan, enrollment, assignment, coverHeight }) => {
+    const { top } = useSafeAreaInsets();
     const { coachId, coachName } = useSelector(selectUser);
-    const firstWorkout = useSelector(state => selectWorkoutById(state, plan.days[0]?.workoutId));
+    const workoutsById = useSelector(selectWorkoutsById);
+    const { minutes, equipment } = summarizePlan(plan, workoutsById, useSelector(selectExercisesById));
+    const firstWorkout = workoutsById[plan.days[0]?.workoutId];
     const isFromCoach = Boolean(coachId) && plan.ownerCoachId === coachId;
     return (
         <View style={styles.header}>
-            <ExerciseThumbnail exerciseId={getCoverExerciseId(firstWorkout)} style={styles.cover} />
+            <ExerciseThumbnail
+                exerciseId={getCoverExerciseId(firstWorkout)}
+                style={[styles.cover, { height: top + coverHeight }]}
+                figureStyle={{ top: top + spacing.xl, right: sizes.touchTarget, left: sizes.touchTarget }}
+            />
             <AppText role="heading" variant="display">
                 {plan.title}
             </AppText>
@@ -32,7 +45,12 @@ const PlanHeader = ({ plan, enrollment }) => {
                     )}
                 </AppText>
             </Row>
+            <Row isWrapping gap={6}>
+                <Pill icon="time-outline" label={`About ${minutes} min`} />
+                <Pill icon="barbell-outline" label={formatEquipment(equipment)} />
+            </Row>
             {Boolean(plan.description) && <AppText color="onSurfaceVariant">{plan.description}</AppText>}
+            {assignment && <AssignmentNotice assignment={assignment} />}
             {enrollment && (
                 <Card isFlush>
                     <PlanProgress plan={plan} enrollment={enrollment} />
@@ -44,7 +62,7 @@ const PlanHeader = ({ plan, enrollment }) => {
 
 const styles = StyleSheet.create({
     header: { gap: spacing.sm },
-    cover: { width: '100%', height: 180, marginBottom: spacing.sm, borderRadius: radii.card },
+    cover: { width: 'auto', marginHorizontal: -spacing.lg, marginBottom: spacing.sm, borderRadius: 0 },
     details: { flex: 1 },
 });
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { getPlanProgress } from '../../src/store/training/planSelectors';
+import { useSelector } from 'react-redux';
+import { getPlanProgress, selectNextWorkoutItem } from '../../src/store/training/planSelectors';
 import { spacing } from '../../src/theme';
 import AppText from '../AppText';
 import LinearProgress from '../LinearProgress';
@@ -9,7 +10,12 @@ import Row from '../Row';
 const MAX_SEGMENT_COUNT = 12;
 
 const PlanProgress = ({ plan, enrollment }) => {
-    const { currentWeek, doneCount, workoutCount, weekFractions } = getPlanProgress(plan, enrollment);
+    const nextItem = useSelector(state => selectNextWorkoutItem(state, { enrollmentId: enrollment.id }));
+    const { currentWeek, doneCount, workoutCount, weekFractions } = getPlanProgress(
+        plan,
+        enrollment,
+        nextItem,
+    );
     const fractions = plan.weeks > MAX_SEGMENT_COUNT ? [doneCount / workoutCount] : weekFractions;
     return (
         <View style={styles.progress}>

@@ -1,9 +1,9 @@
 import { addDays } from '@matside/domain/dates';
 import { getDayIndex, getScheduledItemId } from '@matside/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectScheduledItemById, selectWorkoutById } from '../../src/store/training/selectors';
+import { selectSchedule, selectWorkoutById } from '../../src/store/training/selectors';
 import { spacing } from '../../src/theme';
 import { formatDate, formatDateRange } from '../../src/utils/format';
 import { formatWorkoutSummary, getCoverExerciseId } from '../../src/utils/trainingFormat';
@@ -14,24 +14,27 @@ import ListRow from '../ListRow';
 import ItemStatusPill from '../schedule/ItemStatusPill';
 import SectionHeader from '../SectionHeader';
 
+// On a narrower screen, the title needs the chevron's space.
+const MIN_CHEVRON_WIDTH = 360;
+
 const getDayStatus = (enrollment, dayIndex) =>
     ['done', 'missed'].find(status => enrollment?.[`${status}DayIndexes`].includes(dayIndex)) ?? 'pending';
 
 const PlanDayRow = ({ planDay, startDate, enrollment, onOpenOptions }) => {
     const navigation = useNavigation();
+    const { width } = useWindowDimensions();
     const dayIndex = getDayIndex(planDay);
-    const item = useSelector(
-        state => enrollment && selectScheduledItemById(state, getScheduledItemId(enrollment.id, dayIndex)),
-    );
+    const itemId = enrollment && getScheduledItemId(enrollment.id, dayIndex);
+    const item = useSelector(state => itemId && selectSchedule(state).find(({ id }) => id === itemId));
     const workout = useSelector(state => selectWorkoutById(state, item?.refId ?? planDay.workoutId));
-    const status = getDayStatus(enrollment, dayIndex);
+    const status = item?.status ?? getDayStatus(enrollment, dayIndex);
     const isActive = enrollment?.status === 'active';
     const date = enrollment ? isActive && item?.date : addDays(startDate, dayIndex);
     if (!workout) {
         return null;
     }
 
-    const handlePress = () =>
+    const openDay = () =>
         isActive && item && status !== 'done'
             ? onOpenOptions(item)
             : navigation.navigate('WorkoutPreview', { workoutId: workout.id });
@@ -57,7 +60,8 @@ const PlanDayRow = ({ planDay, startDate, enrollment, onOpenOptions }) => {
                     <ItemStatusPill status={status} isSkipped={item?.isSkipped} />
                 )
             }
-            onPress={handlePress}
+            hasChevron={width >= MIN_CHEVRON_WIDTH}
+            onPress={openDay}
         />
     );
 };

@@ -11,7 +11,7 @@ const HEIGHT_SHARES = { sets: 0.55, intervals: 0.46 };
 const MIN_HEIGHTS = { sets: 116, intervals: 88 };
 
 /** The demonstration of the current exercise or, with `videoKey`, the workout's follow-along video. */
-const PlayerMedia = ({ videoKey, isInterval }) => {
+const PlayerMedia = ({ videoKey, isInterval, isOffScreen }) => {
     const exerciseId = useSelector(state => selectBlock(state).exerciseId);
     const layout = isInterval ? 'intervals' : 'sets';
     const freeHeight = useWindowDimensions().height - RESERVED_HEIGHTS[layout];
@@ -19,7 +19,7 @@ const PlayerMedia = ({ videoKey, isInterval }) => {
     return videoKey ? (
         <VideoPlayer mediaKey={videoKey} isFollowAlong style={[styles.media, styles.video]} />
     ) : (
-        <ExerciseMedia exerciseId={exerciseId} style={[styles.media, { height }]} />
+        <ExerciseMedia exerciseId={exerciseId} isOffScreen={isOffScreen} style={[styles.media, { height }]} />
     );
 };
 

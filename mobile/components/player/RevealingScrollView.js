@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useLayoutEffect, useRef } from 'react';
+import { createContext, useCallback, useContext, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../src/theme';
 import ScreenScrollView from '../ScreenScrollView';
@@ -10,13 +10,15 @@ export const useReveal = () => useContext(RevealContext);
 
 /**
  * A screen body that scrolls to the last revealed view again when the keyboard or a footer shrinks it.
- * It returns to the top when `contentKey` changes.
+ * It returns to the top when `contentKey` changes. `renderHeader(isOffScreen)` renders the first view.
  */
-const RevealingScrollView = ({ contentKey, children }) => {
+const RevealingScrollView = ({ contentKey, renderHeader, children }) => {
     const scrollViewRef = useRef(null);
     const contentRef = useRef(null);
     const revealedRef = useRef(null);
     const viewportRef = useRef({ offset: 0, height: 0 });
+    const [headerHeight, setHeaderHeight] = useState(Infinity);
+    const [isHeaderOffScreen, setIsHeaderOffScreen] = useState(false);
 
     const scrollToRevealedView = useCallback(() => {
         revealedRef.current?.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
@@ -48,6 +50,7 @@ const RevealingScrollView = ({ contentKey, children }) => {
 
     const handleScroll = ({ nativeEvent }) => {
         viewportRef.current.offset = nativeEvent.contentOffset.y;
+        setIsHeaderOffScreen(nativeEvent.contentOffset.y >= headerHeight);
     };
 
     return (
@@ -59,6 +62,9 @@ const RevealingScrollView = ({ contentKey, children }) => {
             onScroll={handleScroll}
         >
             <View ref={contentRef} collapsable={false} style={[styles.filling, styles.content]}>
+                <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+                    {renderHeader(isHeaderOffScreen)}
+                </View>
                 <RevealContext value={reveal}>{children}</RevealContext>
             </View>
         </ScreenScrollView>

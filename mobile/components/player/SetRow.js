@@ -35,7 +35,7 @@ const SetRow = ({ blockIndex, setIndex, exerciseId, units }) => {
         }
     }, [isActive, reveal]);
 
-    const handleChange = newTexts => {
+    const changeTexts = newTexts => {
         const originalSet = draft?.originalSet ?? set;
         const { values, errors } = parseSetTexts(newTexts, originalSet, units);
         setDraft({ texts: newTexts, errors, originalSet });
@@ -64,7 +64,7 @@ const SetRow = ({ blockIndex, setIndex, exerciseId, units }) => {
             texts={texts}
             errors={draft?.errors ?? {}}
             variant={variant}
-            onChange={handleChange}
+            onChange={changeTexts}
             onFocus={() => reveal(rowRef)}
             style={[styles.row, styles[variant]]}
             action={

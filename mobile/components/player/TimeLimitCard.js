@@ -6,7 +6,7 @@ import IconTile from '../IconTile';
 import Row from '../Row';
 import SegmentedControl from '../SegmentedControl';
 
-const MINUTE_LIMITS = [10, 15, 20];
+export const MINUTE_LIMITS = [10, 15, 20];
 const FULL_OPTION = { value: null, label: 'Full' };
 
 const describeChoice = (limit, estimatedMinutes) => {

@@ -47,8 +47,16 @@ const WorkoutPlayer = () => {
             <Screen>
                 <PlayerHeader onFinish={finishWorkout} />
                 <BlockProgress />
-                <RevealingScrollView contentKey={`${blockIndex}:${isFollowingVideo}`}>
-                    <PlayerMedia videoKey={isFollowingVideo ? videoKey : null} isInterval={isInterval} />
+                <RevealingScrollView
+                    contentKey={`${blockIndex}:${isFollowingVideo}`}
+                    renderHeader={isOffScreen => (
+                        <PlayerMedia
+                            videoKey={isFollowingVideo ? videoKey : null}
+                            isInterval={isInterval}
+                            isOffScreen={isOffScreen}
+                        />
+                    )}
+                >
                     <BlockHeading />
                     {isInterval ? <IntervalTimer /> : <SetTable blockIndex={blockIndex} />}
                     <BlockActions

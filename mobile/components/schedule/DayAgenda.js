@@ -1,25 +1,29 @@
 import { useSelector } from 'react-redux';
+import useFocusedSelector from '../../src/hooks/useFocusedSelector';
 import { selectToday } from '../../src/store/environment';
+import { selectWorkoutSession } from '../../src/store/player/selectors';
 import { selectAgenda } from '../../src/store/training/planSelectors';
 import ListCard from '../ListCard';
 import FreeDayCard from './FreeDayCard';
 import ItemRow from './ItemRow';
-import LogRow from './LogRow';
+import AgendaLogRow from './AgendaLogRow';
 import useItemOptions from './useItemOptions';
 import WorkoutHero from './WorkoutHero';
 
-/** The workouts, activities and logs of one date. */
+const selectStartedItemId = state => selectWorkoutSession(state)?.log.scheduledItemId;
+
+/** The workouts, activities and logs of one date, except the workout that ResumeWorkoutCard shows. */
 const DayAgenda = ({ date }) => {
     const today = useSelector(selectToday);
     const { items, otherLogs, openItemsOfPreviousDay } = useSelector(state => selectAgenda(state, date));
+    const startedItemId = useFocusedSelector(selectStartedItemId);
     const { openOptions, sheets } = useItemOptions();
 
     const workoutItems = items.filter(item => item.kind === 'workout');
-    const heroItem = workoutItems.find(item => item.status === 'pending');
-    const rowItems = [
-        ...(date === today ? openItemsOfPreviousDay : []),
-        ...items.filter(item => item !== heroItem),
-    ];
+    const heroItem = workoutItems.find(item => item.status === 'pending' && item.id !== startedItemId);
+    const rowItems = [...(date === today ? openItemsOfPreviousDay : []), ...items].filter(
+        item => item !== heroItem && item.id !== startedItemId,
+    );
 
     return (
         <>
@@ -35,7 +39,7 @@ const DayAgenda = ({ date }) => {
                         />
                     ))}
                     {otherLogs.map(log => (
-                        <LogRow key={log.id} log={log} />
+                        <AgendaLogRow key={log.id} log={log} />
                     ))}
                 </ListCard>
             )}

@@ -8,7 +8,7 @@ import ExerciseThumbnail from '../library/ExerciseThumbnail';
 import ListRow from '../ListRow';
 import PendingPill from '../PendingPill';
 import ItemStatusPill from './ItemStatusPill';
-import LogRow from './LogRow';
+import AgendaLogRow from './AgendaLogRow';
 
 /** A scheduled workout or activity, or its log once it is done. */
 const ItemRow = ({ item, dayLabel, onPress }) => {
@@ -16,7 +16,7 @@ const ItemRow = ({ item, dayLabel, onPress }) => {
     const workout = useSelector(state => selectWorkoutById(state, item.refId));
     const minutes = item.durationMinutes ?? workout?.estMinutes;
     if (log) {
-        return <LogRow log={log} />;
+        return <AgendaLogRow log={log} />;
     }
     return (
         <ListRow

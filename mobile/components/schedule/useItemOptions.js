@@ -31,7 +31,7 @@ const useItemOptions = () => {
         });
     };
 
-    const handleDelete = async item => {
+    const confirmRemoval = async item => {
         const question = {
             title: 'Delete this activity?',
             message: `${item.title} will leave your schedule.`,
@@ -78,7 +78,7 @@ const useItemOptions = () => {
             icon: 'create-outline',
             onPress: () => navigation.navigate('ActivityForm', { itemId: item.id }),
         },
-        { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => handleDelete(item) },
+        { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => confirmRemoval(item) },
     ];
 
     const sheets = (

@@ -58,7 +58,7 @@ const LogDetailScreen = ({ navigation, route: { params } }) => {
         return <MissingLog logId={params.logId} status={status} onRetry={reload} />;
     }
 
-    const handleDelete = async () => {
+    const confirmRemoval = async () => {
         const isConfirmed = await askConfirmation({
             title: 'Delete this workout?',
             message: 'Its sets go too, and your personal bests are worked out again without it.',
@@ -81,7 +81,7 @@ const LogDetailScreen = ({ navigation, route: { params } }) => {
             icon: 'create-outline',
             onPress: () => navigation.navigate('LogForm', { logId: log.id }),
         },
-        { label: 'Delete workout', icon: 'trash-outline', isDestructive: true, onPress: handleDelete },
+        { label: 'Delete workout', icon: 'trash-outline', isDestructive: true, onPress: confirmRemoval },
     ];
 
     return (

@@ -1,5 +1,8 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
+import OverlayHeader from '../../components/OverlayHeader';
 import PlanHeader from '../../components/plans/PlanHeader';
 import PlanWeek from '../../components/plans/PlanWeek';
 import RunningPlanFooter from '../../components/plans/RunningPlanFooter';
@@ -17,6 +20,9 @@ import { scheduledItems } from '../../src/store/training/collections';
 import { selectOpenEnrollment } from '../../src/store/training/planSelectors';
 import { startPlan } from '../../src/store/training/scheduleActions';
 import { selectPlanById } from '../../src/store/training/selectors';
+import { sizes } from '../../src/theme';
+
+const COVER_HEIGHT_FRACTION = 0.25;
 
 const listWeeks = plan =>
     Array.from({ length: plan.weeks }, (_, index) => ({
@@ -31,13 +37,16 @@ const PlanDetailScreen = ({ navigation, route }) => {
     const plan = useSelector(state => selectPlanById(state, route.params.planId));
     const openEnrollment = useSelector(state => selectOpenEnrollment(state, route.params.planId));
     const enrollment = openEnrollment?.startDate ? openEnrollment : undefined;
+    const assignment = enrollment ? undefined : openEnrollment;
+    const coverHeight = useWindowDimensions().height * COVER_HEIGHT_FRACTION;
+    const [isPastCover, setIsPastCover] = useState(false);
     const { openOptions, sheets } = useItemOptions();
     useRecordRange(scheduledItems, { from: enrollment?.startDate, isSkipped: !enrollment });
 
     const form = useFormState({
         initialValues: { startDate: today },
         onSubmit: async ({ startDate }) => {
-            await dispatch(startPlan(plan, startDate, openEnrollment));
+            await dispatch(startPlan(plan, startDate, assignment));
             navigation.popTo('Tabs', { screen: 'Today' });
             showSnackbar(`${plan.title} is on your schedule`);
         },
@@ -58,14 +67,27 @@ const PlanDetailScreen = ({ navigation, route }) => {
         );
     }
 
+    const handleScroll = ({ nativeEvent }) =>
+        setIsPastCover(nativeEvent.contentOffset.y > coverHeight - sizes.control);
+
     return (
-        <Screen>
-            <StackHeader title="Plan" />
+        <Screen isFullBleed>
+            <OverlayHeader title={plan.title} isSolid={isPastCover} />
             <ScreenList
                 data={listWeeks(plan)}
                 keyExtractor={({ week }) => String(week)}
                 initialNumToRender={2}
-                ListHeaderComponent={<PlanHeader plan={plan} enrollment={enrollment} />}
+                onScroll={handleScroll}
+                scrollEventThrottle={50}
+                contentStyle={styles.content}
+                ListHeaderComponent={
+                    <PlanHeader
+                        plan={plan}
+                        enrollment={enrollment}
+                        assignment={assignment}
+                        coverHeight={coverHeight}
+                    />
+                }
                 renderItem={({ item }) => (
                     <PlanWeek
                         {...item}
@@ -80,5 +102,9 @@ const PlanDetailScreen = ({ navigation, route }) => {
         </Screen>
     );
 };
+
+const styles = StyleSheet.create({
+    content: { paddingTop: 0 },
+});
 
 export default PlanDetailScreen;

@@ -7,6 +7,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ExerciseMedia from '../../components/library/ExerciseMedia';
+import { formatEquipment } from '../../components/library/filterOptions';
 import VideoPlayer from '../../components/media/VideoPlayer';
 import BlockList from '../../components/player/BlockList';
 import TimeLimitCard from '../../components/player/TimeLimitCard';
@@ -18,13 +19,12 @@ import useStartWorkout from '../../src/hooks/useStartWorkout';
 import { selectWorkoutSession } from '../../src/store/player/selectors';
 import { selectExercisesById, selectWorkoutById } from '../../src/store/training/selectors';
 import { radii, spacing } from '../../src/theme';
-import { capitalize, joinDetails } from '../../src/utils/format';
+import { joinDetails } from '../../src/utils/format';
 import { formatWorkoutSummary, getCoverExerciseId } from '../../src/utils/trainingFormat';
 
-const formatEquipment = (blocks, exercisesById) => {
-    const equipment = new Set(blocks.flatMap(block => exercisesById[block.exerciseId]?.equipment ?? []));
-    return equipment.size > 0 ? capitalize([...equipment].join(', ')) : 'No equipment';
-};
+const listEquipment = (blocks, exercisesById) => [
+    ...new Set(blocks.flatMap(block => exercisesById[block.exerciseId]?.equipment ?? [])),
+];
 
 const WorkoutPreview = ({ workout, scheduledItemId = null }) => {
     const startWorkout = useStartWorkout();
@@ -58,7 +58,7 @@ const WorkoutPreview = ({ workout, scheduledItemId = null }) => {
                     <AppText color="onSurfaceVariant">
                         {joinDetails(
                             formatWorkoutSummary({ blocks, estMinutes }),
-                            formatEquipment(blocks, exercisesById),
+                            formatEquipment(listEquipment(blocks, exercisesById)),
                         )}
                     </AppText>
                 </View>

@@ -8,11 +8,11 @@ import { hasDemonstration } from '../../components/figure/sceneCache';
 import ExerciseAlternatives from '../../components/library/ExerciseAlternatives';
 import ExerciseBests from '../../components/library/ExerciseBests';
 import ExerciseCoachActions from '../../components/library/ExerciseCoachActions';
-import ExerciseDetailHeader from '../../components/library/ExerciseDetailHeader';
 import ExerciseGuide from '../../components/library/ExerciseGuide';
 import ExerciseHistory from '../../components/library/ExerciseHistory';
 import ExerciseMedia from '../../components/library/ExerciseMedia';
 import { formatEquipment } from '../../components/library/filterOptions';
+import OverlayHeader from '../../components/OverlayHeader';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -58,7 +58,7 @@ const ExerciseDetailScreen = ({ navigation, route }) => {
 
     return (
         <Screen isFullBleed>
-            <ExerciseDetailHeader title={exercise.name} isSolid={isPastMedia} />
+            <OverlayHeader title={exercise.name} isSolid={isPastMedia} />
             <ScreenScrollView onScroll={handleScroll} scrollEventThrottle={50} contentStyle={styles.content}>
                 <ExerciseMedia
                     hidesSteps

@@ -9,7 +9,7 @@ export const formatSessionBlock = ({ format, perSide, target, sets }) =>
     formatBlockTarget({ format, perSide, ...target, sets: sets.length, rounds: sets.length });
 
 /** "Round 4 of 10" or "Set 2 of 3". */
-export const formatSetPosition = ({ format, sets }, setIndex) =>
+const formatSetPosition = ({ format, sets }, setIndex) =>
     `${format === 'emom' ? 'Round' : 'Set'} ${setIndex + 1} of ${sets.length}`;
 
 const formatTarget = ({ reps, seconds }) =>

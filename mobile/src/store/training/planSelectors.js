@@ -72,13 +72,16 @@ export const selectStatusesByDate = createSelector([selectSchedule, selectLogs],
     return statusesByDate;
 });
 
-/** The week that the user is in, and the fraction of each week's workouts that is done. */
-export const getPlanProgress = (plan, { doneDayIndexes, missedDayIndexes, pendingDayIndexes }) => {
+/** The week of `nextItem`, or else of the first pending day, and the fraction of each week's workouts that is done. */
+export const getPlanProgress = (plan, { doneDayIndexes, missedDayIndexes, pendingDayIndexes }, nextItem) => {
     const countInWeek = (dayIndexes, week) =>
         dayIndexes.filter(dayIndex => getWeekNumber(dayIndex) === week).length;
     const planDayIndexes = plan.days.map(getDayIndex);
     return {
-        currentWeek: Math.min(plan.weeks, getWeekNumber(Math.min(...pendingDayIndexes))),
+        currentWeek: Math.min(
+            plan.weeks,
+            getWeekNumber(nextItem?.dayIndex ?? Math.min(...pendingDayIndexes)),
+        ),
         doneCount: doneDayIndexes.length,
         workoutCount: doneDayIndexes.length + missedDayIndexes.length + pendingDayIndexes.length,
         weekFractions: Array.from(

@@ -1,4 +1,6 @@
+import { addDays } from '@matside/domain/dates';
 import { createSelector } from '@reduxjs/toolkit';
+import { selectToday } from '../environment';
 import { createCollectionSelectors } from '../records';
 import {
     badges,
@@ -38,15 +40,21 @@ export const selectScheduledItemById = itemSelectors.selectById;
 
 const getSortKey = item => `${item.date} ${item.time}`;
 
+// The server's job marks an item missed 24 hours after it is due, which an offline phone does not learn.
+const markOverdue = (item, yesterday) =>
+    item.status === 'pending' && item.date < yesterday ? { ...item, status: 'missed' } : item;
+
 /** Earliest first. The pending items of a paused plan are left out: they have no date until it resumes. */
 export const selectSchedule = createSelector(
-    [itemSelectors.selectAll, selectEnrollments],
-    (items, allEnrollments) => {
+    [itemSelectors.selectAll, selectEnrollments, selectToday],
+    (items, allEnrollments, today) => {
+        const yesterday = addDays(today, -1);
         const pausedIds = allEnrollments
             .filter(enrollment => enrollment.status === 'paused')
             .map(({ id }) => id);
         return items
             .filter(item => item.status !== 'pending' || !pausedIds.includes(item.enrollmentId))
+            .map(item => markOverdue(item, yesterday))
             .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
     },
 );

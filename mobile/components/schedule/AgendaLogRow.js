@@ -6,7 +6,7 @@ import ExerciseThumbnail from '../library/ExerciseThumbnail';
 import ListRow from '../ListRow';
 import PendingPill from '../PendingPill';
 
-const LogRow = ({ log }) => {
+const AgendaLogRow = ({ log }) => {
     const navigation = useNavigation();
     const isImported = log.source === 'device';
     return (
@@ -32,4 +32,4 @@ const LogRow = ({ log }) => {
     );
 };
 
-export default LogRow;
+export default AgendaLogRow;

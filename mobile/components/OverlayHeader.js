@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing, useThemedStyles } from '../../src/theme';
-import IconButton from '../IconButton';
-import StackHeader from '../StackHeader';
+import { spacing, useThemedStyles } from '../src/theme';
+import IconButton from './IconButton';
+import StackHeader from './StackHeader';
 
 /** Overlays the top of the screen: only Back above the media, and a full header once that has scrolled away. */
-const ExerciseDetailHeader = ({ title, isSolid }) => {
+const OverlayHeader = ({ title, isSolid }) => {
     const navigation = useNavigation();
     const styles = useThemedStyles(createStyles);
     const { top } = useSafeAreaInsets();
@@ -38,4 +38,4 @@ const createStyles = ({ colors }) =>
         back: { position: 'absolute', zIndex: 1, left: spacing.sm },
     });
 
-export default ExerciseDetailHeader;
+export default OverlayHeader;
