@@ -195,6 +195,23 @@ test('a duplicate of the coach’s own exercise keeps its video', async ({ serve
     expect(await listOwn(coach, '/exercises')).toMatchObject([{ videoKey }, { videoKey }]);
 });
 
+test('Assign in the plan editor saves a new plan and assigns it', async ({ server, openPhone }) => {
+    const coach = await server.createCoach();
+    const client = await server.createClient({ coach });
+    await addWorkout(coach, { title: 'Legs' });
+    const phone = await openPhone(coach);
+    await openBuilder(phone, 'Plans');
+    await phone.tap('New plan');
+    await phone.fill('Plan title', 'Strong Legs');
+    await pickWorkout(phone, 'Legs');
+
+    await phone.tap('Assign');
+    await phone.getByRole('checkbox', 'Nora').click();
+    await phone.tap('Assign to 1 client');
+
+    await expect.poll(() => listItems(client, '/enrollments')).toMatchObject([{ planTitle: 'Strong Legs' }]);
+});
+
 test('editing a plan in use says how many clients it affects', async ({ server, openPhone }) => {
     const { coach, client } = await arrangePlanInUse(server);
     const phone = await openPhone(coach);

@@ -11,7 +11,7 @@ import {
 import { addPlan, assignPlan, listItems } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 import { logSets, openPlayer, scheduleWorkout, SQUAT } from './support/player.js';
-import { attachPhoto, getBubbles, openThread, sendMessage } from './support/social.js';
+import { attachPhoto, getBubbles, openThread, submitMessage } from './support/social.js';
 
 const openClientThread = async (openPhone, client, options) => {
     const phone = await openPhone(client, options);
@@ -36,7 +36,7 @@ test('text written offline survives a relaunch and is sent once', async ({ serve
     const { client, threadId } = await createConversation(server);
     const phone = await openClientThread(openPhone, client);
     await phone.setAirplaneMode(true);
-    await sendMessage(phone, 'Theo', 'مرحبا 👩🏽‍🦱');
+    await submitMessage(phone, 'Theo', 'مرحبا 👩🏽‍🦱');
     await expect(phone.getText('Pending').last()).toBeVisible();
 
     await phone.relaunch();
@@ -169,7 +169,7 @@ test.describe('a thread that the snapshot leaves out', () => {
         await phone.fill('Search conversations', 'Nora');
         await phone.tap(/^Nora, No messages/);
 
-        await sendMessage(phone, 'Nora', 'Welcome');
+        await submitMessage(phone, 'Nora', 'Welcome');
 
         await pollMessages(client, threadId).toMatchObject([{ text: 'Welcome' }]);
     });

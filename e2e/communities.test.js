@@ -26,6 +26,26 @@ test('a member posts a photo with a note', async ({ server, openPhone }) => {
     await pollPosts().toMatchObject([{ text: 'Lunch', imageKey: expect.any(String) }, { text: 'Hello' }]);
 });
 
+test('a client who changes coach sees the groups of the new coach only', async ({ server, openPhone }) => {
+    const { nora } = await createFeed(server);
+    const { coach: nextCoach } = await createGroup(server, [], { name: 'Night Owls', isOpen: true });
+    const phone = await openCommunity(openPhone, nora);
+    await phone.getText('Hello').waitFor();
+
+    await phone.tap('Settings');
+    await phone.tap('Disconnect');
+    await phone.tap('Disconnect now');
+    await phone.tap(/^Connect with a coach/);
+    await phone.fill('Your coach’s connect code', nextCoach.connectCode);
+    await phone.tap('Continue');
+    await phone.tap('Connect');
+    await phone.getText('Your coach').waitFor();
+    await phone.tap('Back');
+
+    await expect(phone.getByRole('button', 'Join Night Owls')).toBeVisible();
+    await expect(phone.getText('Hello')).toHaveCount(0);
+});
+
 test('a post and a comment written offline are pending, then sent', async ({ server, openPhone }) => {
     const { nora, pollPosts } = await createFeed(server);
     const phone = await openCommunity(openPhone, nora);

@@ -2,7 +2,7 @@ import { createConversation } from '../backend/tests/support/social.js';
 import { listItems } from '../backend/tests/support/training.js';
 import { startProductionServer } from '../benchmarks/support/productionServer.js';
 import { expect, test } from './support/fixtures.js';
-import { getBubbles, openThread, sendMessage } from './support/social.js';
+import { getBubbles, openThread, submitMessage } from './support/social.js';
 
 const RECONNECT_TIMEOUT_MILLISECONDS = 60_000;
 
@@ -29,8 +29,8 @@ test('killing and restarting the server during a conversation leaves every messa
     const coachPhone = await openPhone(coach);
     const exchangeMessages = async numbers => {
         for (const number of numbers) {
-            await sendMessage(clientPhone, 'Theo', `Nora ${number}`);
-            await sendMessage(coachPhone, 'Nora', `Theo ${number}`);
+            await submitMessage(clientPhone, 'Theo', `Nora ${number}`);
+            await submitMessage(coachPhone, 'Nora', `Theo ${number}`);
         }
     };
     const listTexts = async () =>

@@ -104,6 +104,14 @@ describe('an upload leaves no file when it', () => {
         expect(await listFiles()).toEqual(filesBefore);
     });
 
+    test('is past the rate limit', async () => {
+        const uploader = await server.createClient();
+        await server.context.rateLimits.uploads.consume(uploader.id, 600);
+
+        expect((await postFile(server, uploader, jpeg)).status).toBe(429);
+        expect(await listFiles()).toEqual(filesBefore);
+    });
+
     test('declares more than 200 MB, and is refused before the body arrives', async () => {
         expect(await getStatus(await startUpload(2 * MAX_VIDEO_BYTES))).toBe(413);
         expect(await listFiles()).toEqual(filesBefore);

@@ -1,6 +1,6 @@
 import { createConversation } from '../../backend/tests/support/social.js';
 import { expect, test } from '../support/fixtures.js';
-import { getBubbles, openThread, sendMessage } from '../support/social.js';
+import { getBubbles, openThread, submitMessage } from '../support/social.js';
 
 const DELIVERY_TIMEOUT_MILLISECONDS = 2000;
 
@@ -15,7 +15,7 @@ test('the coach sees a message within 2 s, and the read state updates when it is
     const clientPhone = await openPhone(client);
     await openThread(clientPhone, 'Theo');
 
-    await sendMessage(clientPhone, 'Theo', 'Got all 10 reps!');
+    await submitMessage(clientPhone, 'Theo', 'Got all 10 reps!');
 
     await expect(coachPhone.getByRole('button', 'Nora, 1 unread, Got all 10 reps!')).toBeVisible({
         timeout: DELIVERY_TIMEOUT_MILLISECONDS,

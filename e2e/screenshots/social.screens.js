@@ -8,7 +8,7 @@ import {
     sendText,
 } from '../../backend/tests/support/social.js';
 import { addLog, listItems } from '../../backend/tests/support/training.js';
-import { attachPhoto, getBubbles, openCommunity, openThread, sendMessage } from '../support/social.js';
+import { attachPhoto, getBubbles, openCommunity, openThread, submitMessage } from '../support/social.js';
 import { test } from './fixtures.js';
 
 test('chat of a client', async ({ server, demoUsers: { nora, theo }, openPhone, capture }) => {
@@ -28,7 +28,7 @@ test('chat of a client', async ({ server, demoUsers: { nora, theo }, openPhone, 
     await capture(phone, 'chat-attachment');
     await phone.tap('Remove attachment');
     await phone.setAirplaneMode(true);
-    await sendMessage(phone, 'Theo', 'Will do. See you on Friday!');
+    await submitMessage(phone, 'Theo', 'Will do. See you on Friday!');
     await capture(phone, 'chat-offline');
     await phone.fill('Message Theo', 'Far too long. '.repeat(150));
     await phone.tap('Send');
@@ -65,7 +65,7 @@ test('chat states', async ({ server, openPhone, capture }) => {
     await phone.tap('Try again');
     await getBubbles(phone, 'Done!').waitFor();
     await phone.setAirplaneMode(true);
-    await sendMessage(phone, 'Theo', 'One last question');
+    await submitMessage(phone, 'Theo', 'One last question');
     await endConnection(server.context, { clientId: client.id, coachId: coach.id });
     await phone.setAirplaneMode(false);
     await phone.getText('Former coach').waitFor();

@@ -7,7 +7,7 @@ export const openThread = async (phone, partnerName) => {
     await expect(phone.getText(/^(Your|Former) (coach|client)$/)).toBeVisible();
 };
 
-export const sendMessage = async (phone, partnerName, text) => {
+export const submitMessage = async (phone, partnerName, text) => {
     await phone.fill(`Message ${partnerName}`, text);
     await phone.tap('Send');
     await expect(phone.getField(`Message ${partnerName}`)).toHaveValue('');

@@ -1,6 +1,6 @@
 import { assertFound } from '../errors.js';
 import { findThread } from '../models/threads.js';
-import { createReadOnlyError, getThreadAccess, readMessages, sendMessage } from '../services/chat.js';
+import { createReadOnlyError, getThreadAccess, readMessages, deliverMessage } from '../services/chat.js';
 import { createPayloadValidator } from './payloads.js';
 import { getThreadRoom, getUserRoom } from './rooms.js';
 
@@ -16,7 +16,7 @@ export const CHAT_EVENTS = {
     },
     'message:send': {
         validate: createPayloadValidator('MessageSendEvent'),
-        handle: async ({ context, user }, input) => ({ message: await sendMessage(context, user, input) }),
+        handle: async ({ context, user }, input) => ({ message: await deliverMessage(context, user, input) }),
     },
     'message:read': {
         validate: createPayloadValidator('MessageReadEvent'),

@@ -43,7 +43,7 @@ const storeMessage = async (context, user, { logId, ...message }) => {
 };
 
 /** A repeated `clientId` returns the stored message, even after the thread has become read-only. */
-export const sendMessage = async (context, user, input) => {
+export const deliverMessage = async (context, user, input) => {
     const { pool, realtime } = context;
     const { partnerId } = await getThreadAccess(pool, user, input.threadId);
     const message = { ...input, senderId: user.id };

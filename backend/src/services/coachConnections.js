@@ -43,7 +43,7 @@ export const connectToCoach = async (context, userId, connectCode) => {
         await notifyCoachOfConnection(database, { clientId: userId, coachId: coach.id });
         return findUser(database, userId);
     });
-    context.realtime.markSnapshotStale([coach.id]);
+    context.realtime.markSnapshotStale([userId, coach.id]);
     return connectedUser;
 };
 

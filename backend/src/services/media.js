@@ -6,6 +6,7 @@ import { fileTypeFromFile } from 'file-type';
 import { ApiError, createFieldError } from '../errors.js';
 import { deleteUnreferencedMedia, findMedia, insertMedia } from '../models/media.js';
 import { encodeImage } from './images.js';
+import { consumeRateLimit } from './rateLimits.js';
 
 // A phone may upload a file and then stay offline before it sends the record that refers to it.
 const UNATTACHED_LIFETIME_MILLISECONDS = 30 * MILLISECONDS_PER_DAY;
@@ -45,9 +46,11 @@ const writeVideo = async (mediaStore, key, filePath) => {
 };
 
 /** Stores a file of the incoming directory, and removes it from there whether or not it is accepted. */
-export const storeUpload = async ({ pool, mediaStore, clock }, uploaderId, filePath) => {
+export const storeUpload = async (context, uploaderId, filePath) => {
+    const { pool, mediaStore, clock } = context;
     const key = randomUUID();
     try {
+        await consumeRateLimit(context, 'uploads', uploaderId);
         const contentType = await detectContentType(filePath);
         const kind = KINDS_BY_CONTENT_TYPE[contentType];
         const size = await (kind === 'image' ? writeImage : writeVideo)(mediaStore, key, filePath);

@@ -15,6 +15,7 @@ const LIMITS = {
     connectCode: { points: 10, duration: QUARTER_HOUR_SECONDS },
     newAccount: { points: 100, duration: HOUR_SECONDS },
     messagesAndPosts: { points: 120, duration: MINUTE_SECONDS },
+    uploads: { points: 600, duration: HOUR_SECONDS },
     dataExport: { points: 10, duration: HOUR_SECONDS },
 };
 

@@ -5,6 +5,8 @@ import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 
+export const CELL_GAP = 3;
+
 /** One day of the grid. `mark` is from assignMarks, and absent on a rest day. */
 const PlanCell = ({ dayIndex, name, mark, isSelected, isLocked, onSelect }) => {
     const { colors, isDark } = useAppTheme();
@@ -16,6 +18,7 @@ const PlanCell = ({ dayIndex, name, mark, isSelected, isLocked, onSelect }) => {
             aria-label={`${name}: ${mark?.title ?? 'rest day'}${isLocked ? ', past' : ''}`}
             aria-checked={isSelected}
             disabled={isLocked}
+            hitSlop={CELL_GAP / 2}
             onPress={() => onSelect(dayIndex)}
             style={[
                 styles.cell,

@@ -5,9 +5,8 @@ import { spacing } from '../../src/theme';
 import AppText from '../AppText';
 import Card from '../Card';
 import Row from '../Row';
-import PlanCell from './PlanCell';
+import PlanCell, { CELL_GAP } from './PlanCell';
 
-const CELL_GAP = 3;
 const HEADING_PROPS = {
     variant: 'microStrong',
     color: 'onSurfaceMuted',

@@ -27,13 +27,13 @@ const MessageInput = ({ draftId, label, validate, onSend, onChange, attachment, 
     const isSendingRef = useRef(false);
     const canSend = text.trim() !== '' || Boolean(attachment);
 
-    const handleChange = newText => {
+    const changeText = newText => {
         setText(newText);
         setError(null);
         onChange?.(newText);
     };
 
-    const handleSend = async () => {
+    const submitText = async () => {
         const input = { text: text.trim(), hasAttachment: Boolean(attachment) };
         const validationError = validate(input).text;
         if (validationError || isSendingRef.current) {
@@ -41,7 +41,7 @@ const MessageInput = ({ draftId, label, validate, onSend, onChange, attachment, 
             return;
         }
         isSendingRef.current = true;
-        handleChange('');
+        changeText('');
         try {
             await onSend(input.text);
         } catch {
@@ -67,7 +67,7 @@ const MessageInput = ({ draftId, label, validate, onSend, onChange, attachment, 
                     selectionColor={colors.primary}
                     maxFontSizeMultiplier={2}
                     value={text}
-                    onChangeText={handleChange}
+                    onChangeText={changeText}
                     style={[
                         styles.input,
                         (attachment || error) && styles.shortInput,
@@ -80,7 +80,7 @@ const MessageInput = ({ draftId, label, validate, onSend, onChange, attachment, 
                     color={canSend ? 'onPrimary' : 'onSurfaceVariant'}
                     fill={canSend ? 'primary' : 'border'}
                     disabled={!canSend}
-                    onPress={handleSend}
+                    onPress={submitText}
                 />
             </Row>
         </View>

@@ -46,7 +46,7 @@ const ThreadComposer = ({ thread, sharedLog, onSent }) => {
         }
     };
 
-    const handleSend = async text => {
+    const queueText = async text => {
         await dispatch(queueMessage(thread.id, { text, ...attachment }));
         setAttachment(null);
         onSent();
@@ -58,7 +58,7 @@ const ThreadComposer = ({ thread, sharedLog, onSent }) => {
                 draftId={thread.id}
                 label={`Message ${thread.partnerName}`}
                 validate={validateMessage}
-                onSend={handleSend}
+                onSend={queueText}
                 onChange={text => reportTyping(text !== '')}
                 attachment={
                     attachment && <AttachmentPreview {...attachment} onRemove={() => setAttachment(null)} />

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import useSnackbar from '../../src/hooks/useSnackbar';
+import useRequestAction from '../../src/hooks/useRequestAction';
 import { useSetPostLikeMutation } from '../../src/store/communities/queries';
 import { sizes, spacing } from '../../src/theme';
 import { formatCount } from '../../src/utils/format';
@@ -29,16 +29,12 @@ const Counter = ({ icon, iconColor = 'onSurfaceVariant', text, onPress, ...touch
 
 /** Without `onOpen({ isReplying })`, the comments are on this screen and only their count shows. */
 const PostActions = ({ post, onOpen }) => {
-    const showSnackbar = useSnackbar();
+    const runAction = useRequestAction();
     const [setPostLike] = useSetPostLikeMutation();
     const { isLiked, likeCount, commentCount } = post;
 
-    const toggleLike = async () => {
-        const { error } = await setPostLike({ post, isLiked: !isLiked });
-        if (error) {
-            showSnackbar(error.message);
-        }
-    };
+    const changeLike = () =>
+        runAction({ sendRequest: () => setPostLike({ post, isLiked: !isLiked }).unwrap() });
 
     return (
         <Row isSpread style={styles.actions}>
@@ -48,7 +44,7 @@ const PostActions = ({ post, onOpen }) => {
                     icon={isLiked ? 'heart' : 'heart-outline'}
                     iconColor={isLiked ? 'danger' : undefined}
                     text={likeCount > 0 ? likeCount : 'Like'}
-                    onPress={toggleLike}
+                    onPress={changeLike}
                 />
                 <Counter
                     icon="chatbubble-outline"

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import ActionSheet from '../../components/ActionSheet';
 import { CONTENT_KINDS } from '../../components/builder/contentKinds';
 import ContentList from '../../components/builder/ContentList';
-import useContentActions from '../../components/builder/useContentActions';
+import useContentMenu from '../../components/builder/useContentMenu';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SegmentedControl from '../../components/SegmentedControl';
@@ -22,7 +22,7 @@ const BuilderScreen = () => {
     const hasSnapshot = useSelector(selectHasSnapshot);
     const [kind, setKind] = useState('plans');
     const [menuRecord, setMenuRecord] = useState(null);
-    const listActions = useContentActions(kind);
+    const listActions = useContentMenu(kind);
 
     const openRecord = record => {
         const { editorRoute, idParam } = CONTENT_KINDS[kind];

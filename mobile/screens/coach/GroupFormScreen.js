@@ -47,7 +47,7 @@ const GroupFormScreen = ({ route }) => {
     });
     const leave = useLeaveGuard(form.isDirty);
 
-    const handleDelete = async () => {
+    const confirmDeletion = async () => {
         const isDeleted = await runAction({
             confirmation: {
                 title: `Delete ${community.name}?`,
@@ -72,7 +72,7 @@ const GroupFormScreen = ({ route }) => {
                             icon="trash-outline"
                             label="Delete group"
                             color="danger"
-                            onPress={handleDelete}
+                            onPress={confirmDeletion}
                         />
                     )
                 }

@@ -36,7 +36,7 @@ const Discussion = ({ post, isReplying, onGone }) => {
     const queuedComments = useSelector(state => selectQueuedContent(state, post.id));
     const comments = mergeContent(queuedComments, query.currentData?.pages).reverse();
 
-    const handleSend = text => {
+    const queueComment = text => {
         shouldScrollRef.current = true;
         return dispatch(queuePostComment(post.id, text));
     };
@@ -93,7 +93,7 @@ const Discussion = ({ post, isReplying, onGone }) => {
                 label="Write a comment"
                 autoFocus={isReplying}
                 validate={validatePostComment}
-                onSend={handleSend}
+                onSend={queueComment}
             />
         </>
     );

@@ -10,7 +10,7 @@ export const listThreads = async () => (await fetchPage('/threads')).items;
 export const listMessages = (threadId, params) => fetchPage(`/threads/${threadId}/messages`, params);
 
 /** @param {Schemas['MessageSendEvent']} input */
-export const sendMessage = async input => {
+export const emitMessage = async input => {
     const { message } = await emitRequest('message:send', input);
     // The server does not announce a message again when its clientId is repeated.
     notifyListeners('message:new', message);

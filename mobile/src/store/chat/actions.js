@@ -86,7 +86,7 @@ export const queueMessage =
         await dispatch(
             file
                 ? queueWrite('sendImageMessage', { ...message, file: await services.fileStore.persist(file) })
-                : queueWrite('sendMessage', { ...message, sharedLog }),
+                : queueWrite('sendTextMessage', { ...message, sharedLog }),
         );
     };
 

@@ -1,4 +1,4 @@
-import { sendMessage } from '../../api/chat';
+import { emitMessage } from '../../api/chat';
 import { uploadMedia } from '../../api/media';
 import { assertSocketConnected } from '../../api/socket';
 import { defineCollection } from '../defineCollection';
@@ -9,13 +9,13 @@ export const collections = [threads];
 
 // A payload is `{ id, threadId, text, sharedLog?, file? }`, and its `id` is the message's clientId.
 const send = ({ id, threadId, text, sharedLog, imageKey }) =>
-    sendMessage({ threadId, clientId: id, text, logId: sharedLog?.id, imageKey });
+    emitMessage({ threadId, clientId: id, text, logId: sharedLog?.id, imageKey });
 
 // The server assigns a message its position, so a thread shows queued ones straight from the queue.
 const leaveRecordsUnchanged = () => {};
 
 export const writeTypes = {
-    sendMessage: {
+    sendTextMessage: {
         sender: 'message',
         send,
         apply: leaveRecordsUnchanged,

@@ -1,40 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import useConfirmation from '../../src/hooks/useConfirmation';
-import useSnackbar from '../../src/hooks/useSnackbar';
+import useRequestAction from '../../src/hooks/useRequestAction';
 import { archiveContent, changeContent } from '../../src/store/builder/actions';
 import { getContentTitle } from '../../src/store/builder/selectors';
 import { CONTENT_KINDS } from './contentKinds';
 
 /** Returns `listActions(record)`, the entries of a record's menu in the Builder. */
-const useContentActions = kind => {
+const useContentMenu = kind => {
     const navigation = useNavigation();
     const dispatch = useDispatch();
-    const askConfirmation = useConfirmation();
-    const showSnackbar = useSnackbar();
+    const runAction = useRequestAction();
     const { noun, editorRoute, idParam, archiveMessage } = CONTENT_KINDS[kind];
 
-    const runAction = (action, successMessage) =>
-        dispatch(action).then(
-            () => showSnackbar(successMessage),
-            error => showSnackbar(error.message),
-        );
+    const saveRecord = (record, successMessage) =>
+        runAction({ sendRequest: () => dispatch(changeContent(kind, record)), successMessage });
 
-    const confirmArchive = async record => {
-        const isConfirmed = await askConfirmation({
-            title: `Archive ${getContentTitle(record)}?`,
-            message: archiveMessage,
-            confirmLabel: `Archive ${noun}`,
-            isDestructive: true,
+    const confirmArchive = record =>
+        runAction({
+            confirmation: {
+                title: `Archive ${getContentTitle(record)}?`,
+                message: archiveMessage,
+                confirmLabel: `Archive ${noun}`,
+            },
+            sendRequest: () => dispatch(archiveContent(kind, record)),
+            successMessage: 'Archived',
         });
-        if (isConfirmed) {
-            await runAction(archiveContent(kind, record), 'Archived');
-        }
-    };
 
     const togglePublished = plan =>
-        runAction(
-            changeContent(kind, { ...plan, isPublished: !plan.isPublished }),
+        saveRecord(
+            { ...plan, isPublished: !plan.isPublished },
             plan.isPublished ? 'Unpublished' : 'Published to your clients',
         );
 
@@ -47,7 +41,7 @@ const useContentActions = kind => {
             onPress: () => navigation.navigate(editorRoute, { copyOfId: record.id }),
         };
         if (record.isArchived) {
-            const restoreRecord = () => runAction(changeContent(kind, record), 'Restored');
+            const restoreRecord = () => saveRecord(record, 'Restored');
             return [
                 { label: 'Restore', icon: 'arrow-undo-outline', onPress: restoreRecord },
                 duplicateAction,
@@ -84,4 +78,4 @@ const useContentActions = kind => {
     };
 };
 
-export default useContentActions;
+export default useContentMenu;
