@@ -205,3 +205,15 @@ test('an open Client Detail stops showing a client who has disconnected', async 
     await expect(phone.getText('No longer your client')).toBeVisible();
     await expect(phone.getText('Morning session')).toHaveCount(0);
 });
+
+test('an open workout says that the client has deleted it', async ({ server, openPhone }) => {
+    const { coach, client } = await createCoachAndClient(server);
+    const log = await addLog(client, { title: 'Morning run' });
+    const phone = await openClientDetail(openPhone, coach);
+    await phone.tap(/^Morning run/);
+    await phone.getText('Comments').waitFor();
+
+    await client.delete(`/logs/${log.id}`);
+
+    await expect(phone.getText('This workout isn’t available')).toBeVisible();
+});

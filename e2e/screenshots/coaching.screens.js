@@ -1,4 +1,11 @@
+import { endConnection } from '../../backend/src/services/coachConnections.js';
+import { addCheckIn, createCoachAndClient } from '../../backend/tests/support/coaching.js';
+import { createClients } from '../../backend/tests/support/social.js';
+import { addLog, addPlan, startPlan } from '../../backend/tests/support/training.js';
 import { test } from './fixtures.js';
+
+const LONG_NAME = 'Maximiliane Featherstonehaugh-Okonkwo';
+const LONG_TITLE = 'Twelve Weeks of Kettlebell Strength and Conditioning for Busy Parents';
 
 const scrollTo = (phone, text) =>
     phone
@@ -90,6 +97,55 @@ test('client detail of a new client', async ({ demoUsers, openPhone, capture }) 
     await capture(phone, 'client-detail-new');
     await phone.tap('Schedule');
     await capture(phone, 'client-schedule-empty');
+});
+
+test('client detail states', async ({ server, openPhone, capture }) => {
+    const { coach, client } = await createCoachAndClient(server);
+    const phone = await openPhone(coach);
+    await phone.page.route('**/clients/*', () => {});
+    await phone.tap(/^Nora/);
+    await capture(phone, 'client-detail-loading');
+    await phone.page.route('**/clients/*', route => route.abort());
+    await phone.relaunch();
+    await phone.tap(/^Nora/);
+    await capture(phone, 'client-detail-error');
+    await phone.page.unrouteAll();
+    await phone.tap('Try again');
+    for (const [buttonName, screenName] of [
+        ['Personal bests', 'client-bests-empty'],
+        ['Check-ins', 'client-check-ins-empty'],
+    ]) {
+        await phone.tap(buttonName);
+        await capture(phone, screenName);
+        await phone.tap('Back');
+    }
+    await phone.setAirplaneMode(true);
+    await scrollTo(phone, 'You’re offline. This may be out of date.');
+    await capture(phone, 'client-detail-offline');
+    await endConnection(server.context, { clientId: client.id, coachId: coach.id });
+    await phone.setAirplaneMode(false);
+    await phone.getText('No longer your client').waitFor();
+    await capture(phone, 'client-detail-disconnected');
+});
+
+test('40 clients and long names', async ({ server, openPhone, capture }) => {
+    const coach = await server.createCoach();
+    const client = await server.createClient({ coach, displayName: LONG_NAME });
+    await createClients(server, coach, 39);
+    await startPlan(coach, client, await addPlan(coach, { title: LONG_TITLE }), server.getToday());
+    await addLog(client, { title: LONG_TITLE });
+    await addCheckIn(client);
+    const phone = await openPhone(coach);
+    await phone.getText('Needs attention').waitFor();
+    await capture(phone, 'coach-dashboard-40-clients');
+    await phone.fill('Search clients', 'Max');
+    await capture(phone, 'coach-dashboard-long-name');
+    await phone.tap(/^Maximiliane/);
+    await capture(phone, 'client-detail-long-name');
+    await scrollTo(phone, 'Today');
+    await capture(phone, 'client-detail-long-name-scrolled');
+    await phone.tap(`Message ${LONG_NAME}`);
+    await capture(phone, 'chat-thread-long-name');
 });
 
 test('check-in review and notifications', async ({ demoUsers, openPhone, capture }) => {

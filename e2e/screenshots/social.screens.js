@@ -116,6 +116,9 @@ test('communities of a coach', async ({ demoUsers: { theo }, openPhone, capture 
     await capture(phone, 'community-feed-coach');
     await phone.tap('Review');
     await capture(phone, 'community-reports');
+    await phone.tap('Remove post');
+    await capture(phone, 'community-remove-post');
+    await phone.tap('Cancel');
     await phone.tap('Back');
     await phone.tap('All groups');
     await capture(phone, 'community-groups-coach');
@@ -141,4 +144,7 @@ test('community states', async ({ server, openPhone, capture }) => {
     const coachPhone = await openPhone(coach, { beforeLaunch });
     await coachPhone.openTab('Community');
     await capture(coachPhone, 'community-feed-loading');
+    await coachPhone.tap('All groups');
+    await coachPhone.tap(/^Reports/);
+    await capture(coachPhone, 'community-reports-empty');
 });

@@ -35,7 +35,7 @@ paths:
   /check-ins/{id}/review:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     put:
-      operationId: reviewCheckIn
+      operationId: saveCheckInReview
       x-role: coach
       description: Marks the check-in as reviewed. `text`, unless it is empty, sets or replaces the reply.
       requestBody:

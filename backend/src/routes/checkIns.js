@@ -13,6 +13,6 @@ export const listUnreviewedCheckIns = async ({ context, user, query }, response)
     response.json({ items: await listCheckInsToReview(context.pool, user.id, query.limit) });
 };
 
-export const reviewCheckIn = async ({ context, user, params, body }, response) => {
+export const saveCheckInReview = async ({ context, user, params, body }, response) => {
     response.json(await reviewCheckInAsCoach(context, user, params.id, body));
 };

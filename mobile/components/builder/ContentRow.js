@@ -7,14 +7,14 @@ import { formatPlanSummary, formatWorkoutSummary, getCoverExerciseId } from '../
 import Card from '../Card';
 import IconButton from '../IconButton';
 import ExerciseThumbnail from '../library/ExerciseThumbnail';
+import { formatEquipment } from '../library/filterOptions';
 import ListRow from '../ListRow';
 import Pill from '../Pill';
 
 const SUMMARY_FORMATTERS = {
     plans: formatPlanSummary,
     workouts: formatWorkoutSummary,
-    exercises: ({ category, equipment }) =>
-        joinDetails(capitalize(category), capitalize(equipment.join(', ')) || 'No equipment'),
+    exercises: ({ category, equipment }) => joinDetails(capitalize(category), formatEquipment(equipment)),
 };
 
 const selectCoverExerciseId = (state, kind, record) => {

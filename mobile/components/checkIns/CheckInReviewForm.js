@@ -2,7 +2,7 @@ import { validateCheckInReply } from '@matside/domain/coaching';
 import { useNavigation } from '@react-navigation/native';
 import useFormState from '../../src/hooks/useFormState';
 import useLeaveGuard from '../../src/hooks/useLeaveGuard';
-import { useReviewCheckInMutation } from '../../src/store/coaching/checkInQueries';
+import { useSaveCheckInReviewMutation } from '../../src/store/coaching/checkInQueries';
 import ActionFooter from '../ActionFooter';
 import Button from '../Button';
 import ListCard from '../ListCard';
@@ -16,11 +16,11 @@ import CheckInContext from './CheckInContext';
 /** Give it the check-in's id as `key`, so that the next check-in starts with an empty reply. */
 const CheckInReviewForm = ({ checkIn, onReviewed, onSkip }) => {
     const navigation = useNavigation();
-    const [reviewCheckIn] = useReviewCheckInMutation();
+    const [saveCheckInReview] = useSaveCheckInReviewMutation();
     const form = useFormState({
         initialValues: { text: '' },
         validate: validateCheckInReply,
-        onSubmit: async ({ text }) => onReviewed(await reviewCheckIn({ id: checkIn.id, text }).unwrap()),
+        onSubmit: async ({ text }) => onReviewed(await saveCheckInReview({ id: checkIn.id, text }).unwrap()),
     });
     const hasReply = form.values.text.trim() !== '';
     useLeaveGuard(hasReply);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../src/theme';
 import ClientHabitsTab from '../habits/ClientHabitsTab';
@@ -49,4 +49,4 @@ const styles = StyleSheet.create({
     tabs: { flexGrow: 1 },
 });
 
-export default ClientDetailTabs;
+export default memo(ClientDetailTabs);

@@ -19,15 +19,19 @@ const ClientLogRow = ({ log, clientName, hasDate = true }) => {
         <ListRow
             title={log.title}
             titleAccessory={
-                log.bests.length > 0 && (
-                    <Pill label={describeBests(log.bests, units)} icon="trophy" tone="primary" />
-                )
+                <>
+                    {log.bests.length > 0 && (
+                        <Pill label={describeBests(log.bests, units)} icon="trophy" tone="primary" />
+                    )}
+                    {log.commentCount > 0 && (
+                        <Pill label={formatCount(log.commentCount, 'comment')} tone="accent" />
+                    )}
+                </>
             }
             subtitle={joinDetails(
                 hasDate && formatDay(log.date, today),
                 `${Math.max(1, Math.round(log.durationSec / 60))} min`,
                 log.setCount > 0 && formatCount(log.setCount, 'set'),
-                log.commentCount > 0 && formatCount(log.commentCount, 'comment'),
             )}
             leading={<IconTile icon={log.source === 'device' ? 'watch-outline' : 'barbell-outline'} />}
             onPress={() => navigation.push('ClientLog', { logId: log.id, clientName })}

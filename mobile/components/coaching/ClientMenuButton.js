@@ -1,27 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import useConfirmedRequest from '../../src/hooks/useConfirmedRequest';
-import useSnackbar from '../../src/hooks/useSnackbar';
+import useRequestAction from '../../src/hooks/useRequestAction';
 import { useDisconnectClientMutation } from '../../src/store/coaching/clientQueries';
 import ActionSheet from '../ActionSheet';
 import IconButton from '../IconButton';
 
 const ClientMenuButton = ({ client }) => {
     const navigation = useNavigation();
-    const showSnackbar = useSnackbar();
-    const runConfirmed = useConfirmedRequest();
+    const runAction = useRequestAction();
     const [disconnectClient] = useDisconnectClientMutation();
     const [isOpen, setIsOpen] = useState(false);
     const { id: clientId, displayName: clientName, today, preferredWorkoutTime, note } = client;
 
     const handleDisconnect = async () => {
-        const question = {
+        const confirmation = {
             title: `Disconnect ${clientName}?`,
             message: `You lose access to their records at once, and your notes are deleted. ${clientName} keeps their plan and history.`,
             confirmLabel: 'Yes, disconnect',
         };
-        if (await runConfirmed(question, () => disconnectClient(clientId).unwrap())) {
-            showSnackbar(`${clientName} is disconnected`);
+        const sendRequest = () => disconnectClient(clientId).unwrap();
+        if (await runAction({ confirmation, sendRequest, successMessage: `${clientName} is disconnected` })) {
             navigation.popToTop();
         }
     };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useClientsQuery } from '../../src/store/coaching/clientQueries';
 import { filterClientsByName } from '../../src/utils/clientFormat';
 import Button from '../Button';
@@ -16,6 +16,21 @@ const ROW_BATCH_SIZE = 40;
 
 const describePlans = client => client.openPlans.map(plan => plan.title).join(', ') || 'No plan';
 
+// Memoized, so that a keystroke in the surrounding form renders no row.
+const ClientOption = memo(({ client, isSelected, onChange }) => (
+    <ListRow
+        role="checkbox"
+        aria-label={client.displayName}
+        aria-checked={isSelected}
+        title={client.displayName}
+        subtitle={describePlans(client)}
+        leading={<UserAvatar name={client.displayName} />}
+        trailing={<CheckMark isChecked={isSelected} color="primary" />}
+        hasChevron={false}
+        onPress={() => onChange([client.id], !isSelected)}
+    />
+));
+
 const ClientOptions = ({ clients, selectedIds, onChange }) => {
     const [initialIds] = useState(selectedIds);
     const [searchText, setSearchText] = useState('');
@@ -28,10 +43,14 @@ const ClientOptions = ({ clients, selectedIds, onChange }) => {
     const matchIds = matches.map(client => client.id);
     const isAllSelected = matchIds.every(id => selectedIds.includes(id));
 
-    const setSelected = (ids, isSelected) => {
-        const otherIds = selectedIds.filter(id => !ids.includes(id));
-        onChange(isSelected ? [...otherIds, ...ids] : otherIds);
-    };
+    const propsRef = useRef();
+    useLayoutEffect(() => {
+        propsRef.current = { selectedIds, onChange };
+    });
+    const setSelected = useCallback((ids, isSelected) => {
+        const otherIds = propsRef.current.selectedIds.filter(id => !ids.includes(id));
+        propsRef.current.onChange(isSelected ? [...otherIds, ...ids] : otherIds);
+    }, []);
 
     const selectAllAction = {
         label: isAllSelected ? 'Select none' : 'Select all',
@@ -47,23 +66,14 @@ const ClientOptions = ({ clients, selectedIds, onChange }) => {
             />
             <SearchField placeholder="Search clients" value={searchText} onChange={setSearchText} />
             <ListCard>
-                {matches.slice(0, rowLimit).map(client => {
-                    const isSelected = selectedIds.includes(client.id);
-                    return (
-                        <ListRow
-                            key={client.id}
-                            role="checkbox"
-                            aria-label={client.displayName}
-                            aria-checked={isSelected}
-                            title={client.displayName}
-                            subtitle={describePlans(client)}
-                            leading={<UserAvatar name={client.displayName} />}
-                            trailing={<CheckMark isChecked={isSelected} color="primary" />}
-                            hasChevron={false}
-                            onPress={() => setSelected([client.id], !isSelected)}
-                        />
-                    );
-                })}
+                {matches.slice(0, rowLimit).map(client => (
+                    <ClientOption
+                        key={client.id}
+                        client={client}
+                        isSelected={selectedIds.includes(client.id)}
+                        onChange={setSelected}
+                    />
+                ))}
                 {matches.length === 0 && (
                     <ListRow title="No client by that name" titleColor="onSurfaceMuted" />
                 )}

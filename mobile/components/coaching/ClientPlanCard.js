@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import useConfirmedRequest from '../../src/hooks/useConfirmedRequest';
+import useRequestAction from '../../src/hooks/useRequestAction';
 import { useEndClientPlanMutation } from '../../src/store/coaching/clientQueries';
 import { spacing } from '../../src/theme';
 import { formatEnrollmentStatus } from '../../src/utils/planWeeks';
@@ -27,13 +27,16 @@ const buildEndQuestion = ({ status, planTitle }, clientName) =>
 /** A plan that the client has open: running, paused or assigned. */
 const ClientPlanCard = ({ enrollment, clientName }) => {
     const navigation = useNavigation();
-    const runConfirmed = useConfirmedRequest();
+    const runAction = useRequestAction();
     const [endPlan] = useEndClientPlanMutation();
     const { id, status, planTitle, doneDayIndexes, missedDayIndexes } = enrollment;
     const isStarted = status !== 'assigned';
 
     const handleEnd = () =>
-        runConfirmed(buildEndQuestion(enrollment, clientName), () => endPlan({ id }).unwrap());
+        runAction({
+            confirmation: buildEndQuestion(enrollment, clientName),
+            sendRequest: () => endPlan({ id }).unwrap(),
+        });
 
     return (
         <Card>

@@ -1,8 +1,9 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import useRefresh from '../../src/hooks/useRefresh';
-import { spacing, useAppTheme } from '../../src/theme';
+import { spacing } from '../../src/theme';
 import EmptyState from '../EmptyState';
 import OfflineBanner from '../OfflineBanner';
+import PageLoader from '../PageLoader';
 import QueryContent from '../QueryContent';
 import ScreenList from '../ScreenList';
 import CardSegment from './CardSegment';
@@ -19,7 +20,6 @@ const listItems = ({ currentData, error }) => {
  * The rows share one card, unless each is a card itself (`hasCardRows`). `emptyState` is EmptyState props.
  */
 const QueryList = ({ query, header, emptyState, hasCardRows, renderRow, ...listProps }) => {
-    const { colors } = useAppTheme();
     const refresh = useRefresh(query.refetch);
     const items = listItems(query);
 
@@ -52,9 +52,11 @@ const QueryList = ({ query, header, emptyState, hasCardRows, renderRow, ...listP
                 </View>
             }
             ListFooterComponent={
-                query.isFetchingNextPage ? (
-                    <ActivityIndicator color={colors.primary} style={styles.spinner} />
-                ) : null
+                <PageLoader
+                    isLoading={query.isFetchingNextPage}
+                    errorMessage={query.isFetchNextPageError && 'We couldn’t load more.'}
+                    onRetry={() => query.fetchNextPage()}
+                />
             }
             {...listProps}
         />
@@ -65,7 +67,6 @@ const styles = StyleSheet.create({
     content: { gap: 0, paddingTop: 0 },
     header: { gap: spacing.md, paddingBottom: spacing.md },
     spaced: { paddingBottom: spacing.md },
-    spinner: { padding: spacing.lg },
 });
 
 export default QueryList;

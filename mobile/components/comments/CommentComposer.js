@@ -21,7 +21,7 @@ const CommentComposer = ({ logId, placeholder }) => {
     useLeaveGuard(hasText);
 
     // The id follows the text: a retry is stored once, and an edit after a lost response is not dropped.
-    const handleChange = text => {
+    const changeText = text => {
         form.setValue('text', text);
         form.setValue('id', generateUuid());
     };
@@ -35,7 +35,7 @@ const CommentComposer = ({ logId, placeholder }) => {
                 readOnly={form.isSubmitting}
                 value={form.values.text}
                 error={form.errors.text ?? form.formError}
-                onChange={handleChange}
+                onChange={changeText}
             />
             <Button
                 label="Send comment"

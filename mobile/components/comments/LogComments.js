@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
-import useConfirmedRequest from '../../src/hooks/useConfirmedRequest';
-import useLiveQuery from '../../src/hooks/useLiveQuery';
+import useRequestAction from '../../src/hooks/useRequestAction';
+import useRefetchOnReturn from '../../src/hooks/useRefetchOnReturn';
 import useMinuteClock from '../../src/hooks/useMinuteClock';
-import useReadReceipt from '../../src/hooks/useReadReceipt';
+import useNotificationReceipt from '../../src/hooks/useNotificationReceipt';
 import { selectUser } from '../../src/store/account/selectors';
 import { useLogCommentsQuery, useRemoveLogCommentMutation } from '../../src/store/coaching/commentQueries';
 import { selectIsRecordPending } from '../../src/store/writeQueue';
@@ -24,8 +24,10 @@ const DELETE_QUESTION = {
 
 const CommentList = ({ comments, userId }) => {
     const now = useMinuteClock();
-    const runConfirmed = useConfirmedRequest();
+    const runAction = useRequestAction();
     const [removeComment] = useRemoveLogCommentMutation();
+    const confirmDeletion = comment =>
+        runAction({ confirmation: DELETE_QUESTION, sendRequest: () => removeComment(comment).unwrap() });
     return comments.map(comment => (
         <CommentRow
             key={comment.id}
@@ -39,7 +41,7 @@ const CommentList = ({ comments, userId }) => {
                         label="Delete your comment"
                         iconSize={18}
                         color="onSurfaceMuted"
-                        onPress={() => runConfirmed(DELETE_QUESTION, () => removeComment(comment).unwrap())}
+                        onPress={() => confirmDeletion(comment)}
                     />
                 )
             }
@@ -51,8 +53,8 @@ const CommentList = ({ comments, userId }) => {
 const LogComments = ({ logId }) => {
     const user = useSelector(selectUser);
     const isLogPending = useSelector(state => selectIsRecordPending(state, logId));
-    const query = useLiveQuery(useLogCommentsQuery(logId, { skip: isLogPending }));
-    useReadReceipt(query.isSuccess ? logId : null);
+    const query = useRefetchOnReturn(useLogCommentsQuery(logId, { skip: isLogPending }));
+    useNotificationReceipt(query.isSuccess ? logId : null);
 
     const isCoach = user?.role === 'coach';
     const canComment = isCoach || Boolean(user?.coachId);
@@ -62,7 +64,7 @@ const LogComments = ({ logId }) => {
 
     const renderComments = comments => (
         <Card>
-            <CommentList comments={comments} userId={user.id} />
+            <CommentList comments={comments} userId={user?.id} />
             {canComment && (
                 <CommentComposer
                     logId={logId}

@@ -20,7 +20,7 @@ const NotificationRow = ({ notification, now, onRead }) => {
     }
     const { isRead, senderName, subjectId, createdAt } = notification;
 
-    const handlePress = () => {
+    const openSubject = () => {
         navigation.navigate(...kind.getRoute(notification, user));
         if (!isRead) {
             onRead(subjectId);
@@ -36,7 +36,7 @@ const NotificationRow = ({ notification, now, onRead }) => {
             leading={<IconTile icon={kind.icon} tone={kind.tone} />}
             trailing={!isRead && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
             hasChevron={false}
-            onPress={handlePress}
+            onPress={openSubject}
         >
             <AppText variant="micro" color="onSurfaceMuted" style={styles.time}>
                 {formatTimeAgo(createdAt, now)}

@@ -5,7 +5,7 @@ export default {
     },
     coach: {
         AssignPlan: () => require('../../screens/coach/AssignPlanScreen').default,
-        CheckInReview: () => require('../../screens/coach/CheckInReviewScreen').default,
+        CheckInReview: () => require('../../screens/coach/CheckInQueueScreen').default,
         ClientDetail: () => require('../../screens/coach/ClientDetailScreen').default,
         ClientLogs: () => require('../../screens/coach/ClientLogListScreen').default,
         ClientLog: () => require('../../screens/coach/ClientLogScreen').default,

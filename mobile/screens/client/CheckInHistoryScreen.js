@@ -12,7 +12,7 @@ import Screen from '../../components/Screen';
 import ScreenList from '../../components/ScreenList';
 import Skeleton from '../../components/Skeleton';
 import StackHeader from '../../components/StackHeader';
-import useReadReceipt from '../../src/hooks/useReadReceipt';
+import useNotificationReceipt from '../../src/hooks/useNotificationReceipt';
 import useRecordRange from '../../src/hooks/useRecordRange';
 import useRefresh from '../../src/hooks/useRefresh';
 import { selectUser } from '../../src/store/account/selectors';
@@ -25,7 +25,7 @@ const CheckInHistoryScreen = ({ navigation }) => {
     const checkIns = useSelector(selectCheckIns);
     const { status, reload } = useRecordRange(checkInCollection, {});
     const refresh = useRefresh(reload);
-    useReadReceipt(checkIns.find(checkIn => checkIn.reply)?.id);
+    useNotificationReceipt(checkIns.find(checkIn => checkIn.reply)?.id);
 
     const emptyComponents = {
         loading: <Skeleton />,

@@ -9,7 +9,7 @@ import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
 import ActivityFields from '../../components/schedule/ActivityFields';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
-import useConfirmedRequest from '../../src/hooks/useConfirmedRequest';
+import useRequestAction from '../../src/hooks/useRequestAction';
 import useFormState from '../../src/hooks/useFormState';
 import useLeaveGuard from '../../src/hooks/useLeaveGuard';
 import useSnackbar from '../../src/hooks/useSnackbar';
@@ -31,7 +31,7 @@ const toFormValues = ({ title = '', date, time, durationMinutes = 30, notes = ''
 const ClientActivityScreen = ({ route }) => {
     const { clientId, clientName, today, preferredWorkoutTime, item } = route.params;
     const showSnackbar = useSnackbar();
-    const runConfirmed = useConfirmedRequest();
+    const runAction = useRequestAction();
     const [addActivity] = useAddClientActivityMutation();
     const [changeItem] = useChangeClientItemMutation();
     const [removeActivity] = useRemoveClientActivityMutation();
@@ -49,13 +49,13 @@ const ClientActivityScreen = ({ route }) => {
     });
     const leave = useLeaveGuard(form.isDirty);
 
-    const handleDelete = async () => {
-        const question = {
+    const confirmDeletion = async () => {
+        const confirmation = {
             title: `Delete ${item.title}?`,
             message: `It leaves ${clientName}’s schedule.`,
             confirmLabel: 'Delete activity',
         };
-        if (await runConfirmed(question, () => removeActivity(item).unwrap())) {
+        if (await runAction({ confirmation, sendRequest: () => removeActivity(item).unwrap() })) {
             leave();
         }
     };
@@ -73,7 +73,7 @@ const ClientActivityScreen = ({ route }) => {
                 </AppText>
             </ScreenScrollView>
             <ActionFooter error={form.formError}>
-                {item && <Button label="Delete" variant="danger" isFlexible onPress={handleDelete} />}
+                {item && <Button label="Delete" variant="danger" isFlexible onPress={confirmDeletion} />}
                 <Button label="Save" isFlexible isLoading={form.isSubmitting} onPress={form.submit} />
             </ActionFooter>
         </Screen>

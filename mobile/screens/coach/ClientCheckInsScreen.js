@@ -5,12 +5,12 @@ import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
 import QueryList from '../../components/coaching/QueryList';
 import Pill from '../../components/Pill';
 import Screen from '../../components/Screen';
-import useLiveQuery from '../../src/hooks/useLiveQuery';
+import useRefetchOnReturn from '../../src/hooks/useRefetchOnReturn';
 import { useClientCheckInsInfiniteQuery } from '../../src/store/coaching/checkInQueries';
 
 const ClientCheckInsScreen = ({ navigation, route }) => {
     const { clientId, clientName } = route.params;
-    const query = useLiveQuery(useClientCheckInsInfiniteQuery(clientId));
+    const query = useRefetchOnReturn(useClientCheckInsInfiniteQuery(clientId));
 
     const renderCheckIn = checkIn =>
         checkIn.reviewedAt ? (

@@ -12,20 +12,24 @@ import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import Skeleton from '../../components/Skeleton';
 import StackHeader from '../../components/StackHeader';
-import useLiveQuery from '../../src/hooks/useLiveQuery';
-import useReadReceipt from '../../src/hooks/useReadReceipt';
+import useRefetchOnReturn from '../../src/hooks/useRefetchOnReturn';
+import useNotificationReceipt from '../../src/hooks/useNotificationReceipt';
 import useRefresh from '../../src/hooks/useRefresh';
 import { useClientDetailQuery } from '../../src/store/coaching/clientQueries';
 
+// Past this offset the name in the profile has scrolled away, and the header shows it.
+const PROFILE_NAME_OFFSET = 56;
+
 const ClientDetailScreen = ({ navigation, route }) => {
     const { clientId } = route.params;
-    const query = useLiveQuery(useClientDetailQuery(clientId));
+    const query = useRefetchOnReturn(useClientDetailQuery(clientId));
     const [refreshCount, setRefreshCount] = useState(0);
+    const [isScrolled, setIsScrolled] = useState(false);
     const refresh = useRefresh(() => {
         setRefreshCount(refreshCount + 1);
         return query.refetch();
     });
-    useReadReceipt(clientId);
+    useNotificationReceipt(clientId);
     const isDisconnected = query.error?.status === 404;
     const client = isDisconnected ? undefined : query.currentData;
     const openAssignment = routeName => navigation.push(routeName, { clientIds: [clientId] });
@@ -33,6 +37,7 @@ const ClientDetailScreen = ({ navigation, route }) => {
     return (
         <Screen>
             <StackHeader
+                title={isScrolled && client?.displayName}
                 trailing={
                     client && (
                         <>
@@ -42,7 +47,13 @@ const ClientDetailScreen = ({ navigation, route }) => {
                     )
                 }
             />
-            <ScreenScrollView refresh={refresh}>
+            <ScreenScrollView
+                refresh={refresh}
+                scrollEventThrottle={50}
+                onScroll={({ nativeEvent }) =>
+                    setIsScrolled(nativeEvent.contentOffset.y > PROFILE_NAME_OFFSET)
+                }
+            >
                 <OfflineBanner message="This may be out of date." />
                 {isDisconnected ? (
                     <EmptyState

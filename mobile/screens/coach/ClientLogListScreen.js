@@ -2,7 +2,7 @@ import ClientLogRow from '../../components/coaching/ClientLogRow';
 import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
 import QueryList from '../../components/coaching/QueryList';
 import Screen from '../../components/Screen';
-import useLiveQuery from '../../src/hooks/useLiveQuery';
+import useRefetchOnReturn from '../../src/hooks/useRefetchOnReturn';
 import { useClientLogsInfiniteQuery } from '../../src/store/coaching/clientQueries';
 
 const ClientLogListScreen = ({ route }) => {
@@ -11,7 +11,7 @@ const ClientLogListScreen = ({ route }) => {
         <Screen>
             <ClientScreenHeader title="Workouts" clientName={clientName} />
             <QueryList
-                query={useLiveQuery(useClientLogsInfiniteQuery(clientId))}
+                query={useRefetchOnReturn(useClientLogsInfiniteQuery(clientId))}
                 emptyState={{
                     icon: 'barbell-outline',
                     title: 'No workouts yet',

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import ClientLogContent from '../../components/coaching/ClientLogContent';
 import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
+import EmptyState from '../../components/EmptyState';
 import OfflineBanner from '../../components/OfflineBanner';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
@@ -25,9 +26,18 @@ const ClientLogScreen = ({ route }) => {
             />
             <ScreenScrollView refresh={refresh}>
                 <OfflineBanner message="This may be out of date." />
-                <QueryContent query={query} skeleton={<Skeleton rowCount={6} />}>
-                    {() => <ClientLogContent log={log} />}
-                </QueryContent>
+                {query.error?.status === 404 ? (
+                    <EmptyState
+                        icon="barbell-outline"
+                        tone="neutral"
+                        title="This workout isn’t available"
+                        message={`${clientName} deleted it, or is no longer your client.`}
+                    />
+                ) : (
+                    <QueryContent query={query} skeleton={<Skeleton rowCount={6} />}>
+                        {() => <ClientLogContent log={log} />}
+                    </QueryContent>
+                )}
             </ScreenScrollView>
         </Screen>
     );

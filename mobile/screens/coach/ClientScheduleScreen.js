@@ -10,7 +10,7 @@ import QueryList from '../../components/coaching/QueryList';
 import DateTimePicker from '../../components/DateTimePicker';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
-import useSnackbar from '../../src/hooks/useSnackbar';
+import useRequestAction from '../../src/hooks/useRequestAction';
 import { useChangeClientItemMutation, useClientScheduleQuery } from '../../src/store/coaching/clientQueries';
 import { formatDay } from '../../src/utils/format';
 
@@ -36,7 +36,7 @@ const PERIODS = [
 /** Dates and times are the client's. Tapping an activity edits it, and tapping a workout moves it. */
 const ClientScheduleScreen = ({ navigation, route }) => {
     const { clientId, clientName, today } = route.params;
-    const showSnackbar = useSnackbar();
+    const runAction = useRequestAction();
     const [periodName, setPeriodName] = useState('upcoming');
     const [movingItem, setMovingItem] = useState(null);
     const period = PERIODS.find(({ value }) => value === periodName);
@@ -44,12 +44,13 @@ const ClientScheduleScreen = ({ navigation, route }) => {
     const [changeItem] = useChangeClientItemMutation();
 
     const openActivityForm = item => navigation.push('ClientActivity', { ...route.params, item });
-    const handlePress = item => (item.kind === 'activity' ? openActivityForm(item) : setMovingItem(item));
+    const editItem = item => (item.kind === 'activity' ? openActivityForm(item) : setMovingItem(item));
 
-    const handleMove = async date => {
-        const { error } = await changeItem({ id: movingItem.id, date });
-        showSnackbar(error?.message ?? `${movingItem.title} moved to ${formatDay(date, today)}`);
-    };
+    const handleMove = date =>
+        runAction({
+            sendRequest: () => changeItem({ id: movingItem.id, date }).unwrap(),
+            successMessage: `${movingItem.title} moved to ${formatDay(date, today)}`,
+        });
 
     return (
         <Screen>
@@ -75,7 +76,7 @@ const ClientScheduleScreen = ({ navigation, route }) => {
                     <ClientItemRow
                         item={item}
                         today={today}
-                        onPress={item.status === 'done' ? undefined : () => handlePress(item)}
+                        onPress={item.status === 'done' ? undefined : () => editItem(item)}
                     />
                 )}
             />

@@ -14,7 +14,7 @@ import Screen from '../../components/Screen';
 import ScreenList from '../../components/ScreenList';
 import Skeleton from '../../components/Skeleton';
 import TopBar from '../../components/TopBar';
-import useLiveQuery from '../../src/hooks/useLiveQuery';
+import useRefetchOnReturn from '../../src/hooks/useRefetchOnReturn';
 import useMinuteClock from '../../src/hooks/useMinuteClock';
 import useRefresh from '../../src/hooks/useRefresh';
 import { useClientsQuery } from '../../src/store/coaching/clientQueries';
@@ -25,7 +25,7 @@ const NO_CLIENTS = [];
 
 const DashboardScreen = () => {
     const pollingInterval = useIsFocused() ? POLLING_INTERVAL_MILLISECONDS : 0;
-    const query = useLiveQuery(useClientsQuery(undefined, { pollingInterval }));
+    const query = useRefetchOnReturn(useClientsQuery(undefined, { pollingInterval }));
     const refresh = useRefresh(query.refetch);
     const now = useMinuteClock();
     const [searchText, setSearchText] = useState('');

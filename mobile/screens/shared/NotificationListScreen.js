@@ -4,9 +4,9 @@ import NotificationRow from '../../components/notifications/NotificationRow';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import StackHeader from '../../components/StackHeader';
-import useLiveQuery from '../../src/hooks/useLiveQuery';
+import useRefetchOnReturn from '../../src/hooks/useRefetchOnReturn';
 import useMinuteClock from '../../src/hooks/useMinuteClock';
-import useSnackbar from '../../src/hooks/useSnackbar';
+import useRequestAction from '../../src/hooks/useRequestAction';
 import { selectUser } from '../../src/store/account/selectors';
 import {
     useMarkNotificationsReadMutation,
@@ -20,17 +20,14 @@ const EMPTY_MESSAGES = {
 };
 
 const NotificationListScreen = () => {
-    const query = useLiveQuery(useNotificationsInfiniteQuery());
+    const query = useRefetchOnReturn(useNotificationsInfiniteQuery());
     const [markNotificationsRead] = useMarkNotificationsReadMutation();
-    const showSnackbar = useSnackbar();
+    const runAction = useRequestAction();
     const now = useMinuteClock();
     const role = useSelector(state => selectUser(state)?.role);
     const unreadCount = useSelector(selectUnreadNotificationCount);
 
-    const handleReadAll = () =>
-        markNotificationsRead()
-            .unwrap()
-            .catch(error => showSnackbar(error.message));
+    const handleReadAll = () => runAction({ sendRequest: () => markNotificationsRead().unwrap() });
 
     return (
         <Screen>

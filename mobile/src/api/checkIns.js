@@ -16,5 +16,5 @@ export const listUnreviewedCheckIns = async () => (await http.get('/unreviewed-c
 export const createCheckIn = checkIn => http.post('/check-ins', checkIn);
 
 /** @returns {Promise<Schemas['CheckIn']>} */
-export const reviewCheckIn = async ({ id, text }) =>
+export const saveCheckInReview = async ({ id, text }) =>
     (await http.put(`/check-ins/${id}/review`, { text })).data;

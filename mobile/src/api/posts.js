@@ -3,11 +3,8 @@ import { fetchPage } from './paging';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const PAGE_SIZE = 20;
-
 /** @returns {Promise<Schemas['PostPage']>} */
-export const listPosts = (communityId, cursor) =>
-    fetchPage(`/communities/${communityId}/posts`, { limit: PAGE_SIZE, cursor });
+export const listPosts = (communityId, params) => fetchPage(`/communities/${communityId}/posts`, params);
 
 /** @returns {Promise<Schemas['Post']>} */
 export const getPost = async id => (await http.get(`/posts/${id}`)).data;
@@ -19,8 +16,7 @@ export const setPostLike = (id, isLiked) =>
     isLiked ? http.put(`/posts/${id}/like`) : http.delete(`/posts/${id}/like`);
 
 /** @returns {Promise<Schemas['PostCommentPage']>} */
-export const listPostComments = (postId, cursor) =>
-    fetchPage(`/posts/${postId}/comments`, { limit: PAGE_SIZE, cursor });
+export const listPostComments = (postId, params) => fetchPage(`/posts/${postId}/comments`, params);
 
 export const createPostComment = ({ postId, id, text }) =>
     http.post(`/posts/${postId}/comments`, { id, text });

@@ -1,25 +1,19 @@
-import { listCheckInPage, listUnreviewedCheckIns, reviewCheckIn } from '../../api/checkIns';
+import { listCheckInPage, listUnreviewedCheckIns, saveCheckInReview } from '../../api/checkIns';
+import { definePagedQuery } from '../definePagedQuery';
 import { remoteApi } from '../remoteApi';
 import { requestSnapshot } from '../sync';
-import { CURSOR_PAGING, PAGE_SIZE } from './paging';
 
 const checkInApi = remoteApi.enhanceEndpoints({ addTagTypes: ['UnreviewedCheckIns'] }).injectEndpoints({
     endpoints: build => ({
-        clientCheckIns: build.infiniteQuery({
-            infiniteQueryOptions: CURSOR_PAGING,
-            query:
-                ({ queryArg: userId, pageParam: cursor }) =>
-                () =>
-                    listCheckInPage({ userId, cursor, limit: PAGE_SIZE }),
-        }),
+        clientCheckIns: definePagedQuery(build, (userId, page) => listCheckInPage({ userId, ...page })),
         unreviewedCheckIns: build.query({
             query: () => listUnreviewedCheckIns,
             providesTags: ['UnreviewedCheckIns'],
             // A cached queue would offer check-ins that have been reviewed since.
             keepUnusedDataFor: 0,
         }),
-        reviewCheckIn: build.mutation({
-            query: review => () => reviewCheckIn(review),
+        saveCheckInReview: build.mutation({
+            query: review => () => saveCheckInReview(review),
             invalidatesTags: (_result, error) => (error ? [] : ['UnreviewedCheckIns']),
             // A review marks its notification as read, which changes the count in the snapshot.
             onQueryStarted: async (_review, { dispatch, queryFulfilled }) => {
@@ -30,5 +24,5 @@ const checkInApi = remoteApi.enhanceEndpoints({ addTagTypes: ['UnreviewedCheckIn
     }),
 });
 
-export const { useClientCheckInsInfiniteQuery, useUnreviewedCheckInsQuery, useReviewCheckInMutation } =
+export const { useClientCheckInsInfiniteQuery, useUnreviewedCheckInsQuery, useSaveCheckInReviewMutation } =
     checkInApi;

@@ -15,8 +15,8 @@ import {
     listScheduledItems,
     updateScheduledItem,
 } from '../../api/scheduledItems';
+import { definePagedQuery } from '../definePagedQuery';
 import { remoteApi } from '../remoteApi';
-import { CURSOR_PAGING, PAGE_SIZE } from './paging';
 
 const getLogWithBests = async logId => {
     const log = await getLog(logId);
@@ -31,7 +31,7 @@ const listSortedItems = async ({ isLatestFirst, ...params }) => {
     return isLatestFirst ? items.reverse() : items;
 };
 
-// A screen that the coach returns to refetches through useLiveQuery, so only same-screen changes need a tag.
+// A screen that the coach returns to refetches through useRefetchOnReturn, so only same-screen changes need a tag.
 const clientApi = remoteApi.enhanceEndpoints({ addTagTypes: ['ClientTraining'] }).injectEndpoints({
     endpoints: build => {
         const defineTrainingMutation = sendRequest =>
@@ -45,13 +45,7 @@ const clientApi = remoteApi.enhanceEndpoints({ addTagTypes: ['ClientTraining'] }
             clients: build.query({ query: () => listClients }),
             clientDetail: build.query({ query: id => () => getClient(id), providesTags: ['ClientTraining'] }),
             clientLog: build.query({ query: logId => () => getLogWithBests(logId) }),
-            clientLogs: build.infiniteQuery({
-                infiniteQueryOptions: CURSOR_PAGING,
-                query:
-                    ({ queryArg: clientId, pageParam: cursor }) =>
-                    () =>
-                        listClientLogs(clientId, { cursor, limit: PAGE_SIZE }),
-            }),
+            clientLogs: definePagedQuery(build, listClientLogs),
             clientBests: build.query({ query: userId => () => listPersonalBests({ userId }) }),
             clientSchedule: build.query({
                 query: options => () => listSortedItems(options),

@@ -1,19 +1,14 @@
 import { listNotifications, markNotificationsRead } from '../../api/notifications';
+import { definePagedQuery } from '../definePagedQuery';
 import { receiveRecords } from '../records';
 import { remoteApi } from '../remoteApi';
 import { selectUserId } from '../session';
-import { CURSOR_PAGING, PAGE_SIZE } from './paging';
 
 const notificationApi = remoteApi.enhanceEndpoints({ addTagTypes: ['Notifications'] }).injectEndpoints({
     endpoints: build => ({
-        notifications: build.infiniteQuery({
-            infiniteQueryOptions: CURSOR_PAGING,
-            query:
-                ({ pageParam: cursor }) =>
-                () =>
-                    listNotifications({ cursor, limit: PAGE_SIZE }),
-            providesTags: ['Notifications'],
-        }),
+        notifications: definePagedQuery(build, (_argument, page) => listNotifications(page), [
+            'Notifications',
+        ]),
         markNotificationsRead: build.mutation({
             query: subjectId => () => markNotificationsRead(subjectId),
             invalidatesTags: (_result, error) => (error ? [] : ['Notifications']),

@@ -1,23 +1,12 @@
 import { listBlockedMembers, listCommunities } from '../../api/communities';
 import { getPost, listPostComments, listPosts, listReportedContent, setPostLike } from '../../api/posts';
+import { definePagedQuery } from '../definePagedQuery';
 import { remoteApi } from '../remoteApi';
 
 const TAGS = ['Community'];
 
-const PAGING_OPTIONS = { initialPageParam: '', getNextPageParam: page => page.nextCursor ?? undefined };
-
-const defineQuery = (builder, fetchResult) =>
-    builder.query({ query: argument => () => fetchResult(argument), providesTags: TAGS });
-
-const definePagedQuery = (builder, fetchPage) =>
-    builder.infiniteQuery({
-        infiniteQueryOptions: PAGING_OPTIONS,
-        query:
-            ({ queryArg, pageParam }) =>
-            () =>
-                fetchPage(queryArg, pageParam || undefined),
-        providesTags: TAGS,
-    });
+const defineQuery = (build, fetchResult) =>
+    build.query({ query: argument => () => fetchResult(argument), providesTags: TAGS });
 
 const applyLike = (post, isLiked) => {
     if (post && post.isLiked !== isLiked) {
@@ -38,14 +27,14 @@ const showLikeOptimistically = async ({ post, isLiked }, { dispatch, queryFulfil
 };
 
 const communityApi = remoteApi.enhanceEndpoints({ addTagTypes: TAGS }).injectEndpoints({
-    endpoints: builder => ({
-        listCommunities: defineQuery(builder, listCommunities),
-        listPosts: definePagedQuery(builder, listPosts),
-        getPost: defineQuery(builder, getPost),
-        listPostComments: definePagedQuery(builder, listPostComments),
-        listReportedContent: defineQuery(builder, listReportedContent),
-        listBlockedMembers: defineQuery(builder, listBlockedMembers),
-        setPostLike: builder.mutation({
+    endpoints: build => ({
+        listCommunities: defineQuery(build, listCommunities),
+        listPosts: definePagedQuery(build, listPosts, TAGS),
+        getPost: defineQuery(build, getPost),
+        listPostComments: definePagedQuery(build, listPostComments, TAGS),
+        listReportedContent: defineQuery(build, listReportedContent),
+        listBlockedMembers: defineQuery(build, listBlockedMembers),
+        setPostLike: build.mutation({
             query:
                 ({ post, isLiked }) =>
                 () =>

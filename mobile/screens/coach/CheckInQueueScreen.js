@@ -10,7 +10,7 @@ import { useUnreviewedCheckInsQuery } from '../../src/store/coaching/checkInQuer
 import { formatCount, joinDetails } from '../../src/utils/format';
 
 /** Steps through the unreviewed check-ins, oldest first. `checkInId` or `clientId` chooses the first one. */
-const CheckInReviewScreen = ({ navigation, route }) => {
+const CheckInQueueScreen = ({ navigation, route }) => {
     const { checkInId, clientId } = route.params ?? {};
     const query = useUnreviewedCheckInsQuery();
     const [reviewedIds, setReviewedIds] = useState([]);
@@ -64,4 +64,4 @@ const CheckInReviewScreen = ({ navigation, route }) => {
     );
 };
 
-export default CheckInReviewScreen;
+export default CheckInQueueScreen;

@@ -5,7 +5,7 @@ import { useMarkNotificationsReadMutation } from '../store/coaching/notification
 import { selectUnreadNotificationCount } from '../store/coaching/selectors';
 
 /** Marks the notifications about `subjectId` as read while the screen shows that record. */
-const useReadReceipt = subjectId => {
+const useNotificationReceipt = subjectId => {
     const isFocused = useIsFocused();
     const unreadCount = useSelector(selectUnreadNotificationCount);
     const [markNotificationsRead] = useMarkNotificationsReadMutation();
@@ -17,4 +17,4 @@ const useReadReceipt = subjectId => {
     }, [subjectId, isFocused, unreadCount, markNotificationsRead]);
 };
 
-export default useReadReceipt;
+export default useNotificationReceipt;

@@ -1,3 +1,0 @@
-export const PAGE_SIZE = 30;
-
-export const CURSOR_PAGING = { initialPageParam: null, getNextPageParam: page => page.nextCursor };
