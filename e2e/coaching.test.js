@@ -217,3 +217,13 @@ test('an open workout says that the client has deleted it', async ({ server, ope
 
     await expect(phone.getText('This workout isn’t available')).toBeVisible();
 });
+
+test('the open dashboard drops a client who has disconnected', async ({ server, openPhone }) => {
+    const { coach, client } = await createCoachAndClient(server);
+    const phone = await openPhone(coach);
+    await phone.getText('Needs a plan').waitFor();
+
+    await client.delete('/me/coach');
+
+    await expect(phone.getText('No clients yet')).toBeVisible();
+});

@@ -6,6 +6,7 @@ import useMediaPicker from '../../src/hooks/useMediaPicker';
 import { useTypingReporter } from '../../src/hooks/useTyping';
 import { queueMessage } from '../../src/store/chat/actions';
 import { radii, spacing } from '../../src/theme';
+import { getFirstName } from '../../src/utils/clientFormat';
 import Card from '../Card';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
@@ -56,7 +57,7 @@ const ThreadComposer = ({ thread, sharedLog, onSent }) => {
         <>
             <MessageInput
                 draftId={thread.id}
-                label={`Message ${thread.partnerName}`}
+                label={`Message ${getFirstName(thread.partnerName)}`}
                 validate={validateMessage}
                 onSend={queueText}
                 onChange={text => reportTyping(text !== '')}

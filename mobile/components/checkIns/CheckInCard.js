@@ -22,7 +22,7 @@ const describeWeight = ({ weightKg, previousWeightKg }, units) => {
     const change = previousWeightKg ? toDisplayValue(weightKg - previousWeightKg, 'mass', units) : null;
     const changeText = change ? `${change > 0 ? '+' : '−'}${Math.abs(change)} ${unit}` : 'No change';
     return {
-        value: formatNumber(toDisplayValue(weightKg, 'mass', units), 1),
+        value: formatNumber(toDisplayValue(weightKg, 'mass', units), 2),
         unit,
         detail: change === null ? '' : changeText,
     };

@@ -1,5 +1,4 @@
-import { formatNumber } from '@matside/domain/numbers';
-import { formatQuantity, getUnitLabel, toDisplayValue } from '@matside/domain/units';
+import { formatQuantity } from '@matside/domain/units';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectUnits } from '../../src/store/account/selectors';
@@ -7,15 +6,20 @@ import { spacing } from '../../src/theme';
 import { formatCompliance, getComplianceTone } from '../../src/utils/clientFormat';
 import { joinDetails } from '../../src/utils/format';
 import { formatEnrollmentStatus, listOpenEnrollments } from '../../src/utils/planWeeks';
+import { splitMeasurement } from '../../src/utils/progressFormat';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import Row from '../Row';
 import StatRow from '../StatRow';
 import UserAvatar from '../UserAvatar';
 
+// A longer name takes a smaller type size.
+const MAX_SHORT_NAME_LENGTH = 22;
+
 const listStats = ({ compliancePercent, tracking }, units) => {
     const { weightKg, goalWeightKg, habits } = tracking;
     const topStreak = Math.max(0, ...habits.map(habit => habit.currentStreak));
+    const weight = weightKg && splitMeasurement({ type: 'weight', value: weightKg }, units);
     return [
         {
             value: formatCompliance(compliancePercent),
@@ -23,8 +27,8 @@ const listStats = ({ compliancePercent, tracking }, units) => {
             color: getComplianceTone(compliancePercent),
         },
         {
-            value: weightKg ? formatNumber(toDisplayValue(weightKg, 'mass', units), 1) : '–',
-            unit: weightKg && getUnitLabel('mass', units),
+            value: weight?.number ?? '–',
+            unit: weight?.unit,
             label: goalWeightKg ? `Goal ${formatQuantity(goalWeightKg, 'mass', units)}` : 'Weight',
         },
         { value: topStreak, unit: topStreak === 1 ? 'day' : 'days', label: 'Top streak' },
@@ -39,7 +43,11 @@ const ClientProfile = ({ client }) => {
             <Row gap={spacing.lg} style={styles.identity}>
                 <UserAvatar name={client.displayName} size={64} />
                 <View style={styles.names}>
-                    <AppText role="heading" variant="display" numberOfLines={2}>
+                    <AppText
+                        role="heading"
+                        variant={client.displayName?.length > MAX_SHORT_NAME_LENGTH ? 'heading' : 'display'}
+                        numberOfLines={2}
+                    >
                         {client.displayName}
                     </AppText>
                     <AppText variant="small" color="onSurfaceVariant">

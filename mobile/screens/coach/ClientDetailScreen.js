@@ -16,6 +16,7 @@ import useRefetchOnReturn from '../../src/hooks/useRefetchOnReturn';
 import useNotificationReceipt from '../../src/hooks/useNotificationReceipt';
 import useRefresh from '../../src/hooks/useRefresh';
 import { useClientDetailQuery } from '../../src/store/coaching/clientQueries';
+import { getFirstName } from '../../src/utils/clientFormat';
 
 // Past this offset the name in the profile has scrolled away, and the header shows it.
 const PROFILE_NAME_OFFSET = 56;
@@ -37,7 +38,7 @@ const ClientDetailScreen = ({ navigation, route }) => {
     return (
         <Screen>
             <StackHeader
-                title={isScrolled && client?.displayName}
+                title={isScrolled && client && getFirstName(client.displayName)}
                 trailing={
                     client && (
                         <>

@@ -87,3 +87,5 @@ export const matchesSearch = (name, searchText) =>
 
 export const filterClientsByName = (clients, searchText) =>
     clients.filter(client => matchesSearch(client.displayName, searchText));
+
+export const getFirstName = name => (name ?? '').split(' ')[0];

@@ -26,16 +26,12 @@ export const startRealtime =
     (dispatch, _getState, { services, sync }) => {
         const queryRefetch = createDebouncer(() => dispatch(remoteApi.internalActions.onFocus()));
         const communityRefetch = createDebouncer(() => dispatch(refetchCommunities()));
-        let hasConnected = false;
 
         // Whatever was emitted while there was no connection is lost, so it is fetched.
         const handleConnect = () => {
             sync.sendWrites();
             dispatch(requestSnapshot());
-            if (hasConnected) {
-                queryRefetch.schedule();
-            }
-            hasConnected = true;
+            queryRefetch.schedule();
         };
 
         const stopFunctions = [
