@@ -4,7 +4,7 @@ import { addDays, MILLISECONDS_PER_DAY } from '@matside/domain/dates';
 import { getScheduledItemId } from '@matside/domain/schedule';
 import { starterLibrary } from '../../database/starterLibrary/index.js';
 import { storeResetCode } from '../../src/models/accounts.js';
-import { sendMessage } from '../../src/services/chat.js';
+import { deliverMessage } from '../../src/services/chat.js';
 import { issueInviteCode } from '../../src/services/coachInvites.js';
 import { hashSecret } from '../../src/services/secrets.js';
 import { openSession } from '../../src/services/sessions.js';
@@ -122,7 +122,7 @@ const socialFixtures = {
     thread: ({ owner }) => findThread(owner),
     otherThread: ({ otherClient }) => findThread(otherClient),
     message: ({ server, owner, thread, imageKey }) =>
-        sendMessage(server.context, owner, {
+        deliverMessage(server.context, owner, {
             threadId: thread.id,
             clientId: randomUUID(),
             text: PRIVATE_TEXT,

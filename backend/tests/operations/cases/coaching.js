@@ -30,7 +30,7 @@ export const cases = {
         ['checkIn'],
     ),
     listUnreviewedCheckIns: buildCoachListCase(['checkIn']),
-    reviewCheckIn: buildRecordCase(OWN_COACH, ['checkIn'], { body: () => ({ text: 'Great week' }) }),
+    saveCheckInReview: buildRecordCase(OWN_COACH, ['checkIn'], { body: () => ({ text: 'Great week' }) }),
     listLogComments: { allowed: OWNER_AND_COACH, fixtures: ['log', 'coachComment'], pathId: 'log' },
     createLogComment: buildCreateCases(
         buildRecordCase(OWNER_AND_COACH, ['log'], { body: () => ({ id: randomUUID(), text: 'Well done' }) }),
