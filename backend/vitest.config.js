@@ -5,6 +5,6 @@ export default defineConfig({
         globalSetup: './tests/support/templateDatabase.js',
         testTimeout: 60_000,
         hookTimeout: 120_000,
-        maxWorkers: 2,
+        maxWorkers: '75%',
     },
 });

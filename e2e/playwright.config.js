@@ -8,7 +8,7 @@ export default defineConfig({
     globalSetup: '../backend/tests/support/templateDatabase.js',
     outputDir: 'results',
     reporter: 'list',
-    workers: 2,
+    workers: '75%',
     forbidOnly: true,
     timeout: 120_000,
     expect: { timeout: 15_000 },

@@ -34,5 +34,5 @@ module.exports = {
         },
     ],
     testTimeout: 120_000,
-    maxWorkers: 2,
+    maxWorkers: '75%',
 };

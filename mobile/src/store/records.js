@@ -1,7 +1,6 @@
 // The user's own data as the server last reported it: collections, and plain values such as `user`.
-import { createNextState, createSelector, createSlice, current, isDraft, lruMemoize } from '@reduxjs/toolkit';
+import { createNextState, createSelector, createSlice, current, isDraft } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import { shallowEqual } from 'react-redux';
 import { applyWrites, collectionsByName } from './features';
 import { selectUserId, sessionClosed, sessionOpened } from './session';
 import { saveEntries } from './storage';
@@ -54,27 +53,24 @@ export const receiveRecords =
         );
     };
 
-// Acknowledging a write changes neither its position nor its payload, so it recomputes nothing.
-const selectAppliedWrites = createSelector(
-    [selectWrites],
-    writes => writes.filter(write => write.status !== 'failed'),
-    {
-        memoize: lruMemoize,
-        memoizeOptions: {
-            resultEqualityCheck: (first, second) =>
-                shallowEqual(
-                    first.map(write => write.payload),
-                    second.map(write => write.payload),
-                ),
-        },
-    },
-);
+// The last result for each state of the stored records, with the writes that it includes.
+const overlaysByRecords = new WeakMap();
+
+/** A write that joins the end of the queue is applied to the last result, so a long queue costs nothing more. */
+const overlayWrites = (records, writes) => {
+    const appliedWrites = writes.filter(write => write.status !== 'failed');
+    const last = overlaysByRecords.get(records);
+    const isExtension = last?.writes.every((write, index) => write.payload === appliedWrites[index]?.payload);
+    const base = isExtension ? last : { writes: [], result: records };
+    const result = createNextState(base.result, draft =>
+        applyWrites(draft, appliedWrites.slice(base.writes.length)),
+    );
+    overlaysByRecords.set(records, { writes: appliedWrites, result });
+    return result;
+};
 
 /** The stored records with the queued writes applied. Screens read the user's data through this. */
-export const selectRecords = createSelector(
-    [state => state.records, selectAppliedWrites],
-    (records, writes) => createNextState(records, draft => applyWrites(draft, writes)),
-);
+export const selectRecords = createSelector([state => state.records, selectWrites], overlayWrites);
 
 /** Returns selectors for the records of a collection: by id, and as an unordered list. */
 export const createCollectionSelectors = ({ name }) => {
