@@ -22,6 +22,7 @@ CREATE TABLE check_ins (
     reviewed_at timestamptz(3)
 );
 CREATE INDEX ON check_ins (user_id, date, id);
+CREATE INDEX ON check_ins (user_id, date, id) WHERE weight_kg IS NOT NULL;
 CREATE INDEX ON check_ins (connection_id, reviewed_at);
 
 CREATE TABLE check_in_replies (
