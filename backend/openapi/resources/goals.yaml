@@ -23,7 +23,7 @@ paths:
   /goals/{id}:
     parameters: [{ $ref: '#/components/parameters/Id' }]
     put:
-      operationId: updateGoal
+      operationId: replaceGoal
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/GoalChanges' } } }

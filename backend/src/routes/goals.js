@@ -8,7 +8,7 @@ export const createGoal = async ({ context, user, body }, response) => {
     response.status(201).json(await addGoal(context, user, body));
 };
 
-export const updateGoal = async ({ context, user, params, body }, response) => {
+export const replaceGoal = async ({ context, user, params, body }, response) => {
     response.json(await reviseGoal(context, user, params.id, body));
 };
 

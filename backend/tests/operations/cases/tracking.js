@@ -70,7 +70,7 @@ const progressCases = {
     createGoal: buildCreateCases(buildSelfCase({ body: () => ({ id: randomUUID(), ...WEIGHT_GOAL }) }), [
         'goal',
     ]),
-    updateGoal: buildRecordCase(OWNER, ['goal'], { body: () => ({ targetValue: 64 }) }),
+    replaceGoal: buildRecordCase(OWNER, ['goal'], { body: () => ({ targetValue: 64 }) }),
     deleteGoal: buildDeleteCase(OWNER, ['goal']),
     listMeasurements: buildReadCases(['measurement']),
     createMeasurement: [
