@@ -27,7 +27,14 @@ const TEXTS_BY_FORMAT = {
         '2026-06-10T10:00:00.123456789-23:59',
         '9999-12-31T23:59:59-12:00',
     ],
-    timezone: ['Pacific/Kiritimati', 'Etc/GMT+12', 'Asia/Calcutta', 'Mars/Olympus', '+05:00'],
+    timezone: [
+        'Pacific/Kiritimati',
+        'Etc/GMT+12',
+        'Asia/Calcutta',
+        'US/Pacific-New',
+        'Mars/Olympus',
+        '+05:00',
+    ],
 };
 
 /** A linear congruential generator. Returns a function that picks an item of a list. */

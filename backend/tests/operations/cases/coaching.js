@@ -37,7 +37,10 @@ export const cases = {
         ['log', 'ownerComment'],
         OWNER,
     ),
-    deleteLogComment: [buildRecordCase(OWNER, ['log', 'ownerComment'], { name: 'of the owner' })],
+    deleteLogComment: [
+        buildRecordCase(OWNER, ['log', 'ownerComment'], { name: 'of the owner' }),
+        buildRecordCase(OWN_COACH, ['log', 'coachComment'], { name: 'of the coach' }),
+    ],
     listNotifications: [
         buildSelfCase({ name: 'of the owner', fixtures: ['log', 'coachComment'] }),
         { name: 'of the coach', ...buildCoachListCase(['checkIn']) },
