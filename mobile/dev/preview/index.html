@@ -24,6 +24,7 @@
             }
             body {
                 background: #dedce9;
+                user-select: none;
             }
             #root {
                 display: flex;
