@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { setUpServer } from './support/setUpServer.js';
 import { addExercise, addLog, buildLog, getBody, listItems } from './support/training.js';
 
@@ -158,4 +158,14 @@ describe('personal bests', () => {
 
         expect(lastPerformances.items.map(({ sets }) => sets.map(set => set.weightKg))).toEqual([[60, 62]]);
     });
+});
+
+test.for(['put', 'delete'])('a %s of a log refreshes the app of the coach', async method => {
+    const { id } = await addLog(client);
+    const markSnapshotStale = vi.spyOn(server.context.realtime, 'markSnapshotStale');
+
+    await getBody(client[method](`/logs/${id}`, buildLog()));
+
+    expect(markSnapshotStale.mock.calls).toEqual([[[coach.id]]]);
+    markSnapshotStale.mockRestore();
 });

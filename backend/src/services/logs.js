@@ -71,7 +71,7 @@ export const recordLog = async (context, user, input) => {
 /** A log keeps its date while `startedAt` is the same. */
 export const reviseLog = async (context, user, id, input) => {
     const fields = await prepareLog(context, user, input);
-    return withUserTransaction(context.pool, user.id, async database => {
+    const revisedLog = await withUserTransaction(context.pool, user.id, async database => {
         const previousLog = await getOwnRecord(database, user, logTable, id);
         const isSameStart = previousLog.startedAt.getTime() === Date.parse(input.startedAt);
         const log = await logTable.update(database, previousLog, {
@@ -83,13 +83,17 @@ export const reviseLog = async (context, user, id, input) => {
         await refreshGoals(database, context, user);
         return log;
     });
+    notifyParticipants(context, user, user);
+    return revisedLog;
 };
 
-export const removeLog = (context, user, id) =>
-    withUserTransaction(context.pool, user.id, async database => {
+export const removeLog = async (context, user, id) => {
+    await withUserTransaction(context.pool, user.id, async database => {
         const log = await logTable.remove(database, { id, userId: user.id });
         if (log) {
             await recomputeBests(database, log);
             await refreshScheduleAndGoals(database, context, user, log);
         }
     });
+    notifyParticipants(context, user, user);
+};
