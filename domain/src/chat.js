@@ -1,6 +1,6 @@
 import { checkMaxLength, checkRequiredText, collectErrors } from './validation.js';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 
 /** A message with an attachment, which is an image or a workout, needs no text. */
 export const validateMessage = ({ text, hasAttachment }) =>

@@ -1,9 +1,9 @@
 import { checkMaxLength, checkRequiredText, collectErrors } from './validation.js';
 
-export const MAX_COMMUNITY_NAME_LENGTH = 80;
-export const MAX_COMMUNITY_DESCRIPTION_LENGTH = 300;
-export const MAX_POST_LENGTH = 1000;
-export const MAX_POST_COMMENT_LENGTH = 500;
+const MAX_COMMUNITY_NAME_LENGTH = 80;
+const MAX_COMMUNITY_DESCRIPTION_LENGTH = 300;
+const MAX_POST_LENGTH = 1000;
+const MAX_POST_COMMENT_LENGTH = 500;
 
 /** A post or comment is hidden once this many members have reported it. */
 export const HIDING_REPORT_COUNT = 3;
