@@ -6,6 +6,7 @@ import {
 } from '../models/accountDeletion.js';
 import { withTransaction, withUserTransaction } from '../models/database.js';
 import { enqueueJob } from '../models/jobs.js';
+import { deleteUserRateLimits } from '../models/rateLimits.js';
 import { deleteAccountSessions } from '../models/sessions.js';
 
 /** Revokes the user's sessions and hides their content at once; a job removes their records and files. */
@@ -30,6 +31,7 @@ export const purgeUser = async ({ pool, mediaStore }, userId) => {
     }
     await withTransaction(pool, async database => {
         await deleteUser(database, userId);
+        await deleteUserRateLimits(database, userId);
         await deleteUnusedOwnerlessContent(database);
     });
 };
