@@ -122,27 +122,33 @@ test('a declined plan leaves Today and the server', async ({ server, openPhone }
     await expect.poll(() => listItems(client, '/enrollments')).toEqual([]);
 });
 
-test.describe('after a week offline', () => {
-    const openSecondWeek = async (server, openPhone) => {
+test.describe('after days offline', () => {
+    const openPlansAfter = async (server, openPhone, dayCount) => {
         const { phone } = await openRunningPlan(server, openPhone, { weeks: 2 });
         await phone.setAirplaneMode(true);
         await phone.page.evaluate(elapsedMilliseconds => {
             window.fakeServices.clock.now = () => Date.now() + elapsedMilliseconds;
             document.dispatchEvent(new Event('visibilitychange'));
-        }, 7 * MILLISECONDS_PER_DAY);
+        }, dayCount * MILLISECONDS_PER_DAY);
         await phone.openTab('Train');
         return phone;
     };
 
     test('the plan continues with today’s workout', async ({ server, openPhone }) => {
-        const phone = await openSecondWeek(server, openPhone);
+        const phone = await openPlansAfter(server, openPhone, 7);
 
         await expect(phone.getText('Week 2 of 2')).toBeVisible();
         await expect(phone.getText(/^Today at 18:00 · /)).toBeVisible();
     });
 
-    test('the workouts of that week show as missed', async ({ server, openPhone }) => {
-        const phone = await openSecondWeek(server, openPhone);
+    test('a plan whose dates have all passed shows its last week', async ({ server, openPhone }) => {
+        const phone = await openPlansAfter(server, openPhone, 20);
+
+        await expect(phone.getText('Week 2 of 2')).toBeVisible();
+    });
+
+    test('the workouts of the past week show as missed', async ({ server, openPhone }) => {
+        const phone = await openPlansAfter(server, openPhone, 7);
 
         await phone.tap(/Active plan/);
 

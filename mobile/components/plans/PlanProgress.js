@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { getPlanProgress, selectNextWorkoutItem } from '../../src/store/training/planSelectors';
+import { getPlanProgress, selectCurrentWeek } from '../../src/store/training/planSelectors';
 import { spacing } from '../../src/theme';
 import AppText from '../AppText';
 import LinearProgress from '../LinearProgress';
@@ -10,12 +10,8 @@ import Row from '../Row';
 const MAX_SEGMENT_COUNT = 12;
 
 const PlanProgress = ({ plan, enrollment }) => {
-    const nextItem = useSelector(state => selectNextWorkoutItem(state, { enrollmentId: enrollment.id }));
-    const { currentWeek, doneCount, workoutCount, weekFractions } = getPlanProgress(
-        plan,
-        enrollment,
-        nextItem,
-    );
+    const currentWeek = useSelector(state => selectCurrentWeek(state, plan, enrollment));
+    const { doneCount, workoutCount, weekFractions } = getPlanProgress(plan, enrollment);
     const fractions = plan.weeks > MAX_SEGMENT_COUNT ? [doneCount / workoutCount] : weekFractions;
     return (
         <View style={styles.progress}>

@@ -72,16 +72,21 @@ export const selectStatusesByDate = createSelector([selectSchedule, selectLogs],
     return statusesByDate;
 });
 
-/** The week of `nextItem`, or else of the first pending day, and the fraction of each week's workouts that is done. */
-export const getPlanProgress = (plan, { doneDayIndexes, missedDayIndexes, pendingDayIndexes }, nextItem) => {
+/** The week of the first pending workout that is not overdue, or else the plan's last week. */
+export const selectCurrentWeek = (state, plan, { id, pendingDayIndexes }) => {
+    const missedDayIndexes = selectSchedule(state)
+        .filter(item => item.enrollmentId === id && item.status === 'missed')
+        .map(item => item.dayIndex);
+    const openDayIndexes = pendingDayIndexes.filter(dayIndex => !missedDayIndexes.includes(dayIndex));
+    return Math.min(plan.weeks, getWeekNumber(Math.min(...openDayIndexes)));
+};
+
+/** The counts of workouts, and the fraction of each week's workouts that is done. */
+export const getPlanProgress = (plan, { doneDayIndexes, missedDayIndexes, pendingDayIndexes }) => {
     const countInWeek = (dayIndexes, week) =>
         dayIndexes.filter(dayIndex => getWeekNumber(dayIndex) === week).length;
     const planDayIndexes = plan.days.map(getDayIndex);
     return {
-        currentWeek: Math.min(
-            plan.weeks,
-            getWeekNumber(nextItem?.dayIndex ?? Math.min(...pendingDayIndexes)),
-        ),
         doneCount: doneDayIndexes.length,
         workoutCount: doneDayIndexes.length + missedDayIndexes.length + pendingDayIndexes.length,
         weekFractions: Array.from(
