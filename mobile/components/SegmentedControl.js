@@ -48,7 +48,7 @@ const createStyles = ({ colors, isDark }) =>
             flexShrink: 1,
             alignItems: 'center',
             justifyContent: 'center',
-            paddingHorizontal: spacing.sm,
+            paddingHorizontal: spacing.xs,
             borderRadius: radii.input - 2,
         },
         selectedSegment: { backgroundColor: isDark ? colors.background : colors.surface },

@@ -41,7 +41,7 @@ const StackHeader = ({
                 )}
                 {subtitle}
             </View>
-            <Row gap={0} style={[styles.side, styles.trailing]}>
+            <Row gap={0} style={[styles.side, trailing && styles.trailing]}>
                 {trailing}
             </Row>
         </Row>
@@ -52,7 +52,8 @@ const styles = StyleSheet.create({
     header: { minHeight: sizes.control + spacing.xs, paddingHorizontal: spacing.sm },
     side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget + spacing.xl },
     titles: { flexShrink: 1, alignItems: 'center' },
-    trailing: { justifyContent: 'flex-end' },
+    // Wide enough for two icon buttons.
+    trailing: { minWidth: 2 * sizes.touchTarget, justifyContent: 'flex-end' },
 });
 
 export default StackHeader;
