@@ -7,7 +7,7 @@ const openSettings = async (openPhone, user) => {
     return phone;
 };
 
-const getProfile = async user => (await user.get('/me')).body;
+const getCurrentUser = async user => (await user.get('/me')).body;
 
 test('injuries and equipment are saved to the profile', async ({ server, openPhone }) => {
     const client = await server.createClient();
@@ -19,7 +19,7 @@ test('injuries and equipment are saved to the profile', async ({ server, openPho
     await phone.tap('Save');
 
     await expect
-        .poll(() => getProfile(client))
+        .poll(() => getCurrentUser(client))
         .toMatchObject({ equipment: ['kettlebell'], injuries: 'Sore knee' });
 });
 
@@ -43,7 +43,7 @@ test('a client disconnects from their coach', async ({ server, openPhone }) => {
     await phone.tap('Disconnect now');
 
     await expect(phone.getByRole('button', /Connect with a coach/)).toBeVisible();
-    expect((await getProfile(client)).coachId).toBeNull();
+    expect((await getCurrentUser(client)).coachId).toBeNull();
 });
 
 test('a password is changed', async ({ server, openPhone }) => {

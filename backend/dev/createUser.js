@@ -1,6 +1,6 @@
 import { insertAccount } from '../src/models/accounts.js';
 import { insertConnection } from '../src/models/coachConnections.js';
-import { findOrCreateUser, updateUser } from '../src/models/users.js';
+import { findOrCreateUser, updateUserFields } from '../src/models/users.js';
 import { generateConnectCode } from '../src/services/coachInvites.js';
 
 /** Stores an onboarded user directly, for demo data, tests and benchmarks. */
@@ -11,5 +11,5 @@ export const createUser = async (pool, { email, passwordHash, coachId, ...profil
         await insertConnection(pool, { clientId: id, coachId });
     }
     const connectCode = profile.role === 'coach' ? await generateConnectCode(pool) : null;
-    return updateUser(pool, id, { connectCode, ...profile });
+    return updateUserFields(pool, id, { connectCode, ...profile });
 };

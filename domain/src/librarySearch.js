@@ -28,7 +28,7 @@ const matchesEquipment = (requiredEquipment, { equipment, ownedEquipment }) => {
     return !equipment || requiredEquipment.includes(equipment);
 };
 
-/** Prepares the exercises that are not archived for searchExercises, in alphabetical order. */
+/** Prepares the exercises that are not archived for findMatchingExercises, in alphabetical order. */
 export const indexExercises = exercises =>
     exercises
         .filter(exercise => !exercise.isArchived)
@@ -46,7 +46,7 @@ export const indexExercises = exercises =>
  * Returns the exercises that match every word of `query`, those that match by name first.
  * `filters` is `{ query, category, equipment, ownedEquipment }`; null matches everything.
  */
-export const searchExercises = (index, filters) => {
+export const findMatchingExercises = (index, filters) => {
     const words = normalizeText(filters.query).split(/\s+/);
     const hasAllWords = text => words.every(word => text.includes(word));
     const matches = index.filter(

@@ -5,7 +5,7 @@ import {
     listInstructionSteps,
     NO_EQUIPMENT,
     OWNED_EQUIPMENT,
-    searchExercises,
+    findMatchingExercises,
     summarizePlan,
 } from '../src/librarySearch.js';
 
@@ -17,7 +17,7 @@ const buildExercise = (name, fields) => ({
     ...fields,
 });
 
-describe('searchExercises', () => {
+describe('findMatchingExercises', () => {
     const index = indexExercises([
         buildExercise('Push-up', { muscles: ['Chest'] }),
         buildExercise('Goblet squat', { muscles: ['Glutes'], equipment: ['kettlebell'] }),
@@ -47,7 +47,7 @@ describe('searchExercises', () => {
             ['Goblet squat', 'Push-up', 'Walking glute stretch'],
         ],
     ])('%s', (_description, filters, expectedNames) => {
-        expect(searchExercises(index, { query: '', ...filters }).map(({ name }) => name)).toEqual(
+        expect(findMatchingExercises(index, { query: '', ...filters }).map(({ name }) => name)).toEqual(
             expectedNames,
         );
     });

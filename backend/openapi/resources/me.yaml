@@ -1,13 +1,13 @@
 paths:
   /me:
     get:
-      operationId: getProfile
+      operationId: getCurrentUser
       responses:
         200: &user
           description: The caller.
           content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
     patch:
-      operationId: updateProfile
+      operationId: patchProfile
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/ProfileChanges' } } }

@@ -35,7 +35,8 @@ export const rotateSession = (database, presentedTokenHash, tokens, now) =>
             RETURNING id`,
     );
 
-export const deleteSession = (database, id) => queryRow(database, sql`DELETE FROM sessions WHERE id = ${id}`);
+export const deleteSessionById = (database, id) =>
+    queryRow(database, sql`DELETE FROM sessions WHERE id = ${id}`);
 
 /** Returns the ids of the deleted sessions. */
 export const deleteAccountSessions = async (database, accountId, keptSessionId = null) => {

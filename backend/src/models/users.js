@@ -44,7 +44,7 @@ export const findOrCreateUser = async (database, authId) => {
     );
 };
 
-export const updateUser = async (database, id, changes) => {
+export const updateUserFields = async (database, id, changes) => {
     const user = await findUser(database, id);
     const values = Object.fromEntries(UPDATABLE_FIELDS.map(field => [field, changes[field] ?? user[field]]));
     await queryRow(database, sql`UPDATE users SET ${toAssignments(values)} WHERE id = ${id}`);

@@ -9,11 +9,11 @@ import { redeemInviteCode } from '../services/coachInvites.js';
 import { replacePassword } from '../services/passwordChanges.js';
 import { changeProfile, onboardUser } from '../services/profiles.js';
 
-export const getProfile = ({ user }, response) => {
+export const getCurrentUser = ({ user }, response) => {
     response.json(user);
 };
 
-export const updateProfile = async ({ context, user, body }, response) => {
+export const patchProfile = async ({ context, user, body }, response) => {
     response.json(await changeProfile(context, user.id, body));
 };
 

@@ -2,7 +2,7 @@ import { normalizeCode } from '@matside/domain/accounts';
 import { createFieldError } from '../errors.js';
 import { deleteConnection, insertConnection } from '../models/coachConnections.js';
 import { withUserTransaction } from '../models/database.js';
-import { findCoachByConnectCode, findUser, updateUser } from '../models/users.js';
+import { findCoachByConnectCode, findUser, updateUserFields } from '../models/users.js';
 import { generateConnectCode } from './coachInvites.js';
 import { notifyCoachOfConnection } from './notifications.js';
 import { limitFailures } from './rateLimits.js';
@@ -60,5 +60,5 @@ export const endConnection = async ({ pool, realtime }, { clientId, coachId }) =
 
 export const replaceConnectCode = ({ pool }, coachId) =>
     withUserTransaction(pool, coachId, async database =>
-        updateUser(database, coachId, { connectCode: await generateConnectCode(database) }),
+        updateUserFields(database, coachId, { connectCode: await generateConnectCode(database) }),
     );

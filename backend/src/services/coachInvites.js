@@ -3,7 +3,7 @@ import { MILLISECONDS_PER_DAY } from '@matside/domain/dates';
 import { createFieldError } from '../errors.js';
 import { consumeInvite, insertInvite } from '../models/coachInvites.js';
 import { withUserTransaction } from '../models/database.js';
-import { findCoachByConnectCode, findUser, updateUser } from '../models/users.js';
+import { findCoachByConnectCode, findUser, updateUserFields } from '../models/users.js';
 import { limitFailures } from './rateLimits.js';
 import { generateCode, hashSecret } from './secrets.js';
 
@@ -47,7 +47,7 @@ export const redeemInviteCode = (context, userId, inviteCode) =>
                     message: 'That invite code is wrong, used or expired.',
                 });
             }
-            return updateUser(database, userId, {
+            return updateUserFields(database, userId, {
                 role: 'coach',
                 connectCode: await generateConnectCode(database),
             });

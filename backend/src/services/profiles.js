@@ -1,7 +1,7 @@
 import { validateProfile } from '@matside/domain/accounts';
 import { assertValid } from '../errors.js';
 import { withUserTransaction } from '../models/database.js';
-import { findUser, updateUser } from '../models/users.js';
+import { findUser, updateUserFields } from '../models/users.js';
 import { connectToCoach } from './coachConnections.js';
 import { redeemInviteCode } from './coachInvites.js';
 import { rescheduleItems } from './schedule.js';
@@ -12,7 +12,7 @@ export const changeProfile = ({ pool }, userId, changes) => {
     assertValid(validateProfile(changes), changes);
     return withUserTransaction(pool, userId, async database => {
         const previousUser = await findUser(database, userId);
-        const user = await updateUser(database, userId, {
+        const user = await updateUserFields(database, userId, {
             ...changes,
             displayName: changes.displayName?.trim(),
         });

@@ -1,6 +1,11 @@
 import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE } from '@matside/domain/dates';
 import { createUnauthorizedError } from '../errors.js';
-import { deleteSession, findUserByAccessToken, insertSession, rotateSession } from '../models/sessions.js';
+import {
+    deleteSessionById,
+    findUserByAccessToken,
+    insertSession,
+    rotateSession,
+} from '../models/sessions.js';
 import { generateToken, hashSecret } from './secrets.js';
 
 export const ACCESS_TOKEN_LIFETIME_MILLISECONDS = 15 * MILLISECONDS_PER_MINUTE;
@@ -42,6 +47,6 @@ export const authenticateToken = async ({ pool, clock }, accessToken) => {
 };
 
 export const closeSession = async ({ pool, realtime }, sessionId) => {
-    await deleteSession(pool, sessionId);
+    await deleteSessionById(pool, sessionId);
     realtime.disconnectSessions([sessionId]);
 };

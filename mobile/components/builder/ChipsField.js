@@ -1,4 +1,4 @@
-import { capitalize } from '../../src/utils/format';
+import { capitalizeFirst } from '../../src/utils/format';
 import Chip from '../Chip';
 import FieldFrame from '../FieldFrame';
 import Row from '../Row';
@@ -14,7 +14,7 @@ const ChipsField = ({ label, options, value, error, onChange }) => {
                 {options.map(option => (
                     <Chip
                         key={option}
-                        label={capitalize(option)}
+                        label={capitalizeFirst(option)}
                         role={isMultiple ? 'checkbox' : 'radio'}
                         isSelected={isMultiple ? value.includes(option) : value === option}
                         onPress={() => onChange(isMultiple ? toggleOption(option) : option)}

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { getContentTitle } from '../../src/store/builder/selectors';
 import { selectWorkoutById } from '../../src/store/training/selectors';
-import { capitalize, joinDetails } from '../../src/utils/format';
+import { capitalizeFirst, joinDetails } from '../../src/utils/format';
 import { formatPlanSummary, formatWorkoutSummary, getCoverExerciseId } from '../../src/utils/trainingFormat';
 import Card from '../Card';
 import IconButton from '../IconButton';
@@ -14,7 +14,8 @@ import Pill from '../Pill';
 const SUMMARY_FORMATTERS = {
     plans: formatPlanSummary,
     workouts: formatWorkoutSummary,
-    exercises: ({ category, equipment }) => joinDetails(capitalize(category), formatEquipment(equipment)),
+    exercises: ({ category, equipment }) =>
+        joinDetails(capitalizeFirst(category), formatEquipment(equipment)),
 };
 
 const selectCoverExerciseId = (state, kind, record) => {

@@ -2,7 +2,7 @@ import { clamp, formatNumber } from '@matside/domain/numbers';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useThemedStyles } from '../../src/theme';
-import { formatDate } from '../../src/utils/format';
+import { formatCalendarDate } from '../../src/utils/format';
 import AppText from '../AppText';
 import ChartPlot from './ChartPlot';
 import { computeLayout } from './layout';
@@ -79,7 +79,7 @@ const ChartContent = ({ points, goal, unit = '', width, height }) => {
                             {`${formatNumber(selectedPoint.value, 2)} ${unit}`.trim()}
                         </ChartLabel>
                         <ChartLabel color="surface">
-                            {formatDate(selectedPoint.date, 'D MMM YYYY')}
+                            {formatCalendarDate(selectedPoint.date, 'D MMM YYYY')}
                         </ChartLabel>
                     </View>
                 )}

@@ -1,6 +1,6 @@
 import { listAxisTicks } from '@matside/domain/charts';
 import { addDays, countDaysBetween } from '@matside/domain/dates';
-import { formatDate } from '../../src/utils/format';
+import { formatCalendarDate } from '../../src/utils/format';
 
 const PADDING = { top: 12, right: 40, bottom: 28, left: 6 };
 const MIN_DATE_LABEL_WIDTH = 66;
@@ -12,7 +12,7 @@ const listDateLabels = (firstDate, dayCount, plotWidth) => {
     const pattern = dayCount > MAX_DAY_COUNT_WITH_DAYS ? 'MMM YYYY' : 'D MMM';
     return Array.from({ length: count }, (_, index) => {
         const date = addDays(firstDate, Math.round((dayCount * index) / Math.max(count - 1, 1)));
-        return { date, text: formatDate(date, pattern) };
+        return { date, text: formatCalendarDate(date, pattern) };
     });
 };
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../src/theme';
-import { capitalize } from '../../src/utils/format';
+import { capitalizeFirst } from '../../src/utils/format';
 import AppText from '../AppText';
 import Card from '../Card';
 import Divider from '../Divider';
@@ -19,7 +19,11 @@ const ClientAboutCard = ({ client }) => (
     <Card>
         <Fact label="Injuries" text={client.injuries} emptyText="None entered" />
         <Divider />
-        <Fact label="Equipment" text={capitalize(client.equipment.join(', '))} emptyText="None entered" />
+        <Fact
+            label="Equipment"
+            text={capitalizeFirst(client.equipment.join(', '))}
+            emptyText="None entered"
+        />
     </Card>
 );
 

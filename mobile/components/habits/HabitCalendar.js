@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useHabitCheckRange from '../../src/hooks/useHabitCheckRange';
 import { spacing } from '../../src/theme';
-import { formatDate } from '../../src/utils/format';
+import { formatCalendarDate } from '../../src/utils/format';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconButton from '../IconButton';
@@ -54,7 +54,7 @@ const HabitCalendar = ({ habit, today, onCountPress }) => {
                     onPress={() => setFrom(getMonthStart(addDays(from, -1)))}
                 />
                 <AppText role="heading" variant="heading" aria-live="polite" maxFontSizeMultiplier={1.3}>
-                    {formatDate(from, 'MMMM YYYY')}
+                    {formatCalendarDate(from, 'MMMM YYYY')}
                 </AppText>
                 <IconButton
                     icon="chevron-forward"
@@ -73,7 +73,7 @@ const HabitCalendar = ({ habit, today, onCountPress }) => {
                         align="center"
                         style={styles.column}
                     >
-                        {formatDate(date, 'dd')[0]}
+                        {formatCalendarDate(date, 'dd')[0]}
                     </AppText>
                 ))}
             </Row>

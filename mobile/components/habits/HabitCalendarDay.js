@@ -2,7 +2,7 @@ import { isDateInRun } from '@matside/domain/streaks';
 import { StyleSheet, View } from 'react-native';
 import useHabitCheck from '../../src/hooks/useHabitCheck';
 import { radii, sizes, useThemedStyles } from '../../src/theme';
-import { formatDate } from '../../src/utils/format';
+import { formatCalendarDate } from '../../src/utils/format';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 
@@ -12,7 +12,7 @@ const HabitCalendarDay = ({ habit, date, isToday, isDisabled, onCountPress }) =>
     // The runs cover old days whose checks have not been loaded.
     const isMet = check.isMet || habit.recentRuns.some(run => isDateInRun(run, date));
     const isCounted = check.target > 1;
-    const dateLabel = formatDate(date, 'dddd D MMMM');
+    const dateLabel = formatCalendarDate(date, 'dddd D MMMM');
     return (
         <Touchable
             role="checkbox"
@@ -35,7 +35,7 @@ const HabitCalendarDay = ({ habit, date, isToday, isDisabled, onCountPress }) =>
                     color={isMet ? 'onPrimary' : 'onSurface'}
                     maxFontSizeMultiplier={1.2}
                 >
-                    {formatDate(date, 'D')}
+                    {formatCalendarDate(date, 'D')}
                 </AppText>
                 {check.count > 0 && !isMet && (
                     <AppText variant="micro" color="primary" maxFontSizeMultiplier={1} numberOfLines={1}>

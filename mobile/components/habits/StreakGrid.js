@@ -4,7 +4,7 @@ import { findCurrentRun, isDateInRun } from '@matside/domain/streaks';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, useThemedStyles } from '../../src/theme';
-import { formatDate } from '../../src/utils/format';
+import { formatCalendarDate } from '../../src/utils/format';
 import AppText from '../AppText';
 import Row from '../Row';
 
@@ -39,7 +39,7 @@ const StreakGrid = ({ runs, today }) => {
                         maxFontSizeMultiplier={1.2}
                         style={styles.column}
                     >
-                        {formatDate(date, 'dd')[0]}
+                        {formatCalendarDate(date, 'dd')[0]}
                     </AppText>
                 ))}
             </Row>

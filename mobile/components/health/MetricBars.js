@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing, useAppTheme } from '../../src/theme';
-import { formatDate } from '../../src/utils/format';
+import { formatCalendarDate } from '../../src/utils/format';
 import AppText from '../AppText';
 
 const MAX_BAR_HEIGHT = 72;
@@ -23,7 +23,7 @@ const MetricBars = ({ days, metric }) => {
                         key={date}
                         accessible
                         role="img"
-                        aria-label={`${formatDate(date, 'dddd')}: ${hasValue ? metric.formatValue(value) : 'no data'}`}
+                        aria-label={`${formatCalendarDate(date, 'dddd')}: ${hasValue ? metric.formatValue(value) : 'no data'}`}
                         style={styles.column}
                     >
                         <AppText variant="microStrong" color="onSurfaceVariant" maxFontSizeMultiplier={1.1}>
@@ -31,7 +31,7 @@ const MetricBars = ({ days, metric }) => {
                         </AppText>
                         <View style={[styles.bar, barStyle]} />
                         <AppText variant="micro" color="onSurfaceMuted" maxFontSizeMultiplier={1.2}>
-                            {formatDate(date, 'ddd')}
+                            {formatCalendarDate(date, 'ddd')}
                         </AppText>
                     </View>
                 );

@@ -9,7 +9,7 @@ import { selectToday } from '../../src/store/environment';
 import { badges, logs } from '../../src/store/training/collections';
 import { selectLogBadges } from '../../src/store/training/logSelectors';
 import { selectLogs } from '../../src/store/training/selectors';
-import { formatDate, formatDay } from '../../src/utils/format';
+import { formatCalendarDate, formatDay } from '../../src/utils/format';
 import EmptyState from '../EmptyState';
 import FailedWriteList from '../FailedWriteList';
 import ListCard from '../ListCard';
@@ -63,7 +63,9 @@ const HistoryTab = () => {
             <EmptyState
                 icon="calendar-outline"
                 title={
-                    selectedDate ? 'No workout on this day' : `No workouts in ${formatDate(month, 'MMMM')}`
+                    selectedDate
+                        ? 'No workout on this day'
+                        : `No workouts in ${formatCalendarDate(month, 'MMMM')}`
                 }
                 message="Finished workouts show up here. Trained without your phone? You can still log it."
             />

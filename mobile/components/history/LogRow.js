@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { selectLogBadges } from '../../src/store/training/logSelectors';
 import { selectWorkoutById } from '../../src/store/training/selectors';
 import { spacing } from '../../src/theme';
-import { formatCount, formatDate, joinDetails } from '../../src/utils/format';
+import { formatCount, formatCalendarDate, joinDetails } from '../../src/utils/format';
 import { toWholeMinutes } from '../../src/utils/logFormat';
 import { getCoverExerciseId } from '../../src/utils/trainingFormat';
 import IconTile from '../IconTile';
@@ -22,7 +22,7 @@ const LogRow = ({ log }) => {
         <ListRow
             title={log.title}
             subtitle={joinDetails(
-                formatDate(log.date, 'ddd D MMM'),
+                formatCalendarDate(log.date, 'ddd D MMM'),
                 `${toWholeMinutes(log.durationSec)} min`,
                 log.sets.length > 0 && formatCount(log.sets.length, 'set'),
             )}

@@ -2,7 +2,7 @@ import { countDaysBetween, getWeekStart, listDates } from '@matside/domain/dates
 import moment from 'moment';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useThemedStyles } from '../../src/theme';
-import { formatCount, formatDate } from '../../src/utils/format';
+import { formatCount, formatCalendarDate } from '../../src/utils/format';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconButton from '../IconButton';
@@ -30,7 +30,7 @@ const DayCell = ({ date, today, logCount, isSelected, onPress }) => {
     const unselectedColor = logCount > 0 ? 'primary' : 'onSurface';
     return (
         <Touchable
-            aria-label={`${formatDate(date, 'D MMMM')}, ${formatCount(logCount, 'workout')}`}
+            aria-label={`${formatCalendarDate(date, 'D MMMM')}, ${formatCount(logCount, 'workout')}`}
             aria-selected={isSelected}
             disabled={date > today}
             onPress={onPress}
@@ -49,7 +49,7 @@ const DayCell = ({ date, today, logCount, isSelected, onPress }) => {
                     color={isSelected ? 'onPrimary' : unselectedColor}
                     maxFontSizeMultiplier={1.3}
                 >
-                    {formatDate(date, 'D')}
+                    {formatCalendarDate(date, 'D')}
                 </AppText>
                 {logCount > 0 && <View style={[styles.dot, isSelected && styles.selectedDot]} />}
             </View>
@@ -71,7 +71,7 @@ const MonthCalendar = ({ month, today, logs, selectedDate, onSelectDate, onChang
                     onPress={() => onChangeMonth(addMonths(month, -1))}
                 />
                 <AppText role="heading" aria-live="polite" variant="heading" maxFontSizeMultiplier={1.4}>
-                    {formatDate(month, 'MMMM YYYY')}
+                    {formatCalendarDate(month, 'MMMM YYYY')}
                 </AppText>
                 <IconButton
                     icon="chevron-forward"
@@ -90,7 +90,7 @@ const MonthCalendar = ({ month, today, logs, selectedDate, onSelectDate, onChang
                         maxFontSizeMultiplier={1.3}
                         style={styles.weekday}
                     >
-                        {formatDate(date, 'ddd')}
+                        {formatCalendarDate(date, 'ddd')}
                     </AppText>
                 ))}
             </Row>

@@ -1,4 +1,4 @@
-import { searchExercises } from '@matside/domain/librarySearch';
+import { findMatchingExercises } from '@matside/domain/librarySearch';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -30,7 +30,7 @@ const ExerciseBrowser = ({ onSelect, header }) => {
     const [filters, setFilters] = useState(NO_FILTERS);
     const changeFilters = useCallback(changes => setFilters(previous => ({ ...previous, ...changes })), []);
     const exercises = useMemo(
-        () => searchExercises(index, { ...filters, ownedEquipment }),
+        () => findMatchingExercises(index, { ...filters, ownedEquipment }),
         [index, filters, ownedEquipment],
     );
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../src/theme';
-import { capitalize, joinDetails } from '../../src/utils/format';
+import { capitalizeFirst, joinDetails } from '../../src/utils/format';
 import AppText from '../AppText';
 import Card from '../Card';
 import ExerciseThumbnail from './ExerciseThumbnail';
@@ -16,7 +16,7 @@ const ExerciseCard = ({ exercise, onSelect }) => (
                 {exercise.name}
             </AppText>
             <AppText variant="small" color="onSurfaceMuted" numberOfLines={2}>
-                {joinDetails(capitalize(exercise.category), formatEquipment(exercise.equipment))}
+                {joinDetails(capitalizeFirst(exercise.category), formatEquipment(exercise.equipment))}
             </AppText>
         </View>
     </Card>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../src/store/account/selectors';
 import { selectBrowsablePlanSummaries } from '../../src/store/library/selectors';
-import { capitalize, joinDetails } from '../../src/utils/format';
+import { capitalizeFirst, joinDetails } from '../../src/utils/format';
 import EmptyState from '../EmptyState';
 import PlanCard from '../plans/PlanCard';
 import SectionHeader from '../SectionHeader';
@@ -42,7 +42,7 @@ const PlanBrowser = ({ excludedPlanIds = [] }) => {
                 <PlanCard
                     key={plan.id}
                     plan={plan}
-                    pill={{ label: joinDetails(capitalize(plan.level), `${minutes} min`) }}
+                    pill={{ label: joinDetails(capitalizeFirst(plan.level), `${minutes} min`) }}
                     onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
                 />
             ))}

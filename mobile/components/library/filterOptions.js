@@ -1,8 +1,8 @@
 import { EQUIPMENT_TYPES } from '@matside/domain/library';
 import { NO_EQUIPMENT, OWNED_EQUIPMENT } from '@matside/domain/librarySearch';
-import { capitalize } from '../../src/utils/format';
+import { capitalizeFirst } from '../../src/utils/format';
 
-export const toOptions = values => values.map(value => ({ value, label: capitalize(value) }));
+export const toOptions = values => values.map(value => ({ value, label: capitalizeFirst(value) }));
 
 /** "What I have" appears once the user has listed their equipment in Settings. */
 export const listEquipmentOptions = ownedEquipment => [
@@ -15,4 +15,4 @@ export const listEquipmentOptions = ownedEquipment => [
 export const getOptionLabel = (options, value) => options.find(option => option.value === value)?.label;
 
 /** "Kettlebell", "Dumbbells, Chair" or "Bodyweight". */
-export const formatEquipment = equipment => equipment.map(capitalize).join(', ') || 'Bodyweight';
+export const formatEquipment = equipment => equipment.map(capitalizeFirst).join(', ') || 'Bodyweight';

@@ -2,7 +2,7 @@ import { addDays } from '@matside/domain/dates';
 import { sumNutrients } from '@matside/domain/nutrition';
 import { useSelector } from 'react-redux';
 import { selectToday } from '../../src/store/environment';
-import { formatDate, joinDetails } from '../../src/utils/format';
+import { formatCalendarDate, joinDetails } from '../../src/utils/format';
 import { formatKcal } from '../../src/utils/nutritionFormat';
 import AppIcon from '../AppIcon';
 import ListRow from '../ListRow';
@@ -10,7 +10,7 @@ import ListRow from '../ListRow';
 /** Offers `meals`, which have one type and are from the day before `date`. */
 const CopyMealRow = ({ date, meals, onPress }) => {
     const today = useSelector(selectToday);
-    const dayName = date === today ? 'yesterday' : formatDate(addDays(date, -1), 'dddd');
+    const dayName = date === today ? 'yesterday' : formatCalendarDate(addDays(date, -1), 'dddd');
     return (
         <ListRow
             title={`Copy ${dayName}’s ${meals[0].mealType}`}

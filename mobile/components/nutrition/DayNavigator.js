@@ -2,7 +2,7 @@ import { addDays, countDaysBetween } from '@matside/domain/dates';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../src/theme';
-import { formatDate, formatDay } from '../../src/utils/format';
+import { formatCalendarDate, formatDay } from '../../src/utils/format';
 import AppText from '../AppText';
 import DateTimePicker from '../DateTimePicker';
 import IconButton from '../IconButton';
@@ -13,7 +13,7 @@ import Touchable from '../Touchable';
 const DayNavigator = ({ date, today, onChange, style }) => {
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const dayName = formatDay(date, today);
-    const label = countDaysBetween(date, today) <= 1 ? `${dayName}, ${formatDate(date)}` : dayName;
+    const label = countDaysBetween(date, today) <= 1 ? `${dayName}, ${formatCalendarDate(date)}` : dayName;
     return (
         <Row gap={0} style={style}>
             <IconButton

@@ -1,7 +1,7 @@
 import { sumNutrients } from '@matside/domain/nutrition';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../src/theme';
-import { capitalize } from '../../src/utils/format';
+import { capitalizeFirst } from '../../src/utils/format';
 import { formatKcal } from '../../src/utils/nutritionFormat';
 import AppText from '../AppText';
 import ListCard from '../ListCard';
@@ -22,7 +22,7 @@ const MealCard = ({ mealType, meals, action, onMealPress, children }) => {
             <Row style={styles.header}>
                 <Row isWrapping style={styles.titles}>
                     <AppText role="heading" variant="heading">
-                        {capitalize(mealType)}
+                        {capitalizeFirst(mealType)}
                     </AppText>
                     {shownMeals.length > 0 && (
                         <AppText variant="small" color="onSurfaceMuted">

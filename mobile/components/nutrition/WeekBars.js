@@ -1,7 +1,7 @@
 import { formatNumber } from '@matside/domain/numbers';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, TONES, useAppTheme, useThemedStyles } from '../../src/theme';
-import { formatDate } from '../../src/utils/format';
+import { formatCalendarDate } from '../../src/utils/format';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 
@@ -30,7 +30,7 @@ const WeekBars = ({ bars, target, tone, selectedDate, formatAmount, onSelect }) 
                 return (
                     <Touchable
                         key={date}
-                        aria-label={`${formatDate(date, 'dddd D MMMM')}: ${formatAmount(amount)}`}
+                        aria-label={`${formatCalendarDate(date, 'dddd D MMMM')}: ${formatAmount(amount)}`}
                         onPress={() => onSelect(date)}
                         style={styles.column}
                     >
@@ -44,7 +44,7 @@ const WeekBars = ({ bars, target, tone, selectedDate, formatAmount, onSelect }) 
                             />
                         </View>
                         <AppText variant="microStrong" {...labelProps}>
-                            {formatDate(date, 'ddd')}
+                            {formatCalendarDate(date, 'ddd')}
                         </AppText>
                         <AppText variant="micro" {...labelProps}>
                             {amount > 0 ? formatNumber(amount) : '–'}

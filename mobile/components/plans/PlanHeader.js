@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { selectUser } from '../../src/store/account/selectors';
 import { selectExercisesById, selectWorkoutsById } from '../../src/store/training/selectors';
 import { sizes, spacing } from '../../src/theme';
-import { capitalize, formatCount, joinDetails } from '../../src/utils/format';
+import { capitalizeFirst, formatCount, joinDetails } from '../../src/utils/format';
 import { getCoverExerciseId } from '../../src/utils/trainingFormat';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -39,7 +39,7 @@ const PlanHeader = ({ plan, enrollment, assignment, coverHeight }) => {
                 {isFromCoach && <UserAvatar name={coachName} size={24} />}
                 <AppText variant="small" color="onSurfaceVariant" style={styles.details}>
                     {joinDetails(
-                        isFromCoach ? `From coach ${coachName}` : capitalize(plan.level),
+                        isFromCoach ? `From coach ${coachName}` : capitalizeFirst(plan.level),
                         formatCount(plan.weeks, 'week'),
                         formatCount(plan.days.length, 'workout'),
                     )}

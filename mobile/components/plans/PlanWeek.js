@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectSchedule, selectWorkoutById } from '../../src/store/training/selectors';
 import { spacing } from '../../src/theme';
-import { formatDate, formatDateRange } from '../../src/utils/format';
+import { formatCalendarDate, formatDateRange } from '../../src/utils/format';
 import { formatWorkoutSummary, getCoverExerciseId } from '../../src/utils/trainingFormat';
 import AppText from '../AppText';
 import ExerciseThumbnail from '../library/ExerciseThumbnail';
@@ -52,7 +52,7 @@ const PlanDayRow = ({ planDay, startDate, enrollment, onOpenOptions }) => {
                         </AppText>
                         {Boolean(date) && (
                             <AppText variant="micro" color="onSurfaceMuted" align="right">
-                                {formatDate(date, 'ddd D MMM')}
+                                {formatCalendarDate(date, 'ddd D MMM')}
                             </AppText>
                         )}
                     </View>

@@ -5,7 +5,7 @@ import useClockSeconds from '../../src/hooks/useClockSeconds';
 import { selectNextExerciseName, selectWorkoutSession } from '../../src/store/player/selectors';
 import { getPhaseMillisecondsLeft, isRestTimer, listIntervalPhases } from '../../src/store/player/timer';
 import { spacing, typography } from '../../src/theme';
-import { capitalize, formatDuration } from '../../src/utils/format';
+import { capitalizeFirst, formatDuration } from '../../src/utils/format';
 import { getSetNoun } from '../../src/utils/playerFormat';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
@@ -40,7 +40,7 @@ const getTitleParts = (block, phase) => {
     }
     const side = phase.side ? ` · ${SIDE_LABELS[phase.side]}` : '';
     return [
-        `${capitalize(getSetNoun(block.format))} ${phase.setIndex + 1}`,
+        `${capitalizeFirst(getSetNoun(block.format))} ${phase.setIndex + 1}`,
         ` of ${block.sets.length}${side}`,
     ];
 };

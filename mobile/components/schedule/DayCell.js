@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useThemedStyles } from '../../src/theme';
-import { formatDate, joinDetails } from '../../src/utils/format';
+import { formatCalendarDate, joinDetails } from '../../src/utils/format';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
@@ -19,16 +19,16 @@ const DayCell = ({ date, status, isToday, isSelected, onPress }) => {
         <Touchable
             role="tab"
             aria-selected={isSelected}
-            aria-label={joinDetails(formatDate(date, 'dddd D MMMM'), mark?.label)}
+            aria-label={joinDetails(formatCalendarDate(date, 'dddd D MMMM'), mark?.label)}
             onPress={onPress}
             style={styles.cell}
         >
             <View style={[styles.content, isToday && styles.today, isSelected && styles.selected]}>
                 <AppText variant="microStrong" color={getColor('onSurfaceMuted')} maxFontSizeMultiplier={1.3}>
-                    {formatDate(date, 'ddd')}
+                    {formatCalendarDate(date, 'ddd')}
                 </AppText>
                 <AppText variant="heading" color={getColor('onSurface')} maxFontSizeMultiplier={1.3}>
-                    {formatDate(date, 'D')}
+                    {formatCalendarDate(date, 'D')}
                 </AppText>
                 <View style={styles.mark}>
                     {mark && <AppIcon name={mark.icon} size={mark.size} color={getColor(mark.color)} />}

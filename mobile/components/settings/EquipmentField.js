@@ -1,5 +1,5 @@
 import { EQUIPMENT_TYPES } from '@matside/domain/library';
-import { capitalize } from '../../src/utils/format';
+import { capitalizeFirst } from '../../src/utils/format';
 import Chip from '../Chip';
 import FieldFrame from '../FieldFrame';
 import Row from '../Row';
@@ -11,7 +11,7 @@ const EquipmentField = ({ label = 'Equipment you have', value, onChange }) => (
                 <Chip
                     key={type}
                     role="checkbox"
-                    label={capitalize(type)}
+                    label={capitalizeFirst(type)}
                     isSelected={value.includes(type)}
                     onPress={() =>
                         onChange(

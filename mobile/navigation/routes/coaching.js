@@ -1,7 +1,7 @@
 export default {
     client: {
         CheckIns: () => require('../../screens/client/CheckInHistoryScreen').default,
-        CheckInForm: () => require('../../screens/client/CheckInFormScreen').default,
+        CheckInForm: () => require('../../screens/client/WeeklyCheckInScreen').default,
     },
     coach: {
         AssignPlan: () => require('../../screens/coach/AssignPlanScreen').default,

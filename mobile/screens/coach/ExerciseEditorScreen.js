@@ -20,9 +20,9 @@ import { selectMuscleNames } from '../../src/store/builder/selectors';
 import { selectExerciseById } from '../../src/store/training/selectors';
 import { spacing } from '../../src/theme';
 import { toExerciseDraft } from '../../src/utils/builderDrafts';
-import { capitalize } from '../../src/utils/format';
+import { capitalizeFirst } from '../../src/utils/format';
 
-const CATEGORY_OPTIONS = EXERCISE_CATEGORIES.map(value => ({ value, label: capitalize(value) }));
+const CATEGORY_OPTIONS = EXERCISE_CATEGORIES.map(value => ({ value, label: capitalizeFirst(value) }));
 const MEASURE_OPTIONS = [
     { value: false, label: 'Reps' },
     { value: true, label: 'Time' },

@@ -21,7 +21,7 @@ import StackHeader from '../../components/StackHeader';
 import { selectUser } from '../../src/store/account/selectors';
 import { selectExerciseById } from '../../src/store/training/selectors';
 import { sizes, spacing } from '../../src/theme';
-import { capitalize } from '../../src/utils/format';
+import { capitalizeFirst } from '../../src/utils/format';
 
 const MEDIA_HEIGHT_FRACTION = 0.4;
 const MEDIA_PLACEHOLDER_HEIGHT = 160;
@@ -70,7 +70,7 @@ const ExerciseDetailScreen = ({ navigation, route }) => {
                     {exercise.name}
                 </AppText>
                 <Row isWrapping gap={6}>
-                    <Pill label={capitalize(exercise.category)} tone="primary" />
+                    <Pill label={capitalizeFirst(exercise.category)} tone="primary" />
                     <Pill label={formatEquipment(exercise.equipment)} />
                     {exercise.isArchived && <Pill label="Archived" tone="warning" />}
                 </Row>

@@ -36,7 +36,7 @@ const SettingsScreen = ({ navigation }) => {
         <Screen>
             <StackHeader title="Settings" />
             <ScreenScrollView>
-                <FailedWriteList types={['updateProfile']} />
+                <FailedWriteList types={['patchProfile']} />
                 <ListCard>
                     <ListRow
                         title={user.displayName}

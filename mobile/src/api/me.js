@@ -6,7 +6,7 @@ import http from './http';
 export const getSnapshot = async () => (await http.get('/snapshot')).data;
 
 /** @param {Schemas['ProfileChanges']} changes */
-export const updateProfile = async changes => (await http.patch('/me', changes)).data;
+export const patchProfile = async changes => (await http.patch('/me', changes)).data;
 
 /** @param {Schemas['Onboarding']} profile */
 export const completeOnboarding = async profile => (await http.post('/me/onboarding', profile)).data;

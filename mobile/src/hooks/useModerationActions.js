@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { blockMember } from '../api/communities';
 import { deleteContent, reportContent, restoreContent } from '../api/posts';
 import { selectUser } from '../store/account/selectors';
-import { capitalize } from '../utils/format';
+import { capitalizeFirst } from '../utils/format';
 import useCommunityAction from './useCommunityAction';
 
 /**
@@ -71,7 +71,7 @@ const useModerationActions = (content, onGone) => {
                     confirmLabel: removeVerb,
                 },
                 sendRequest: () => deleteContent(content),
-                successMessage: `${capitalize(noun)} ${isOwn ? 'deleted' : 'removed'}`,
+                successMessage: `${capitalizeFirst(noun)} ${isOwn ? 'deleted' : 'removed'}`,
             }),
     };
 

@@ -1,6 +1,6 @@
 import { countDaysBetween } from '@matside/domain/dates';
 import { toLocalDate, toLocalDateTime } from '@matside/domain/timezones';
-import { formatDate, formatDay, formatShortDate } from './format';
+import { formatCalendarDate, formatDay, formatShortDate } from './format';
 
 // Messages of one sender within this time share one timestamp.
 const GROUP_WINDOW_MILLISECONDS = 5 * 60_000;
@@ -12,7 +12,7 @@ export const formatThreadTime = (timestamp, today, timezone) => {
     if (dayCount <= 1) {
         return dayCount === 1 ? 'Yesterday' : time;
     }
-    return dayCount < 7 ? formatDate(date, 'ddd') : formatShortDate(date, today);
+    return dayCount < 7 ? formatCalendarDate(date, 'ddd') : formatShortDate(date, today);
 };
 
 export const formatPreview = (message, userId) => {

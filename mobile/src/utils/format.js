@@ -6,22 +6,22 @@ import moment from 'moment';
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** Formats a `YYYY-MM-DD` date with a moment pattern. */
-export const formatDate = (date, pattern = 'D MMM') => moment.utc(date).format(pattern);
+export const formatCalendarDate = (date, pattern = 'D MMM') => moment.utc(date).format(pattern);
 
 /** "13 Jan", with the year when it is not the current one. */
 export const formatShortDate = (date, today) =>
-    formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'D MMM' : 'D MMM YYYY');
+    formatCalendarDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'D MMM' : 'D MMM YYYY');
 
 /** "Today", "Yesterday", "Tomorrow" or "Wed 13 Jan". */
 export const formatDay = (date, today) =>
     RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ??
-    `${formatDate(date, 'ddd')} ${formatShortDate(date, today)}`;
+    `${formatCalendarDate(date, 'ddd')} ${formatShortDate(date, today)}`;
 
 /** "13–19 Jan" or "28 Jan – 3 Feb". */
 export const formatDateRange = (from, to) =>
     from.slice(0, 7) === to.slice(0, 7)
-        ? `${formatDate(from, 'D')}–${formatDate(to)}`
-        : `${formatDate(from)} – ${formatDate(to)}`;
+        ? `${formatCalendarDate(from, 'D')}–${formatCalendarDate(to)}`
+        : `${formatCalendarDate(from)} – ${formatCalendarDate(to)}`;
 
 export const formatTimeOfDay = (timestamp, timezone) => toLocalDateTime(timestamp, timezone).time;
 
@@ -52,7 +52,7 @@ export const formatDuration = totalSeconds => {
 export const formatCount = (count, singular, plural = `${singular}s`) =>
     `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 
-export const capitalize = text => text.charAt(0).toUpperCase() + text.slice(1);
+export const capitalizeFirst = text => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Joins the parts that are not empty with a middle dot. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');

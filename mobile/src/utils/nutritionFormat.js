@@ -1,8 +1,8 @@
 import { formatNumber } from '@matside/domain/numbers';
 import { MAX_PORTION_LENGTH, MEAL_TYPES } from '@matside/domain/nutrition';
-import { capitalize, joinDetails } from './format';
+import { capitalizeFirst, joinDetails } from './format';
 
-export const MEAL_TYPE_OPTIONS = MEAL_TYPES.map(value => ({ value, label: capitalize(value) }));
+export const MEAL_TYPE_OPTIONS = MEAL_TYPES.map(value => ({ value, label: capitalizeFirst(value) }));
 
 export const formatKcal = kcal => `${formatNumber(kcal)} kcal`;
 

@@ -3,7 +3,7 @@ import { getMeasurementQuantity, MEASUREMENT_TYPES } from '@matside/domain/measu
 import { formatNumber } from '@matside/domain/numbers';
 import { POSES } from '@matside/domain/photos';
 import { formatQuantity, getUnitLabel, toDisplayValue } from '@matside/domain/units';
-import { capitalize } from './format';
+import { capitalizeFirst } from './format';
 
 export const MEASUREMENT_NAMES = {
     weight: 'Weight',
@@ -23,7 +23,7 @@ export const MEASUREMENT_OPTIONS = MEASUREMENT_TYPES.map(type => ({
     label: MEASUREMENT_NAMES[type],
 }));
 
-export const POSE_OPTIONS = POSES.map(pose => ({ value: pose, label: capitalize(pose) }));
+export const POSE_OPTIONS = POSES.map(pose => ({ value: pose, label: capitalizeFirst(pose) }));
 
 export const getMeasurementUnit = (type, units) => getUnitLabel(getMeasurementQuantity(type), units);
 

@@ -58,8 +58,8 @@ export const cases = {
         buildResetCase(EVERYONE, 'owner'),
         { name: 'with the code of another account', ...buildResetCase(NOBODY, 'ownCoach') },
     ],
-    getProfile: buildSelfCase(),
-    updateProfile: buildSelfCase({
+    getCurrentUser: buildSelfCase(),
+    patchProfile: buildSelfCase({
         fixtures: ['plan', 'enrollment'],
         body: ({ owner }) => ({ id: owner.id, displayName: 'Renamed', preferredWorkoutTime: '07:00' }),
     }),

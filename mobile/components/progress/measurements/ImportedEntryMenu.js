@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDate } from '../../../src/utils/format';
+import { formatCalendarDate } from '../../../src/utils/format';
 import { MEASUREMENT_NAMES } from '../../../src/utils/progressFormat';
 import ActionSheet from '../../ActionSheet';
 import useMeasurementDeletion from './useMeasurementDeletion';
@@ -26,7 +26,7 @@ const ImportedEntryMenu = ({ measurement, onClose }) => {
     ];
     return (
         <ActionSheet
-            title={`${MEASUREMENT_NAMES[type]}, ${formatDate(date)}`}
+            title={`${MEASUREMENT_NAMES[type]}, ${formatCalendarDate(date)}`}
             actions={actions}
             onClose={onClose}
         />

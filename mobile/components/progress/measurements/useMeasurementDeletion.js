@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import useConfirmation from '../../../src/hooks/useConfirmation';
 import { selectUnits } from '../../../src/store/account/selectors';
 import { removeMeasurement } from '../../../src/store/progress/actions';
-import { formatDate } from '../../../src/utils/format';
+import { formatCalendarDate } from '../../../src/utils/format';
 import { formatMeasurement } from '../../../src/utils/progressFormat';
 
 /** Returns `deleteMeasurement(measurement)`, which asks first and resolves to whether it was deleted. */
@@ -12,7 +12,7 @@ const useMeasurementDeletion = () => {
     const units = useSelector(selectUnits);
 
     return async measurement => {
-        const entry = `${formatMeasurement(measurement, units)} on ${formatDate(measurement.date)}`;
+        const entry = `${formatMeasurement(measurement, units)} on ${formatCalendarDate(measurement.date)}`;
         const isConfirmed = await askConfirmation({
             title: 'Delete this entry?',
             message: `${entry} will be removed from your chart and goals.`,

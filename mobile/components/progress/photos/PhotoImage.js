@@ -1,12 +1,12 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { useServices } from '../../../src/services/context';
-import { capitalize, formatDate } from '../../../src/utils/format';
+import { capitalizeFirst, formatCalendarDate } from '../../../src/utils/format';
 import RemoteImage from '../../media/RemoteImage';
 
 export const PHOTO_ASPECT_RATIO = 3 / 4;
 
 export const describePhoto = ({ pose, date }) =>
-    `${capitalize(pose)} photo, ${formatDate(date, 'D MMM YYYY')}`;
+    `${capitalizeFirst(pose)} photo, ${formatCalendarDate(date, 'D MMM YYYY')}`;
 
 /** Fills its width. A photo that is not uploaded yet shows its local `file`. */
 const PhotoImage = ({ photo, isThumbnail, style }) => {

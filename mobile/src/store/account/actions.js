@@ -4,7 +4,7 @@ import { receiveRecords } from '../records';
 import { requestSnapshot } from '../sync';
 import { queueWrite } from '../writeActions';
 
-export const changeProfile = changes => queueWrite('updateProfile', changes);
+export const changeProfile = changes => queueWrite('patchProfile', changes);
 
 /** Stores the User that a direct request returned. A new role or coach changes the rest of the snapshot. */
 export const receiveUser = user => async dispatch => {

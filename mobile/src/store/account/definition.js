@@ -1,10 +1,10 @@
-import { updateProfile } from '../../api/me';
+import { patchProfile } from '../../api/me';
 
 export const collections = [];
 
 export const writeTypes = {
-    updateProfile: {
-        send: updateProfile,
+    patchProfile: {
+        send: patchProfile,
         apply: (records, changes) => {
             records.user &&= { ...records.user, ...changes };
         },

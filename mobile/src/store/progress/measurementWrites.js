@@ -1,10 +1,10 @@
 import { ACTIVE_GOAL_FIELDS, isTargetReached } from '@matside/domain/goals';
 import { createMeasurement, deleteMeasurement, updateMeasurement } from '../../api/measurements';
-import { formatDate } from '../../utils/format';
+import { formatCalendarDate } from '../../utils/format';
 import { MEASUREMENT_NAMES } from '../../utils/progressFormat';
 import { goals, measurements } from './collections';
 
-const describeMeasurement = ({ type, date }) => `${MEASUREMENT_NAMES[type]} for ${formatDate(date)}`;
+const describeMeasurement = ({ type, date }) => `${MEASUREMENT_NAMES[type]} for ${formatCalendarDate(date)}`;
 
 const listGoalsAchievedBy = (records, measurementId) =>
     goals

@@ -22,7 +22,7 @@ import { spacing } from '../../src/theme';
 
 const EMPTY_CHECK_IN = { weightKg: null, energy: null, adherence: null, note: '' };
 
-const CheckInFormScreen = ({ route }) => {
+const WeeklyCheckInScreen = ({ route }) => {
     const { failedWriteId } = route.params ?? {};
     const dispatch = useDispatch();
     const showSnackbar = useSnackbar();
@@ -95,4 +95,4 @@ const styles = StyleSheet.create({
     content: { gap: spacing.xl, paddingTop: spacing.sm },
 });
 
-export default CheckInFormScreen;
+export default WeeklyCheckInScreen;
