@@ -7,10 +7,10 @@ import AppText from '../AppText';
 import ChipSelector from '../ChipSelector';
 import IconButton from '../IconButton';
 import LinkButton from '../LinkButton';
+import OptionSheet from '../OptionSheet';
 import Row from '../Row';
 import SearchField from '../SearchField';
 import { getOptionLabel, listEquipmentOptions, toOptions } from './filterOptions';
-import FilterSheet from './FilterSheet';
 
 const CATEGORY_OPTIONS = [{ value: null, label: 'All' }, ...toOptions(EXERCISE_CATEGORIES)];
 
@@ -67,7 +67,7 @@ const ExerciseFilters = ({ filters, ownedEquipment, resultCount, onChange }) => 
                 </Row>
             )}
             {isSheetOpen && (
-                <FilterSheet
+                <OptionSheet
                     title="Equipment"
                     options={equipmentOptions}
                     value={filters.equipment}

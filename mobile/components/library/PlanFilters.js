@@ -1,9 +1,9 @@
 import { PLAN_GOALS, PLAN_LEVELS } from '@matside/domain/library';
 import { useState } from 'react';
 import Chip from '../Chip';
+import OptionSheet from '../OptionSheet';
 import Row from '../Row';
 import { getOptionLabel, listEquipmentOptions, toOptions } from './filterOptions';
-import FilterSheet from './FilterSheet';
 
 const MINUTE_OPTIONS = [20, 25, 30, 45].map(minutes => ({ value: minutes, label: `Up to ${minutes} min` }));
 
@@ -42,7 +42,7 @@ const PlanFilters = ({ filters, ownedEquipment, onChange }) => {
                 })}
             </Row>
             {openFacet && (
-                <FilterSheet
+                <OptionSheet
                     title={openFacet.title}
                     options={openFacet.options}
                     value={filters[openFacet.field]}
