@@ -4,6 +4,7 @@ import { test as baseTest } from '../support/fixtures.js';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 const SETTLE_MILLISECONDS = 700;
+const SERVER_ERROR = { status: 500, headers: { 'access-control-allow-origin': '*' } };
 
 export const test = baseTest.extend({
     /** The demo users by lower-case name, with the API methods of a test user. */
@@ -23,6 +24,32 @@ export const test = baseTest.extend({
         await use(async ({ page }, name) => {
             await page.waitForTimeout(SETTLE_MILLISECONDS);
             await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${testInfo.project.name}/${name}.png` });
+        });
+    },
+
+    /**
+     * `captureRequestStates(user, name, { urlPattern, openScreen })` captures a screen that needs the requests
+     * matching `urlPattern`, on new phones: `<name>-loading` while they are pending, `<name>-error`
+     * after a 500, and `<name>-offline` when the connection is then lost.
+     */
+    captureRequestStates: async ({ openPhone, capture }, use) => {
+        await use(async (user, name, { urlPattern, openScreen }) => {
+            const openWithRoute = async handleRoute => {
+                const phone = await openPhone(user, {
+                    beforeLaunch: page => page.route(urlPattern, handleRoute),
+                });
+                await openScreen(phone);
+                return phone;
+            };
+            const loadingPhone = await openWithRoute(() => {});
+            await capture(loadingPhone, `${name}-loading`);
+            await loadingPhone.page.close();
+
+            const failingPhone = await openWithRoute(route => route.fulfill(SERVER_ERROR));
+            await capture(failingPhone, `${name}-error`);
+            await failingPhone.setAirplaneMode(true);
+            await capture(failingPhone, `${name}-offline`);
+            await failingPhone.page.close();
         });
     },
 });
