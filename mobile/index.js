@@ -1,5 +1,4 @@
 import 'react-native-get-random-values';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppRegistry } from 'react-native';
 import DatePicker from 'react-native-modal-datetime-picker';
 import SkeletonShimmer from 'react-native-skeleton-placeholder';
@@ -13,6 +12,7 @@ import { createCrashReporter } from './src/native/crashReporter';
 import cuePlayer from './src/native/cuePlayer';
 import fileStore from './src/native/fileStore';
 import healthSource from './src/native/healthSource';
+import keyValueStore from './src/native/keyValueStore';
 import mediaPicker from './src/native/mediaPicker';
 import networkMonitor from './src/native/networkMonitor';
 import permissions from './src/native/permissions';
@@ -32,7 +32,7 @@ const services = {
     cuePlayer,
     fileStore,
     healthSource,
-    keyValueStore: AsyncStorage,
+    keyValueStore,
     mediaPicker,
     networkMonitor,
     permissions,

@@ -1,5 +1,7 @@
+import { countDaysBetween } from '@matside/domain/dates';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { createEntityAdapter, current, isDraft } from '@reduxjs/toolkit';
+import { limitCacheLength } from './storage';
 
 /**
  * Defines a normalized collection of the user's own records, stored at `records[name]`.
@@ -30,6 +32,20 @@ export const defineCollection = ({ name, selectId = record => record.id, fetchRa
         remove: (records, id) => adapter.removeOne(records[name], id),
         removeWhere: (records, predicate) =>
             adapter.removeMany(records[name], list(records).filter(predicate).map(selectId)),
+
+        /** Returns the part of the collection's `state` to persist: of a history, the records nearest `today`. */
+        getPersistedState: (state, today) => {
+            if (!fetchRange) {
+                return state;
+            }
+            const nearestFirst = Object.values(state.entities)
+                .map(record => ({ record, dayCount: Math.abs(countDaysBetween(today, record.date)) }))
+                .sort((first, second) => first.dayCount - second.dayCount)
+                .map(({ record }) => record);
+            const keptIds = new Set(limitCacheLength(nearestFirst).map(selectId));
+            const ids = state.ids.filter(id => keptIds.has(id));
+            return { ids, entities: Object.fromEntries(ids.map(id => [id, state.entities[id]])) };
+        },
 
         /** Replaces the records whose `date` is from `from` to `to`. Unchanged ones keep their identity. */
         replaceRange: (records, { items, from, to }) => {

@@ -1,6 +1,7 @@
 // The user's own data as the server last reported it: collections, and plain values such as `user`.
 import { createNextState, createSelector, createSlice, current, isDraft } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { selectToday } from './environment';
 import { applyWrites, collectionsByName } from './features';
 import { selectUserId, sessionClosed, sessionOpened } from './session';
 import { saveEntries } from './storage';
@@ -42,9 +43,13 @@ export const receiveRecords =
     async (dispatch, getState, { services }) => {
         const previousRecords = getState().records;
         dispatch(recordsSlice.actions.recordsReceived({ values, coveredWrites }));
-        const changedEntries = Object.entries(getState().records).filter(
-            ([name, value]) => value !== previousRecords[name],
-        );
+        const today = selectToday(getState());
+        const changedEntries = Object.entries(getState().records)
+            .filter(([name, value]) => value !== previousRecords[name])
+            .map(([name, value]) => [
+                name,
+                collectionsByName[name]?.getPersistedState(value, today) ?? value,
+            ]);
         await saveEntries(
             services.keyValueStore,
             selectUserId(getState()),

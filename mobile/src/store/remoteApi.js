@@ -1,10 +1,9 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { sessionOpened } from './session';
-import { saveEntries } from './storage';
+import { limitCacheLength, saveEntries } from './storage';
 
 const CACHE_LIFETIME_SECONDS = 3600;
 const MAX_PERSISTED_QUERY_COUNT = 30;
-const MAX_PERSISTED_QUERY_LENGTH = 500_000;
 const PERSIST_DEBOUNCE_MILLISECONDS = 1000;
 
 /**
@@ -39,11 +38,6 @@ const listPersistableQueries = queries =>
         .slice(0, MAX_PERSISTED_QUERY_COUNT)
         .map(([key, query]) => [key, { ...query, status: 'fulfilled', error: undefined }]);
 
-const limitLength = entries => {
-    let length = 0;
-    return entries.filter(entry => (length += JSON.stringify(entry).length) <= MAX_PERSISTED_QUERY_LENGTH);
-};
-
 /** Persists the latest results, so that they show after an offline launch. Returns the function that stops. */
 export const persistQueries = (store, keyValueStore) => {
     let knownQueries;
@@ -51,7 +45,7 @@ export const persistQueries = (store, keyValueStore) => {
     const saveQueries = () => {
         const { remote, session } = store.getState();
         if (session.userId) {
-            const latest = Object.fromEntries(limitLength(listPersistableQueries(remote.queries)));
+            const latest = Object.fromEntries(limitCacheLength(listPersistableQueries(remote.queries)));
             saveEntries(keyValueStore, session.userId, 'queries', { latest });
         }
     };

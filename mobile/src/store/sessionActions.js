@@ -13,7 +13,7 @@ import { selectWrites } from './writeQueue';
 /** Records with an unreadable entry are discarded whole, and the next snapshot replaces them. */
 const loadUserData = async (keyValueStore, userId) => {
     const [records, deviceValues, queries, writes] = await Promise.all([
-        loadEntries(keyValueStore, userId, 'records'),
+        loadEntries(keyValueStore, userId, 'records').catch(() => ({ isCorrupt: true })),
         loadEntries(keyValueStore, userId, 'deviceValues'),
         loadEntries(keyValueStore, userId, 'queries'),
         loadWrites(keyValueStore, userId),

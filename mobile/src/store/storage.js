@@ -2,6 +2,9 @@
 
 export const FORMAT_VERSION = 1;
 
+// Characters of JSON. It bounds the time to launch and to persist, however long the app has been in use.
+const MAX_CACHE_LENGTH = 500_000;
+
 const getUserPrefix = userId => `matside/${userId}/`;
 
 const getKey = (userId, section, name) => `${getUserPrefix(userId)}${section}/${name}`;
@@ -39,6 +42,13 @@ export const saveEntries = (keyValueStore, userId, section, valuesByName) =>
             ]),
         ),
     );
+
+/** Returns as many of the first `items` as fit in an entry that only caches the server's data. */
+export const limitCacheLength = items => {
+    let length = 0;
+    const endIndex = items.findIndex(item => (length += JSON.stringify(item).length) > MAX_CACHE_LENGTH);
+    return endIndex === -1 ? items : items.slice(0, endIndex);
+};
 
 export const removeEntries = (keyValueStore, userId, section, names) =>
     keyValueStore.removeMany(names.map(name => getKey(userId, section, name)));
