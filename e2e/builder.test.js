@@ -1,10 +1,10 @@
 import { addDays } from '@matside/domain/dates';
 import { uploadVideo } from '../backend/tests/support/media.js';
+import { listItems } from '../backend/tests/support/responses.js';
 import {
     addExercise,
     addPlan,
-    addWorkout,
-    listItems,
+    addCoachWorkout,
     listSchedule,
     startPlan,
 } from '../backend/tests/support/training.js';
@@ -36,7 +36,7 @@ const openWorkout = async (server, openPhone, names) => {
     const coach = await server.createCoach();
     const exercises = await Promise.all(names.map(name => addExercise(coach, { name })));
     const blocks = exercises.map(({ id }) => ({ exerciseId: id, format: 'sets', sets: 3, reps: 10 }));
-    await addWorkout(coach, { title: 'Legs', blocks });
+    await addCoachWorkout(coach, { title: 'Legs', blocks });
     const phone = await openPhone(coach);
     await openBuilder(phone, 'Workouts');
     await phone.tap(/^Legs/);
@@ -55,8 +55,8 @@ const openWorkout = async (server, openPhone, names) => {
 const arrangePlanInUse = async server => {
     const coach = await server.createCoach();
     const client = await server.createClient({ coach });
-    const plan = await addPlan(coach, { workout: await addWorkout(coach, { title: 'Legs' }) });
-    await addWorkout(coach, { title: 'Arms' });
+    const plan = await addPlan(coach, { workout: await addCoachWorkout(coach, { title: 'Legs' }) });
+    await addCoachWorkout(coach, { title: 'Arms' });
     await startPlan(coach, client, plan, addDays(server.getToday(), 2));
     return { coach, client, plan };
 };
@@ -198,7 +198,7 @@ test('a duplicate of the coach’s own exercise keeps its video', async ({ serve
 test('Assign in the plan editor saves a new plan and assigns it', async ({ server, openPhone }) => {
     const coach = await server.createCoach();
     const client = await server.createClient({ coach });
-    await addWorkout(coach, { title: 'Legs' });
+    await addCoachWorkout(coach, { title: 'Legs' });
     const phone = await openPhone(coach);
     await openBuilder(phone, 'Plans');
     await phone.tap('New plan');

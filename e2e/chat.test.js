@@ -5,10 +5,11 @@ import {
     connectUser,
     createClients,
     createConversation,
-    seedMessages,
+    insertMessageHistory,
     sendText,
 } from '../backend/tests/support/social.js';
-import { addPlan, assignPlan, listItems } from '../backend/tests/support/training.js';
+import { listItems } from '../backend/tests/support/responses.js';
+import { addPlan, assignPlan } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 import { logSets, openPlayer, scheduleWorkout, SQUAT } from './support/player.js';
 import { attachPhoto, getBubbles, openThread, submitMessage } from './support/social.js';
@@ -51,7 +52,7 @@ test('text written offline survives a relaunch and is sent once', async ({ serve
 
 test('a message that arrived while offline appears after reconnecting', async ({ server, openPhone }) => {
     const { coach, client, threadId } = await createConversation(server);
-    await seedMessages(server, threadId, 2);
+    await insertMessageHistory(server, threadId, 2);
     const phone = await openClientThread(openPhone, client);
     await phone.setAirplaneMode(true);
     await sendText(await connectUser(server, coach), threadId, 'Are you there?');
@@ -63,7 +64,7 @@ test('a message that arrived while offline appears after reconnecting', async ({
 
 test('scrolling up loads earlier messages', async ({ server, openPhone }) => {
     const { client, threadId } = await createConversation(server);
-    await seedMessages(server, threadId, 120);
+    await insertMessageHistory(server, threadId, 120);
     const phone = await openClientThread(openPhone, client);
     await expect(getBubbles(phone, 'Message 120')).toBeInViewport();
 
@@ -122,7 +123,7 @@ test('a draft stays after leaving the thread', async ({ server, openPhone }) => 
 
 test('a six-line message and its button stay above the keyboard', async ({ server, openPhone }) => {
     const { client, threadId } = await createConversation(server);
-    await seedMessages(server, threadId, 20);
+    await insertMessageHistory(server, threadId, 20);
     const phone = await openClientThread(openPhone, client, { viewport: { width: 320, height: 568 } });
     const input = phone.getField('Message Theo');
 
@@ -186,7 +187,7 @@ test.describe('a thread that the snapshot leaves out', () => {
 
 test('disconnecting closes the open thread', async ({ server, openPhone }) => {
     const { coach, client, threadId } = await createConversation(server);
-    await seedMessages(server, threadId, 1);
+    await insertMessageHistory(server, threadId, 1);
     const phone = await openClientThread(openPhone, client);
 
     await endConnection(server.context, { clientId: client.id, coachId: coach.id });

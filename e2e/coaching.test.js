@@ -1,13 +1,7 @@
 import { addDays } from '@matside/domain/dates';
 import { addCheckIn, createCoachAndClient } from '../backend/tests/support/coaching.js';
-import {
-    addLog,
-    addPlan,
-    getBody,
-    listItems,
-    listSchedule,
-    startPlan,
-} from '../backend/tests/support/training.js';
+import { getBody, listItems } from '../backend/tests/support/responses.js';
+import { addLog, addPlan, listSchedule, startPlan } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 
 const openClientDetail = async (openPhone, coach) => {

@@ -1,6 +1,6 @@
 import { createImage } from '../backend/tests/support/media.js';
 import { addPost, addPostComment, createGroup } from '../backend/tests/support/social.js';
-import { getBody, listItems } from '../backend/tests/support/training.js';
+import { getBody, listItems } from '../backend/tests/support/responses.js';
 import { expect, test } from './support/fixtures.js';
 import { attachPhoto, openCommunity } from './support/social.js';
 

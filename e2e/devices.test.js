@@ -1,5 +1,5 @@
 import { importHealth } from '../backend/tests/support/health.js';
-import { listItems } from '../backend/tests/support/training.js';
+import { listItems } from '../backend/tests/support/responses.js';
 import { callFake, connectSource, openDevices, openPhoneAt, sendToForeground } from './support/devices.js';
 import { expect, test } from './support/fixtures.js';
 

@@ -1,5 +1,5 @@
 import { addHabit, addMeal, checkHabit, checkHabitDays } from '../backend/tests/support/nutrition.js';
-import { listItems } from '../backend/tests/support/training.js';
+import { listItems } from '../backend/tests/support/responses.js';
 import { expect, test } from './support/fixtures.js';
 import { openNutrition } from './support/nutrition.js';
 import { openClientTab } from './support/progress.js';

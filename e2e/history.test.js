@@ -1,5 +1,6 @@
 import { addDays } from '@matside/domain/dates';
-import { addExercise, addLog, listItems } from '../backend/tests/support/training.js';
+import { listItems } from '../backend/tests/support/responses.js';
+import { addExercise, addLog } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 
 const openHistory = async (openPhone, client) => {

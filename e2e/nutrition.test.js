@@ -1,5 +1,5 @@
 import { addMeal } from '../backend/tests/support/nutrition.js';
-import { getBody, listItems } from '../backend/tests/support/training.js';
+import { getBody, listItems } from '../backend/tests/support/responses.js';
 import { expect, test } from './support/fixtures.js';
 import { enterFood, openFoodForm, openNutrition } from './support/nutrition.js';
 import { enterWeight, openProgressTab } from './support/progress.js';

@@ -1,5 +1,5 @@
 import { addPhoto } from '../backend/tests/support/progress.js';
-import { getBody, listItems } from '../backend/tests/support/training.js';
+import { getBody, listItems } from '../backend/tests/support/responses.js';
 import { expect, test } from './support/fixtures.js';
 import { chooseLibraryPhoto, openClientTab, openProgressTab } from './support/progress.js';
 

@@ -1,7 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { getBuiltInExerciseId } from '../backend/database/starterLibrary/buildLibrary.js';
 import { storeMediaFile } from '../backend/src/services/media.js';
-import { addExercise, listItems } from '../backend/tests/support/training.js';
+import { listItems } from '../backend/tests/support/responses.js';
+import { addExercise } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 import { isFigureMoving } from './support/library.js';
 import { logSets, openPlayer, scheduleWorkout, SQUAT, waitForWorkoutLog } from './support/player.js';

@@ -1,6 +1,6 @@
 import { addDays } from '@matside/domain/dates';
 import { addGoal, addMeasurement } from '../backend/tests/support/progress.js';
-import { getBody, listItems } from '../backend/tests/support/training.js';
+import { getBody, listItems } from '../backend/tests/support/responses.js';
 import { expect, test } from './support/fixtures.js';
 import { enterWeight, openClientTab, openProgressTab } from './support/progress.js';
 

@@ -1,5 +1,6 @@
 import { addHabit } from '../backend/tests/support/nutrition.js';
-import { listItems, listSchedule } from '../backend/tests/support/training.js';
+import { listItems } from '../backend/tests/support/responses.js';
+import { listSchedule } from '../backend/tests/support/training.js';
 import {
     callFake,
     createClientWithPlan,

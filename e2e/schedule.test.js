@@ -1,11 +1,6 @@
 import { addDays, MILLISECONDS_PER_DAY } from '@matside/domain/dates';
-import {
-    addPlan,
-    assignPlan,
-    listItems,
-    listSchedule,
-    startPlan,
-} from '../backend/tests/support/training.js';
+import { listItems } from '../backend/tests/support/responses.js';
+import { addPlan, assignPlan, listSchedule, startPlan } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 
 const openRunningPlan = async (server, openPhone, { weeks = 1 } = {}) => {

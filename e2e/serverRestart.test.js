@@ -1,6 +1,6 @@
 import { createConversation } from '../backend/tests/support/social.js';
-import { listItems } from '../backend/tests/support/training.js';
-import { startProductionServer } from '../benchmarks/support/productionServer.js';
+import { listItems } from '../backend/tests/support/responses.js';
+import { startProductionServer } from '../backend/tests/support/productionServer.js';
 import { expect, test } from './support/fixtures.js';
 import { getBubbles, openThread, submitMessage } from './support/social.js';
 

@@ -1,5 +1,5 @@
 import { uploadVideo } from '../backend/tests/support/media.js';
-import { addExercise, addPlan, addWorkout, startPlan } from '../backend/tests/support/training.js';
+import { addExercise, addPlan, addCoachWorkout, startPlan } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 
 const countCachedFiles = ({ page }) =>
@@ -17,7 +17,7 @@ const openClientPhone = async (server, openPhone) => {
         });
     const swing = await addVideoExercise('Sandbag swing');
     await addVideoExercise('Sandbag snatch');
-    const workout = await addWorkout(coach, {
+    const workout = await addCoachWorkout(coach, {
         blocks: [{ exerciseId: swing.id, format: 'sets', sets: 3, reps: 10 }],
     });
     await startPlan(coach, client, await addPlan(coach, { workout }), server.getToday());

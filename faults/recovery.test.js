@@ -13,7 +13,7 @@ import { generateToken } from '../backend/src/services/secrets.js';
 import { openSession } from '../backend/src/services/sessions.js';
 import { createApiCaller } from '../backend/tests/support/testServer.js';
 import { buildLog } from '../backend/tests/support/training.js';
-import { startProductionServer } from '../benchmarks/support/productionServer.js';
+import { startProductionServer } from '../backend/tests/support/productionServer.js';
 import { findFreePort, startPostgresCluster } from './support/postgresCluster.js';
 
 const WRITER_COUNT = 8;

@@ -4,7 +4,8 @@ import { loadDemoData } from '../dev/demo/index.js';
 import { listUploadedKeys } from '../src/models/accountDeletion.js';
 import { setUpServer } from './support/setUpServer.js';
 import { TEST_PASSWORD } from './support/testServer.js';
-import { addPlan, listItems, listSchedule, startPlan } from './support/training.js';
+import { listItems } from './support/responses.js';
+import { addPlan, listSchedule, startPlan } from './support/training.js';
 
 const server = await setUpServer();
 const demoUsers = await loadDemoData(server.context);

@@ -5,8 +5,15 @@ import { MAX_SNAPSHOT_THREAD_COUNT } from '../src/services/snapshotSections/chat
 import { queueUnreadEmails } from '../src/services/unreadEmails.js';
 import { uploadImage } from './support/media.js';
 import { setUpServer } from './support/setUpServer.js';
-import { connectUser, createClients, createConversation, seedMessages, sendText } from './support/social.js';
-import { addLog, getBody, listItems } from './support/training.js';
+import {
+    connectUser,
+    createClients,
+    createConversation,
+    insertMessageHistory,
+    sendText,
+} from './support/social.js';
+import { getBody, listItems } from './support/responses.js';
+import { addLog } from './support/training.js';
 
 const POLL_OPTIONS = { timeout: 15_000 };
 
@@ -155,7 +162,7 @@ describe('a coach with more threads than the snapshot holds', () => {
         await sendAsClient('Unread, and older than the others');
         for (const otherClient of await createClients(server, coach, MAX_SNAPSHOT_THREAD_COUNT)) {
             const [thread] = await listItems(otherClient, '/threads');
-            await seedMessages(server, thread.id, 1);
+            await insertMessageHistory(server, thread.id, 1);
         }
     });
 
@@ -173,7 +180,7 @@ describe('a coach with more threads than the snapshot holds', () => {
 });
 
 describe('history', () => {
-    beforeEach(() => seedMessages(server, threadId, 5));
+    beforeEach(() => insertMessageHistory(server, threadId, 5));
 
     test.each([
         ['?limit=2', [4, 5], 'before-4'],

@@ -8,7 +8,7 @@ import {
     switchCoach,
 } from './support/coaching.js';
 import { setUpServer } from './support/setUpServer.js';
-import { getBody, listItems } from './support/training.js';
+import { getBody, listItems } from './support/responses.js';
 
 const server = await setUpServer();
 

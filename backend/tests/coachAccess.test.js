@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import {
     addCheckIn,
-    addComment,
+    addLogComment,
     createCoachAndClient,
     replyToCheckIn,
     switchCoach,
 } from './support/coaching.js';
 import { setUpServer } from './support/setUpServer.js';
-import { addExercise, addLog, addPlan, getBody, listItems, startPlan } from './support/training.js';
+import { getBody, listItems } from './support/responses.js';
+import { addExercise, addLog, addPlan, startPlan } from './support/training.js';
 
 const server = await setUpServer();
 
@@ -19,8 +20,8 @@ const createCoachingHistory = async () => {
     const plan = await addPlan(coach);
     const enrollment = await startPlan(coach, client, plan, server.getToday());
     const log = await addLog(client, { sets: [{ exerciseId: exercise.id, reps: 5, weightKg: 60 }] });
-    const comment = await addComment(coach, log);
-    await addComment(client, log, 'Thanks');
+    const comment = await addLogComment(coach, log);
+    await addLogComment(client, log, 'Thanks');
     await replyToCheckIn(coach, await addCheckIn(client, { weightKg: 70 }));
     const checkIn = await addCheckIn(client);
     await getBody(coach.put(`/clients/${client.id}/note`, { text: 'Prefers mornings' }));
@@ -153,7 +154,7 @@ describe('after a change of coach', () => {
     test('the next coach sees only the comments written since', async () => {
         const { nextCoach, client, log } = await createSwitchedHistory();
 
-        await addComment(client, log, 'This is where I started');
+        await addLogComment(client, log, 'This is where I started');
 
         expect(await listItems(nextCoach, `/logs/${log.id}/comments`)).toMatchObject([
             { text: 'This is where I started' },

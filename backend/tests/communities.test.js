@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { endConnection } from '../src/services/coachConnections.js';
 import { setUpServer } from './support/setUpServer.js';
 import { addPost, addPostComment, createGroup } from './support/social.js';
-import { getBody, listItems } from './support/training.js';
+import { getBody, listItems } from './support/responses.js';
 
 const server = await setUpServer();
 

@@ -5,15 +5,8 @@ import { createCoachAndClient } from './support/coaching.js';
 import { addHabit } from './support/nutrition.js';
 import { setUpServer } from './support/setUpServer.js';
 import { addPost, createGroup } from './support/social.js';
-import {
-    addExercise,
-    addLog,
-    addPlan,
-    assignPlan,
-    buildLog,
-    getBody,
-    listItems,
-} from './support/training.js';
+import { getBody, listItems } from './support/responses.js';
+import { addExercise, addLog, addPlan, assignPlan, buildLog } from './support/training.js';
 
 // More than the pool has connections, so that a request which needs two at once would block.
 const DUPLICATE_COUNT = 20;

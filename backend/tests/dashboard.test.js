@@ -7,15 +7,8 @@ import { addCheckIn, createCoachAndClient, getClientSummary, replyToCheckIn } fr
 import { addHabit, addMeal, checkHabit } from './support/nutrition.js';
 import { addGoal, addMeasurement, addPhoto } from './support/progress.js';
 import { setUpServer } from './support/setUpServer.js';
-import {
-    addLog,
-    addPlan,
-    assignPlan,
-    getBody,
-    listItems,
-    listSchedule,
-    startPlan,
-} from './support/training.js';
+import { getBody, listItems } from './support/responses.js';
+import { addLog, addPlan, assignPlan, listSchedule, startPlan } from './support/training.js';
 
 const server = await setUpServer();
 
@@ -50,7 +43,7 @@ describe('compliance', () => {
 });
 
 describe('last activity', () => {
-    const sendMessage = client =>
+    const sendChatText = client =>
         server.pool.query(
             `INSERT INTO messages (thread_id, sequence_number, sender_id, client_id, text, sent_at)
             SELECT id, 1, client_id, 'first', 'Hello', now() FROM threads WHERE client_id = $1`,
@@ -62,7 +55,7 @@ describe('last activity', () => {
         ['meal', client => addMeal(client)],
         ['habitCheck', async client => checkHabit(client, await addHabit(client), server.getToday())],
         ['measurement', client => addMeasurement(client)],
-        ['message', sendMessage],
+        ['message', sendChatText],
         ['checkIn', client => addCheckIn(client)],
     ])('a %s after an older log is the last activity', async (kind, addRecord) => {
         const { coach, client } = await createCoachAndClient(server);

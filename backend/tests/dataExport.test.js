@@ -4,7 +4,8 @@ import { beforeEach, expect, test } from 'vitest';
 import { uploadImage } from './support/media.js';
 import { insertDailyWeights } from './support/progress.js';
 import { setUpServer } from './support/setUpServer.js';
-import { addExercise, addLog, getBody } from './support/training.js';
+import { getBody } from './support/responses.js';
+import { addExercise, addLog } from './support/training.js';
 
 const server = await setUpServer();
 const coach = await server.createCoach();

@@ -3,7 +3,7 @@ import { COMMON_FOODS } from '../database/foods/commonFoods.js';
 import { loadContent } from '../database/loaders/foods.js';
 import { withTransaction } from '../src/models/database.js';
 import { setUpServer } from './support/setUpServer.js';
-import { listItems } from './support/training.js';
+import { listItems } from './support/responses.js';
 
 const server = await setUpServer();
 const client = await server.createClient();

@@ -4,7 +4,8 @@ import { MAX_GOAL_COUNT } from '@matside/domain/goals';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { addGoal, addMeasurement, WEIGHT_GOAL } from './support/progress.js';
 import { setUpServer } from './support/setUpServer.js';
-import { addLog, getBody, listItems } from './support/training.js';
+import { getBody, listItems } from './support/responses.js';
+import { addLog } from './support/training.js';
 
 const server = await setUpServer();
 const coach = await server.createCoach();
@@ -17,7 +18,7 @@ beforeEach(async () => {
     client = await server.createClient({ coach });
 });
 
-const getGoal = async () => (await listItems(client, '/goals'))[0];
+const getLatestGoal = async () => (await listItems(client, '/goals'))[0];
 const postGoal = fields => client.post('/goals', { id: randomUUID(), ...fields });
 const changeGoal = (goal, changes) => getBody(client.put(`/goals/${goal.id}`, changes));
 
@@ -66,21 +67,25 @@ describe('a weight goal from 72 to 66 kg', () => {
         await addMeasurement(client, { value: 68.4, date: '2026-06-09' });
         await addMeasurement(client, { value: 71, date: '2026-06-01' });
 
-        expect(await getGoal()).toMatchObject({ currentValue: 68.4, progressPercent: 60, status: 'active' });
+        expect(await getLatestGoal()).toMatchObject({
+            currentValue: 68.4,
+            progressPercent: 60,
+            status: 'active',
+        });
     });
 
     test('prefers the manual value of a date', async () => {
         await addMeasurement(client, { value: 69 });
         await addMeasurement(client, { value: 71, source: 'device' });
 
-        expect(await getGoal()).toMatchObject({ progressPercent: 50 });
+        expect(await getLatestGoal()).toMatchObject({ progressPercent: 50 });
     });
 
     test('stays achieved after a later, higher weight', async () => {
         await addMeasurement(client, { value: 66, date: '2026-06-08' });
         await addMeasurement(client, { value: 67 });
 
-        expect(await getGoal()).toMatchObject({ status: 'achieved', achievedOn: '2026-06-08' });
+        expect(await getLatestGoal()).toMatchObject({ status: 'achieved', achievedOn: '2026-06-08' });
     });
 
     test('reverts when the entry that achieved it is corrected', async () => {
@@ -88,7 +93,11 @@ describe('a weight goal from 72 to 66 kg', () => {
 
         await client.put(`/measurements/${id}`, { value: 69 });
 
-        expect(await getGoal()).toMatchObject({ status: 'active', achievedOn: null, progressPercent: 50 });
+        expect(await getLatestGoal()).toMatchObject({
+            status: 'active',
+            achievedOn: null,
+            progressPercent: 50,
+        });
     });
 
     test('reverts when the entry that achieved it is deleted', async () => {
@@ -96,7 +105,7 @@ describe('a weight goal from 72 to 66 kg', () => {
 
         await client.delete(`/measurements/${id}`);
 
-        expect(await getGoal()).toMatchObject({ status: 'active', progressPercent: 0 });
+        expect(await getLatestGoal()).toMatchObject({ status: 'active', progressPercent: 0 });
     });
 
     test('is active again when its target moves on', async () => {
@@ -113,7 +122,7 @@ describe('a weight goal from 72 to 66 kg', () => {
 
         await addMeasurement(client, { value: 65 });
 
-        expect(await getGoal()).toMatchObject({ status: 'abandoned' });
+        expect(await getLatestGoal()).toMatchObject({ status: 'abandoned' });
     });
 
     test('can be resumed', async () => {
@@ -133,7 +142,7 @@ describe('a goal of 10,000 steps', () => {
         await syncSteps(8000);
         await syncSteps(8000);
 
-        expect(await getGoal()).toMatchObject({ currentValue: 8000, progressPercent: 80 });
+        expect(await getLatestGoal()).toMatchObject({ currentValue: 8000, progressPercent: 80 });
     });
 
     test('shows the new day once achieved', async () => {
@@ -141,7 +150,7 @@ describe('a goal of 10,000 steps', () => {
 
         server.clock.advance(MILLISECONDS_PER_DAY);
 
-        expect(await getGoal()).toMatchObject({ status: 'achieved', progressPercent: 0 });
+        expect(await getLatestGoal()).toMatchObject({ status: 'achieved', progressPercent: 0 });
     });
 });
 
@@ -157,7 +166,7 @@ describe('a goal of 3 workouts a week', () => {
         await logWorkout(`${WEDNESDAY}T18:01:00Z`, 'device');
 
         expect(await listItems(client, '/logs')).toHaveLength(2);
-        expect(await getGoal()).toMatchObject({ progressPercent: 33 });
+        expect(await getLatestGoal()).toMatchObject({ progressPercent: 33 });
     });
 
     test('stays achieved in the next week', async () => {
@@ -166,7 +175,7 @@ describe('a goal of 3 workouts a week', () => {
 
         await logWorkout('2026-06-17T07:00:00Z');
 
-        expect(await getGoal()).toMatchObject({ status: 'achieved', progressPercent: 33 });
+        expect(await getLatestGoal()).toMatchObject({ status: 'achieved', progressPercent: 33 });
     });
 
     test('reverts when a log that achieved it is deleted', async () => {
@@ -174,7 +183,7 @@ describe('a goal of 3 workouts a week', () => {
 
         await client.delete(`/logs/${log.id}`);
 
-        expect(await getGoal()).toMatchObject({ status: 'active', progressPercent: 67 });
+        expect(await getLatestGoal()).toMatchObject({ status: 'active', progressPercent: 67 });
     });
 });
 

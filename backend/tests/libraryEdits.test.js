@@ -1,14 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { setUpServer } from './support/setUpServer.js';
-import {
-    addExercise,
-    addPlan,
-    addWorkout,
-    getBody,
-    listItems,
-    listSchedule,
-    startPlan,
-} from './support/training.js';
+import { getBody, listItems } from './support/responses.js';
+import { addExercise, addPlan, addCoachWorkout, listSchedule, startPlan } from './support/training.js';
 
 const server = await setUpServer();
 const coach = await server.createCoach();
@@ -20,7 +13,7 @@ const findRecord = async (user, path, id) =>
 
 describe.each([
     ['/exercises', addExercise, 'name'],
-    ['/workouts', addWorkout, 'title'],
+    ['/workouts', addCoachWorkout, 'title'],
     ['/plans', addPlan, 'title'],
 ])('%s', (path, addRecord, titleField) => {
     const renameRecord = (user, record, title = 'Renamed') =>
@@ -74,7 +67,7 @@ describe.each([
 });
 
 test('changed blocks get a new estimate', async () => {
-    const workout = await addWorkout(coach);
+    const workout = await addCoachWorkout(coach);
     const blocks = [{ exerciseId: workout.blocks[0].exerciseId, format: 'emom', rounds: 20 }];
 
     expect(await getBody(coach.put(`/workouts/${workout.id}`, { ...workout, blocks }))).toMatchObject({
@@ -84,7 +77,7 @@ test('changed blocks get a new estimate', async () => {
 
 test('a plan cannot take another coach’s workout', async () => {
     const plan = await addPlan(coach);
-    const days = [{ week: 1, day: 1, workoutId: (await addWorkout(otherCoach)).id }];
+    const days = [{ week: 1, day: 1, workoutId: (await addCoachWorkout(otherCoach)).id }];
 
     expect((await coach.put(`/plans/${plan.id}`, { ...plan, days })).status).toBe(400);
 });

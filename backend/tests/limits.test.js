@@ -4,14 +4,15 @@ import { readFile, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MAX_IMAGE_BYTES, MAX_VIDEO_BYTES } from '@matside/domain/media';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
-import { startProductionServer } from '../../benchmarks/support/productionServer.js';
+import { startProductionServer } from './support/productionServer.js';
 import { SAMPLE_VIDEO_PATH } from '../dev/demo/sampleVideo.js';
 import { signIn } from '../src/services/accounts.js';
 import { createImage, postFile } from './support/media.js';
 import { setUpServer } from './support/setUpServer.js';
 import { connectSocket, createConversation, createGroup, sendText } from './support/social.js';
 import { createApiCaller, TEST_PASSWORD } from './support/testServer.js';
-import { addExercise, buildLog, listItems } from './support/training.js';
+import { listItems } from './support/responses.js';
+import { addExercise, buildLog } from './support/training.js';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -183,9 +184,9 @@ describe('rate limits', () => {
     test('120 messages per user', async () => {
         const { client, threadId } = await createConversation(server);
         const socket = await connectSocket(production.url, await client.getAccessToken());
-        const sendMessage = async () => (await sendText(socket, threadId, 'Hi')).error ?? { status: 200 };
+        const sendChatText = async () => (await sendText(socket, threadId, 'Hi')).error ?? { status: 200 };
 
-        expect(await countStatuses(125, sendMessage)).toEqual({ 200: 120, 429: 5 });
+        expect(await countStatuses(125, sendChatText)).toEqual({ 200: 120, 429: 5 });
         socket.close();
     });
 });

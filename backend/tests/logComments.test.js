@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { addComment, createCoachAndClient } from './support/coaching.js';
+import { addLogComment, createCoachAndClient } from './support/coaching.js';
 import { setUpServer } from './support/setUpServer.js';
-import { addLog, getBody, listItems } from './support/training.js';
+import { getBody, listItems } from './support/responses.js';
+import { addLog } from './support/training.js';
 
 const server = await setUpServer();
 
@@ -15,8 +16,8 @@ const createLoggedWorkout = async () => {
 test('both sides read the comments, oldest first', async () => {
     const { coach, client, log, commentsPath } = await createLoggedWorkout();
 
-    await addComment(client, log, 'Knee felt fine');
-    await addComment(coach, log, 'Add 2 kg');
+    await addLogComment(client, log, 'Knee felt fine');
+    await addLogComment(coach, log, 'Add 2 kg');
 
     for (const reader of [client, coach]) {
         expect(await listItems(reader, commentsPath)).toMatchObject([
@@ -28,7 +29,7 @@ test('both sides read the comments, oldest first', async () => {
 
 test('a replayed comment is stored once', async () => {
     const { coach, log, commentsPath } = await createLoggedWorkout();
-    const { id, text } = await addComment(coach, log);
+    const { id, text } = await addLogComment(coach, log);
 
     await getBody(coach.post(commentsPath, { id, text }));
 
@@ -55,7 +56,7 @@ test('a client without a coach cannot comment', async () => {
 
 test('the author can delete a comment', async () => {
     const { coach, client, log, commentsPath } = await createLoggedWorkout();
-    const { id } = await addComment(coach, log);
+    const { id } = await addLogComment(coach, log);
 
     await getBody(coach.delete(`/log-comments/${id}`));
 
@@ -64,7 +65,7 @@ test('the author can delete a comment', async () => {
 
 test('the other side cannot delete a comment', async () => {
     const { coach, client, log } = await createLoggedWorkout();
-    const { id } = await addComment(client, log);
+    const { id } = await addLogComment(client, log);
 
     expect((await coach.delete(`/log-comments/${id}`)).status).toBe(404);
 });
@@ -72,7 +73,7 @@ test('the other side cannot delete a comment', async () => {
 test('the log list of the coach counts the comments', async () => {
     const { coach, client, log } = await createLoggedWorkout();
 
-    await addComment(client, log);
+    await addLogComment(client, log);
 
     expect(await listItems(coach, `/clients/${client.id}/logs`)).toMatchObject([
         { id: log.id, commentCount: 1 },

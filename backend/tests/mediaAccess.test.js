@@ -7,7 +7,8 @@ import { SAMPLE_VIDEO_PATH } from '../dev/demo/sampleVideo.js';
 import { runJob } from '../src/jobs/removeUnreferencedUploads.js';
 import { uploadImage, uploadVideo } from './support/media.js';
 import { setUpServer } from './support/setUpServer.js';
-import { addExercise, addWorkout, getBody } from './support/training.js';
+import { getBody } from './support/responses.js';
+import { addExercise, addCoachWorkout } from './support/training.js';
 
 const server = await setUpServer();
 const coach = await server.createCoach();
@@ -94,7 +95,7 @@ describe('attaching', () => {
     test('an image as a video is refused', async () => {
         const imageKey = await uploadImage(server, coach);
 
-        await expect(addWorkout(coach, { videoKey: imageKey })).rejects.toThrow('media_unavailable');
+        await expect(addCoachWorkout(coach, { videoKey: imageKey })).rejects.toThrow('media_unavailable');
     });
 
     test('one upload to a second record of its uploader is accepted', async () => {

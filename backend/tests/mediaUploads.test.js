@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createImage, postFile } from './support/media.js';
 import { setUpServer } from './support/setUpServer.js';
-import { getBody } from './support/training.js';
+import { getBody } from './support/responses.js';
 
 const server = await setUpServer();
 const user = await server.createClient();

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { MILLISECONDS_PER_DAY } from '@matside/domain/dates';
 import { describe, expect, test } from 'vitest';
 import { runJob as removeOldNotifications } from '../src/jobs/removeOldNotifications.js';
-import { addCheckIn, addComment, createCoachAndClient, replyToCheckIn } from './support/coaching.js';
+import { addCheckIn, addLogComment, createCoachAndClient, replyToCheckIn } from './support/coaching.js';
 import { setUpServer } from './support/setUpServer.js';
-import { addExercise, addLog, addPlan, assignPlan, getBody, listItems } from './support/training.js';
+import { getBody, listItems } from './support/responses.js';
+import { addExercise, addLog, addPlan, assignPlan } from './support/training.js';
 
 const server = await setUpServer();
 
@@ -53,7 +54,7 @@ describe('a client is notified', () => {
         const { coach, client } = await createCoachAndClient(server);
         const log = await addLog(client);
 
-        await addComment(coach, log, 'Add 2 kg');
+        await addLogComment(coach, log, 'Add 2 kg');
 
         expect(await listNotifications(client)).toMatchObject([
             { kind: 'logComment', subjectId: log.id, excerpt: 'Add 2 kg' },

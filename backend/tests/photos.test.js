@@ -3,7 +3,7 @@ import { connectToCoach, endConnection } from '../src/services/coachConnections.
 import { uploadImage } from './support/media.js';
 import { addPhoto, buildPhoto } from './support/progress.js';
 import { setUpServer } from './support/setUpServer.js';
-import { getBody, listItems } from './support/training.js';
+import { getBody, listItems } from './support/responses.js';
 
 const server = await setUpServer();
 const coach = await server.createCoach();

@@ -1,15 +1,7 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { setUpServer } from './support/setUpServer.js';
-import {
-    addLog,
-    addPlan,
-    addWorkout,
-    assignPlan,
-    getBody,
-    listItems,
-    listSchedule,
-    startPlan,
-} from './support/training.js';
+import { getBody, listItems } from './support/responses.js';
+import { addLog, addPlan, addCoachWorkout, assignPlan, listSchedule, startPlan } from './support/training.js';
 
 const server = await setUpServer();
 
@@ -20,8 +12,8 @@ beforeEach(async () => {
     server.clock.setTime('2026-06-04T12:00:00Z');
     coach = await server.createCoach();
     client = await server.createClient({ coach });
-    legs = await addWorkout(coach, { title: 'Legs' });
-    arms = await addWorkout(coach, { title: 'Arms' });
+    legs = await addCoachWorkout(coach, { title: 'Legs' });
+    arms = await addCoachWorkout(coach, { title: 'Arms' });
     plan = await addPlan(coach, { workout: legs, weeks: 1, dayNumbers: [1, 3, 5, 7] });
     enrollment = await startPlan(coach, client, plan, '2026-06-01');
     const [firstItem] = await listSchedule(client);

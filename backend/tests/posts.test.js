@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { uploadImage } from './support/media.js';
 import { setUpServer } from './support/setUpServer.js';
 import { addPost, addPostComment, connectUser, createGroup } from './support/social.js';
-import { getBody, listItems } from './support/training.js';
+import { getBody, listItems } from './support/responses.js';
 
 const server = await setUpServer();
 

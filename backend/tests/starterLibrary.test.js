@@ -3,7 +3,8 @@ import { loadContent } from '../database/loaders/starterLibrary.js';
 import { getBuiltInExerciseId } from '../database/starterLibrary/buildLibrary.js';
 import { starterLibrary } from '../database/starterLibrary/index.js';
 import { setUpServer } from './support/setUpServer.js';
-import { addExercise, addLog, listItems } from './support/training.js';
+import { listItems } from './support/responses.js';
+import { addExercise, addLog } from './support/training.js';
 
 const server = await setUpServer();
 

@@ -1,5 +1,5 @@
 import { addHabit, checkHabitDays } from '../../backend/tests/support/nutrition.js';
-import { listItems } from '../../backend/tests/support/training.js';
+import { listItems } from '../../backend/tests/support/responses.js';
 import { expect, test } from '../support/fixtures.js';
 
 test('checking a habit on the seventh day shows a streak of 7 and awards one badge', async ({

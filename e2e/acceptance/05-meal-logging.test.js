@@ -1,4 +1,4 @@
-import { listItems } from '../../backend/tests/support/training.js';
+import { listItems } from '../../backend/tests/support/responses.js';
 import { expect, test } from '../support/fixtures.js';
 import { enterFood, openNutrition } from '../support/nutrition.js';
 

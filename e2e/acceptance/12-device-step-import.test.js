@@ -1,5 +1,5 @@
 import { addGoal } from '../../backend/tests/support/progress.js';
-import { listItems } from '../../backend/tests/support/training.js';
+import { listItems } from '../../backend/tests/support/responses.js';
 import { callFake, connectSource, openDevices, openPhoneAt } from '../support/devices.js';
 import { expect, test } from '../support/fixtures.js';
 import { openProgressTab } from '../support/progress.js';

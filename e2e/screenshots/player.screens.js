@@ -1,4 +1,5 @@
-import { addLog, listItems } from '../../backend/tests/support/training.js';
+import { listItems } from '../../backend/tests/support/responses.js';
+import { addLog } from '../../backend/tests/support/training.js';
 import { freezeClock, logSets, scheduleWorkout, SQUAT } from '../support/player.js';
 import { test } from './fixtures.js';
 

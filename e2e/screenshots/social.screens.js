@@ -4,10 +4,11 @@ import {
     connectUser,
     createConversation,
     createGroup,
-    seedMessages,
+    insertMessageHistory,
     sendText,
 } from '../../backend/tests/support/social.js';
-import { addLog, listItems } from '../../backend/tests/support/training.js';
+import { listItems } from '../../backend/tests/support/responses.js';
+import { addLog } from '../../backend/tests/support/training.js';
 import { attachPhoto, getBubbles, openCommunity, openThread, submitMessage } from '../support/social.js';
 import { test } from './fixtures.js';
 
@@ -50,7 +51,7 @@ test('chat of a coach', async ({ demoUsers: { theo }, openPhone, capture }) => {
 
 test('chat states', async ({ server, openPhone, capture }) => {
     const { coach, client, threadId } = await createConversation(server);
-    await seedMessages(server, threadId, 2);
+    await insertMessageHistory(server, threadId, 2);
     const log = await addLog(client, { title: 'Legs & Core', durationSec: 1908 });
     await sendText(await connectUser(server, client), threadId, 'Done!', { logId: log.id });
     const phone = await openPhone(client);

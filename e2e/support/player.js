@@ -1,9 +1,9 @@
+import { listItems } from '../../backend/tests/support/responses.js';
 import {
     addExercise,
     addLog,
     addPlan,
-    addWorkout,
-    listItems,
+    addCoachWorkout,
     startPlan,
 } from '../../backend/tests/support/training.js';
 import { expect } from './fixtures.js';
@@ -25,7 +25,7 @@ export const scheduleWorkout = async (server, blocks, { previousSet, videoKey, c
             ...block,
         });
     }
-    const workout = await addWorkout(author, { blocks: storedBlocks, videoKey });
+    const workout = await addCoachWorkout(author, { blocks: storedBlocks, videoKey });
     await startPlan(author, client, await addPlan(author, { workout }), server.getToday());
     if (previousSet) {
         await addLog(client, {

@@ -10,7 +10,7 @@ paths:
           description: The built-in exercises, the caller's own, and those shared with the caller.
           content: { application/json: { schema: { $ref: '#/components/schemas/ExercisePage' } } }
     post:
-      operationId: addExercise
+      operationId: createLibraryExercise
       x-role: coach
       requestBody:
         required: true
@@ -21,7 +21,7 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Exercise' } } }
   /exercises/{id}:
     put:
-      operationId: updateExercise
+      operationId: updateLibraryExercise
       description: |
         Changes one of the caller's exercises.
         An omitted field keeps its value, and an archived exercise is restored.
@@ -36,7 +36,7 @@ paths:
           description: The exercise.
           content: { application/json: { schema: { $ref: '#/components/schemas/Exercise' } } }
     delete:
-      operationId: archiveExercise
+      operationId: archiveLibraryExercise
       description: Archives the exercise. Whatever refers to it keeps working.
       x-role: coach
       parameters:

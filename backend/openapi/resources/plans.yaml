@@ -10,7 +10,7 @@ paths:
           description: The built-in plans, the caller's own, and those shared with the caller.
           content: { application/json: { schema: { $ref: '#/components/schemas/PlanPage' } } }
     post:
-      operationId: addPlan
+      operationId: createLibraryPlan
       x-role: coach
       requestBody:
         required: true
@@ -21,7 +21,7 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Plan' } } }
   /plans/{id}:
     put:
-      operationId: updatePlan
+      operationId: updateLibraryPlan
       description: |
         Changes one of the caller's plans, and the future pending items of the current clients who follow it.
         An omitted field keeps its value, and an archived plan is restored.
@@ -36,7 +36,7 @@ paths:
           description: The plan.
           content: { application/json: { schema: { $ref: '#/components/schemas/Plan' } } }
     delete:
-      operationId: archivePlan
+      operationId: archiveLibraryPlan
       description: Archives the plan. Whatever refers to it keeps working.
       x-role: coach
       parameters:

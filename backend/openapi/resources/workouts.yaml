@@ -10,7 +10,7 @@ paths:
           description: The built-in workouts, the caller's own, and those shared with the caller.
           content: { application/json: { schema: { $ref: '#/components/schemas/WorkoutPage' } } }
     post:
-      operationId: addWorkout
+      operationId: createLibraryWorkout
       x-role: coach
       requestBody:
         required: true
@@ -21,7 +21,7 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Workout' } } }
   /workouts/{id}:
     put:
-      operationId: updateWorkout
+      operationId: updateLibraryWorkout
       description: |
         Changes one of the caller's workouts. A new title reaches future pending items only.
         An omitted field keeps its value, and an archived workout is restored.
@@ -36,7 +36,7 @@ paths:
           description: The workout.
           content: { application/json: { schema: { $ref: '#/components/schemas/Workout' } } }
     delete:
-      operationId: archiveWorkout
+      operationId: archiveLibraryWorkout
       description: Archives the workout. Whatever refers to it keeps working.
       x-role: coach
       parameters:

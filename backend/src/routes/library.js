@@ -38,18 +38,18 @@ export const listExercises = createListHandler(exerciseTable);
 export const listWorkouts = createListHandler(workoutTable);
 export const listPlans = createListHandler(planTable);
 
-export const addExercise = createAddHandler(EXERCISES);
-export const addWorkout = createAddHandler(WORKOUTS);
-export const addPlan = createAddHandler(PLANS);
+export const createLibraryExercise = createAddHandler(EXERCISES);
+export const createLibraryWorkout = createAddHandler(WORKOUTS);
+export const createLibraryPlan = createAddHandler(PLANS);
 
-export const updateExercise = createUpdateHandler(changeExercise);
-export const updateWorkout = createUpdateHandler(changeWorkout);
-export const updatePlan = createUpdateHandler(changePlan);
+export const updateLibraryExercise = createUpdateHandler(changeExercise);
+export const updateLibraryWorkout = createUpdateHandler(changeWorkout);
+export const updateLibraryPlan = createUpdateHandler(changePlan);
 export const updateEnrollmentPlan = createUpdateHandler(customizePlan);
 
-export const archiveExercise = createArchiveHandler(EXERCISES);
-export const archiveWorkout = createArchiveHandler(WORKOUTS);
-export const archivePlan = createArchiveHandler(PLANS);
+export const archiveLibraryExercise = createArchiveHandler(EXERCISES);
+export const archiveLibraryWorkout = createArchiveHandler(WORKOUTS);
+export const archiveLibraryPlan = createArchiveHandler(PLANS);
 
 export const getPlanUsage = async ({ context, user, params }, response) => {
     response.json({ clientCount: await countPlanClients(context, user, params.id) });

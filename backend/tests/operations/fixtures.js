@@ -8,21 +8,13 @@ import { deliverMessage } from '../../src/services/chat.js';
 import { issueInviteCode } from '../../src/services/coachInvites.js';
 import { hashSecret } from '../../src/services/secrets.js';
 import { openSession } from '../../src/services/sessions.js';
-import { addCheckIn, addComment } from '../support/coaching.js';
+import { addCheckIn, addLogComment } from '../support/coaching.js';
 import { uploadImage, uploadVideo } from '../support/media.js';
 import { addHabit, addMeal, checkHabit } from '../support/nutrition.js';
 import { addGoal, addMeasurement, buildPhoto } from '../support/progress.js';
 import { addPost, addPostComment } from '../support/social.js';
-import {
-    addExercise,
-    addLog,
-    addPlan,
-    addWorkout,
-    assignPlan,
-    getBody,
-    listItems,
-    startPlan,
-} from '../support/training.js';
+import { getBody, listItems } from '../support/responses.js';
+import { addExercise, addLog, addPlan, addCoachWorkout, assignPlan, startPlan } from '../support/training.js';
 
 /** Every text of a scenario's records, so that a leak shows in a response. */
 export const PRIVATE_TEXT = 'Confidential';
@@ -59,10 +51,10 @@ const accountFixtures = {
 
 const trainingFixtures = {
     exercise: ({ ownCoach, videoKey }) => addExercise(ownCoach, { name: PRIVATE_TEXT, videoKey }),
-    workout: ({ ownCoach }) => addWorkout(ownCoach, { title: PRIVATE_TEXT }),
+    workout: ({ ownCoach }) => addCoachWorkout(ownCoach, { title: PRIVATE_TEXT }),
     plan: ({ ownCoach, workout }) => addPlan(ownCoach, { title: PRIVATE_TEXT, workout }),
     otherExercise: ({ otherCoach }) => addExercise(otherCoach),
-    otherWorkout: ({ otherCoach }) => addWorkout(otherCoach),
+    otherWorkout: ({ otherCoach }) => addCoachWorkout(otherCoach),
     otherPlan: ({ otherCoach }) => addPlan(otherCoach),
     assignment: async ({ ownCoach, owner, plan }) =>
         assignPlan(ownCoach, owner, plan ?? (await addPlan(ownCoach, { title: PRIVATE_TEXT }))),
@@ -114,8 +106,8 @@ const coachingFixtures = {
     clientNote: ({ ownCoach, owner }) =>
         getBody(ownCoach.put(`/clients/${owner.id}/note`, { text: PRIVATE_TEXT })),
     checkIn: ({ owner }) => addCheckIn(owner, { note: PRIVATE_TEXT }),
-    coachComment: ({ ownCoach, log }) => addComment(ownCoach, log, PRIVATE_TEXT),
-    ownerComment: ({ owner, log }) => addComment(owner, log, PRIVATE_TEXT),
+    coachComment: ({ ownCoach, log }) => addLogComment(ownCoach, log, PRIVATE_TEXT),
+    ownerComment: ({ owner, log }) => addLogComment(owner, log, PRIVATE_TEXT),
 };
 
 const socialFixtures = {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getBody, listItems } from './training.js';
+import { getBody, listItems } from './responses.js';
 
 /** Returns a new coach and that coach's client. */
 export const createCoachAndClient = async (server, clientProfile) => {
@@ -25,5 +25,5 @@ export const addCheckIn = (client, fields) => getBody(client.post('/check-ins', 
 export const replyToCheckIn = (coach, checkIn, text = 'Great week') =>
     getBody(coach.put(`/check-ins/${checkIn.id}/review`, { text }));
 
-export const addComment = (author, log, text = 'Strong squats') =>
+export const addLogComment = (author, log, text = 'Strong squats') =>
     getBody(author.post(`/logs/${log.id}/comments`, { id: randomUUID(), text }));

@@ -1,4 +1,4 @@
-import { getBody } from './training.js';
+import { getBody } from './responses.js';
 
 export const importHealth = (client, lists) =>
     getBody(client.post('/health-imports', { provider: 'appleHealth', ...lists }));

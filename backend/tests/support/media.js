@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import supertest from 'supertest';
 import { SAMPLE_VIDEO_PATH } from '../../dev/demo/sampleVideo.js';
-import { getBody } from './training.js';
+import { getBody } from './responses.js';
 
 /** Returns a sharp pipeline for a plain image. */
 export const createImage = ({ width = 60, height = 80 } = {}) =>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@matside/domain/dates';
-import { getBody } from './training.js';
+import { getBody } from './responses.js';
 
 export const buildMeal = fields => ({
     id: randomUUID(),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { uploadImage } from './media.js';
-import { getBody } from './training.js';
+import { getBody } from './responses.js';
 
 export const buildMeasurement = fields => ({
     id: randomUUID(),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
-import { getBody, listItems } from './training.js';
+import { getBody, listItems } from './responses.js';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MILLISECONDS = 30_000;
 
@@ -50,7 +50,7 @@ export const sendText = (socket, threadId, text, fields) =>
     socket.request('message:send', { threadId, clientId: randomUUID(), text, ...fields });
 
 /** Stores read messages "Message 1" to "Message <messageCount>" from the coach in an empty thread. */
-export const seedMessages = (server, threadId, messageCount) =>
+export const insertMessageHistory = (server, threadId, messageCount) =>
     server.pool.query(
         `WITH thread AS (UPDATE threads SET last_sequence_number = $2 WHERE id = $1 RETURNING id, coach_id)
          INSERT INTO messages (thread_id, sequence_number, sender_id, client_id, text, sent_at, read_at)

@@ -1,15 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
-/** Resolves to the body of a successful response, and fails the test with the problem otherwise. */
-export const getBody = async responsePromise => {
-    const response = await responsePromise;
-    if (!response.ok) {
-        throw new Error(`Expected 2xx, received ${response.status}: ${response.text}`);
-    }
-    return response.body;
-};
-
-export const listItems = async (user, path) => (await getBody(user.get(path))).items;
+import { getBody, listItems } from './responses.js';
 
 export const addExercise = (coach, fields) =>
     getBody(
@@ -17,7 +7,7 @@ export const addExercise = (coach, fields) =>
     );
 
 /** By default, 3 sets of 10 of a new exercise. */
-export const addWorkout = async (coach, fields = {}) => {
+export const addCoachWorkout = async (coach, fields = {}) => {
     const blocks = fields.blocks ?? [
         { exerciseId: (await addExercise(coach)).id, format: 'sets', sets: 3, reps: 10 },
     ];
@@ -26,7 +16,7 @@ export const addWorkout = async (coach, fields = {}) => {
 
 /** By default, 2 weeks with one workout on days 1, 3 and 5. */
 export const addPlan = async (coach, { workout, weeks = 2, dayNumbers = [1, 3, 5], ...fields } = {}) => {
-    const { id: workoutId } = workout ?? (await addWorkout(coach));
+    const { id: workoutId } = workout ?? (await addCoachWorkout(coach));
     const days = Array.from({ length: weeks }, (_, index) => index + 1).flatMap(week =>
         dayNumbers.map(day => ({ week, day, workoutId })),
     );

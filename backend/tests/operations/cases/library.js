@@ -32,17 +32,17 @@ const buildContentCases = (kind, buildBody, references) => {
     }));
     const body = () => buildBody();
     return {
-        [`add${kind}`]: [
+        [`createLibrary${kind}`]: [
             ...buildCreateCases({ allowed: AUTHORING_COACH, isolated: ['otherCoach'], body }, [fixture]),
             ...referenceCases.map(fields => ({ ...fields, allowed: AUTHORING_COACH })),
         ],
-        [`update${kind}`]: [
+        [`updateLibrary${kind}`]: [
             buildRecordCase(AUTHORING_COACH, [fixture], { body }),
             ...referenceCases.map(({ fixtures, ...fields }) =>
                 buildRecordCase(NOBODY, [...fixtures, `other${kind}`], fields),
             ),
         ],
-        [`archive${kind}`]: buildRecordCase(AUTHORING_COACH, [fixture]),
+        [`archiveLibrary${kind}`]: buildRecordCase(AUTHORING_COACH, [fixture]),
     };
 };
 

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-const START_COMMAND = fileURLToPath(new URL('../../backend/src/commands/start.js', import.meta.url));
+const START_COMMAND = fileURLToPath(new URL('../../src/commands/start.js', import.meta.url));
 
 // As in `npm start`.
 const HEAP_CAP_ARGUMENT = '--max-old-space-size=512';
