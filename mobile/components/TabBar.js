@@ -1,37 +1,31 @@
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing, useThemedStyles } from '../src/theme';
-import AppIcon from './AppIcon';
-import AppText from './AppText';
-import Touchable from './Touchable';
+import { useThemedStyles } from '../src/theme';
+import TabBarItem from './TabBarItem';
 
 const TabBar = ({ state, descriptors, navigation, insets }) => {
     const styles = useThemedStyles(createStyles);
+
+    const openTab = useCallback(
+        (name, routeKey) => {
+            navigation.emit({ type: 'tabPress', target: routeKey });
+            navigation.navigate(name);
+        },
+        [navigation],
+    );
+
     return (
         <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-            {state.routes.map((route, index) => {
-                const isSelected = index === state.index;
-                const { icon } = descriptors[route.key].options;
-                const color = isSelected ? 'primary' : 'onSurfaceMuted';
-                return (
-                    <Touchable
-                        key={route.key}
-                        role="tab"
-                        aria-selected={isSelected}
-                        onPress={() => navigation.navigate(route.name)}
-                        style={styles.tab}
-                    >
-                        <AppIcon name={isSelected ? icon : `${icon}-outline`} color={color} />
-                        <AppText
-                            variant={isSelected ? 'microStrong' : 'micro'}
-                            color={color}
-                            numberOfLines={1}
-                            maxFontSizeMultiplier={1.1}
-                        >
-                            {route.name}
-                        </AppText>
-                    </Touchable>
-                );
-            })}
+            {state.routes.map(({ key, name }, index) => (
+                <TabBarItem
+                    key={key}
+                    routeKey={key}
+                    name={name}
+                    icon={descriptors[key].options.icon}
+                    isSelected={index === state.index}
+                    onPress={openTab}
+                />
+            ))}
         </View>
     );
 };
@@ -43,13 +37,6 @@ const createStyles = ({ colors }) =>
             borderTopWidth: StyleSheet.hairlineWidth,
             borderTopColor: colors.border,
             backgroundColor: colors.surface,
-        },
-        tab: {
-            flex: 1,
-            minHeight: sizes.control + spacing.xs,
-            alignItems: 'center',
-            justifyContent: 'center',
-            gap: 3,
         },
     });
 

@@ -2,15 +2,22 @@ import TabNavigator from './TabNavigator';
 
 const TABS = [
     { name: 'Today', icon: 'today', getComponent: () => require('../screens/client/TodayScreen').default },
-    { name: 'Train', icon: 'barbell', getComponent: () => require('../screens/client/TrainScreen').default },
+    {
+        name: 'Train',
+        icon: 'barbell',
+        isPreloaded: true,
+        getComponent: () => require('../screens/client/TrainScreen').default,
+    },
     {
         name: 'Nutrition',
         icon: 'restaurant',
+        isPreloaded: true,
         getComponent: () => require('../screens/client/NutritionScreen').default,
     },
     {
         name: 'Progress',
         icon: 'stats-chart',
+        isPreloaded: true,
         getComponent: () => require('../screens/client/ProgressScreen').default,
     },
     {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import useSessionChange from '../../src/hooks/useSessionChange';
@@ -85,4 +85,4 @@ const createStyles = ({ colors }) =>
         done: { backgroundColor: colors.successSoft },
     });
 
-export default SetRow;
+export default memo(SetRow);

@@ -4,6 +4,10 @@ import { setUpTests } from 'react-native-reanimated';
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
+// React Native provides these, and its Jest preset does not. A test is never idle.
+global.requestIdleCallback = () => 0;
+global.cancelIdleCallback = () => {};
+
 // Written by libraries, whatever the app does. Any other warning or error fails the test.
 const LIBRARY_MESSAGES = [
     // @react-navigation/stack
