@@ -1,5 +1,5 @@
 import { createImage } from '../backend/tests/support/media.js';
-import { addPost, addPostComment, createGroup } from '../backend/tests/support/social.js';
+import { addPost, addPostComment, createClients, createGroup } from '../backend/tests/support/social.js';
 import { getBody, listItems } from '../backend/tests/support/responses.js';
 import { expect, test } from './support/fixtures.js';
 import { attachPhoto, openCommunity } from './support/social.js';
@@ -142,6 +142,19 @@ test('a group that the coach creates appears on the member’s open app', async 
     await coachPhone.tap('Create group');
 
     await expect(clientPhone.getByRole('radio', 'Step Club')).toBeVisible();
+});
+
+test('a field error that is out of view is scrolled into view', async ({ server, openPhone }) => {
+    const coach = await server.createCoach();
+    await createClients(server, coach, 15);
+    const phone = await openCommunity(openPhone, coach);
+    await phone.tap('Create a group');
+    await phone.page.getByRole('checkbox').last().click();
+    await expect(phone.getField('Name')).not.toBeInViewport();
+
+    await phone.tap('Create group');
+
+    await expect(phone.page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
 
 test('the coach restores a hidden post from the review list', async ({ server, openPhone }) => {

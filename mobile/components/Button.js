@@ -13,6 +13,9 @@ const VARIANTS = {
     text: { color: 'primary' },
 };
 
+// Two buttons still share a row of 320 pt without breaking a word.
+const MAX_FONT_SCALE = 1.5;
+
 /** `isFlexible` shares the width of a row with its siblings. */
 const Button = ({
     label,
@@ -50,6 +53,7 @@ const Button = ({
                 variant={isCompact ? 'bodyStrong' : 'heading'}
                 color={color}
                 align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={styles.label}
             >
                 {label}

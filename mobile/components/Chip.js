@@ -17,7 +17,7 @@ const Chip = ({ label, icon, isSelected = false, role = 'radio', onPress }) => {
             style={[styles.chip, isSelected && styles.selectedChip]}
         >
             {icon && <AppIcon name={icon} size={16} color={color} />}
-            <AppText variant="smallStrong" color={color} numberOfLines={1}>
+            <AppText variant="smallStrong" color={color} numberOfLines={1} style={styles.label}>
                 {label}
             </AppText>
         </Touchable>
@@ -27,6 +27,7 @@ const Chip = ({ label, icon, isSelected = false, role = 'radio', onPress }) => {
 const createStyles = ({ colors }) =>
     StyleSheet.create({
         chip: {
+            maxWidth: '100%',
             minHeight: sizes.chip,
             flexDirection: 'row',
             alignItems: 'center',
@@ -37,6 +38,7 @@ const createStyles = ({ colors }) =>
             borderColor: colors.border,
             backgroundColor: colors.surface,
         },
+        label: { flexShrink: 1 },
         selectedChip: { borderColor: colors.onSurface, backgroundColor: colors.onSurface },
     });
 

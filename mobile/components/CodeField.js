@@ -1,8 +1,9 @@
 import { CODE_LENGTH, normalizeCode } from '@matside/domain/accounts';
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing, useThemedStyles } from '../src/theme';
 import AppText from './AppText';
+import AppTextInput from './AppTextInput';
 import FieldFrame from './FieldFrame';
 import { createInputStyles } from './inputStyles';
 
@@ -31,8 +32,9 @@ const CodeField = ({ label, isOptional, hint, error, value, onChange, ...inputPr
                         </View>
                     ))}
                 </View>
-                <TextInput
+                <AppTextInput
                     aria-label={label}
+                    accessibilityHint={error || hint}
                     value={value}
                     onChangeText={text => onChange(normalizeCode(text).slice(0, CODE_LENGTH))}
                     onFocus={() => setIsFocused(true)}

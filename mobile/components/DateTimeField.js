@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectToday } from '../src/store/environment';
-import { useThemedStyles } from '../src/theme';
+import { spacing, useThemedStyles } from '../src/theme';
 import { formatDay } from '../src/utils/format';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
@@ -28,11 +28,18 @@ const DateTimeField = ({
     const [isOpen, setIsOpen] = useState(false);
     const isDate = mode === 'date';
     const text = (isDate && value ? formatDay(value, today) : value) ?? placeholder;
+
+    const openPicker = () => {
+        Keyboard.dismiss();
+        setIsOpen(true);
+    };
+
     return (
         <FieldFrame label={label} isOptional={isOptional} hint={hint} error={error} style={style}>
             <Touchable
                 aria-label={`${label}: ${text}`}
-                onPress={() => setIsOpen(true)}
+                accessibilityHint={error || hint}
+                onPress={openPicker}
                 style={[inputStyles.box, error && inputStyles.invalidBox]}
             >
                 <AppIcon
@@ -56,7 +63,7 @@ const DateTimeField = ({
 };
 
 const styles = StyleSheet.create({
-    text: { flex: 1 },
+    text: { flex: 1, paddingVertical: spacing.xs },
 });
 
 export default DateTimeField;

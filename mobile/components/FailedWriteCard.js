@@ -5,6 +5,7 @@ import useConfirmation from '../src/hooks/useConfirmation';
 import { writeTypes } from '../src/store/features';
 import { discardWrite, retryWrite } from '../src/store/writeActions';
 import { spacing } from '../src/theme';
+import AppText from './AppText';
 import Button from './Button';
 import Card from './Card';
 import IconTile from './IconTile';
@@ -21,15 +22,13 @@ const FailedWriteCard = ({ write }) => {
     const title = describe(write.payload);
 
     const handleDiscard = async () => {
-        const message = `“${title}” wasn’t saved and can’t be brought back.`;
-        if (
-            await askConfirmation({
-                title: 'Discard this?',
-                message,
-                confirmLabel: 'Discard it',
-                isDestructive: true,
-            })
-        ) {
+        const isConfirmed = await askConfirmation({
+            title: 'Discard this?',
+            message: `“${title}” wasn’t saved and can’t be brought back.`,
+            confirmLabel: 'Discard it',
+            isDestructive: true,
+        });
+        if (isConfirmed) {
             dispatch(discardWrite(write));
         }
     };
@@ -43,11 +42,13 @@ const FailedWriteCard = ({ write }) => {
         <Card isFlush style={styles.card}>
             <ListRow
                 title={title}
-                subtitle={write.error.message}
-                subtitleColor="danger"
+                titleAccessory={<Pill label="Not saved" tone="danger" />}
                 leading={<IconTile icon="alert-circle-outline" tone="danger" />}
-                trailing={<Pill label="Not saved" tone="danger" />}
-            />
+            >
+                <AppText variant="small" color="danger">
+                    {write.error.message}
+                </AppText>
+            </ListRow>
             <Row style={styles.actions}>
                 <Button label="Discard" variant="neutral" isCompact isFlexible onPress={handleDiscard} />
                 <Button

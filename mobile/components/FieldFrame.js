@@ -1,32 +1,44 @@
+import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FieldRevealContext } from '../src/hooks/useFieldReveal';
 import AppText from './AppText';
 
-/** The label above a field, and its error or hint below. */
-const FieldFrame = ({ label, isOptional, hint, error, style, children }) => (
-    <View style={[styles.field, style]}>
-        {Boolean(label) && (
-            <AppText variant="smallStrong" color="onSurfaceVariant">
-                {label}
-                {isOptional && (
-                    <AppText variant="small" color="onSurfaceMuted">
-                        {' (optional)'}
-                    </AppText>
-                )}
-            </AppText>
-        )}
-        {children}
-        {Boolean(error || hint) && (
-            <AppText
-                role={error ? 'alert' : undefined}
-                aria-live="polite"
-                variant="small"
-                color={error ? 'danger' : 'onSurfaceMuted'}
-            >
-                {error || hint}
-            </AppText>
-        )}
-    </View>
-);
+/** The label above a field, and its error or hint below. A new error scrolls the field into view. */
+const FieldFrame = ({ label, isOptional, hint, error, style, children }) => {
+    const revealField = useContext(FieldRevealContext);
+    const fieldRef = useRef(null);
+
+    useEffect(() => {
+        if (error) {
+            revealField?.(fieldRef.current);
+        }
+    }, [error, revealField]);
+
+    return (
+        <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
+            {Boolean(label) && (
+                <AppText variant="smallStrong" color="onSurfaceVariant">
+                    {label}
+                    {isOptional && (
+                        <AppText variant="small" color="onSurfaceMuted">
+                            {' (optional)'}
+                        </AppText>
+                    )}
+                </AppText>
+            )}
+            {children}
+            {Boolean(error || hint) && (
+                <AppText
+                    role={error ? 'alert' : undefined}
+                    variant="small"
+                    color={error ? 'danger' : 'onSurfaceMuted'}
+                >
+                    {error || hint}
+                </AppText>
+            )}
+        </View>
+    );
+};
 
 const styles = StyleSheet.create({
     field: { gap: 6 },

@@ -15,6 +15,7 @@ const LinearProgress = ({
     const percent = clamp(fraction * 100, 0, 100);
     const accessibilityProps = label
         ? {
+              accessible: true,
               role: 'progressbar',
               'aria-label': label,
               'aria-valuemin': 0,

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import useIsLargeText from '../src/hooks/useIsLargeText';
 import { sizes, spacing } from '../src/theme';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
@@ -23,6 +24,7 @@ const ListRow = ({
     children,
     ...containerProps
 }) => {
+    const maxLineCount = useIsLargeText() ? 5 : 2;
     const Container = onPress ? Touchable : View;
     return (
         <View style={styles.row}>
@@ -33,7 +35,7 @@ const ListRow = ({
                         <AppText
                             variant="bodyStrong"
                             color={titleColor}
-                            numberOfLines={2}
+                            numberOfLines={maxLineCount}
                             style={styles.title}
                         >
                             {title}
@@ -41,7 +43,7 @@ const ListRow = ({
                         {titleAccessory}
                     </Row>
                     {Boolean(subtitle) && (
-                        <AppText variant="small" color={subtitleColor} numberOfLines={2}>
+                        <AppText variant="small" color={subtitleColor} numberOfLines={maxLineCount}>
                             {subtitle}
                         </AppText>
                     )}

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing, useAppTheme } from '../src/theme';
 import Notice from './Notice';
 
@@ -6,7 +6,9 @@ import Notice from './Notice';
 const PageLoader = ({ isLoading, errorMessage, onRetry }) => {
     const { colors } = useAppTheme();
     return isLoading ? (
-        <ActivityIndicator aria-label="Loading more" color={colors.primary} style={styles.spinner} />
+        <View accessible aria-label="Loading more" style={styles.spinner}>
+            <ActivityIndicator color={colors.primary} />
+        </View>
     ) : (
         <Notice tone="warning" message={errorMessage} action={{ label: 'Try again', onPress: onRetry }} />
     );

@@ -23,6 +23,7 @@ const SegmentedControl = ({ options, value, onChange, style }) => {
                             variant="smallStrong"
                             color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
                             numberOfLines={1}
+                            adjustsFontSizeToFit
                             maxFontSizeMultiplier={1.3}
                         >
                             {option.label}
@@ -34,24 +35,28 @@ const SegmentedControl = ({ options, value, onChange, style }) => {
     );
 };
 
-const createStyles = ({ colors, isDark }) =>
+const createStyles = ({ colors }) =>
     StyleSheet.create({
         track: {
             minHeight: sizes.touchTarget,
             flexDirection: 'row',
             padding: 3,
             borderRadius: radii.input,
-            backgroundColor: isDark ? colors.surfaceMuted : colors.border,
+            backgroundColor: colors.segmentTrack,
         },
         segment: {
             flexGrow: 1,
             flexShrink: 1,
+            minWidth: sizes.touchTarget,
             alignItems: 'center',
             justifyContent: 'center',
             paddingHorizontal: spacing.xs,
             borderRadius: radii.input - 2,
         },
-        selectedSegment: { backgroundColor: isDark ? colors.background : colors.surface },
+        selectedSegment: {
+            backgroundColor: colors.segmentSelected,
+            boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)',
+        },
     });
 
 export default SegmentedControl;

@@ -1,15 +1,17 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ConfirmationContext } from '../src/hooks/useConfirmation';
-import AppText from './AppText';
-import BottomSheet from './BottomSheet';
-import Button from './Button';
+import { getCoveredViewProps, SheetStackContext } from '../src/hooks/useSheetStack';
+import ConfirmationSheet from './ConfirmationSheet';
 
 /** Hosts every bottom sheet, and the one that useConfirmation opens. */
 const SheetProvider = ({ children }) => {
+    const [sheetIds, setSheetIds] = useState([]);
+    const sheetStack = useMemo(() => ({ sheetIds, setSheetIds }), [sheetIds]);
     const [request, setRequest] = useState(null);
     const askConfirmation = useCallback(
-        options => new Promise(resolve => setRequest({ ...options, resolve })),
+        question => new Promise(resolve => setRequest({ question, resolve })),
         [],
     );
 
@@ -20,30 +22,26 @@ const SheetProvider = ({ children }) => {
 
     return (
         <ConfirmationContext value={askConfirmation}>
-            <BottomSheetModalProvider>
-                {children}
-                {request && (
-                    <BottomSheet
-                        key={request.title}
-                        title={request.title}
-                        onClose={() => answerRequest(false)}
-                    >
-                        <AppText color="onSurfaceVariant">{request.message}</AppText>
-                        <Button
-                            label={request.confirmLabel}
-                            variant={request.isDestructive ? 'danger' : 'primary'}
-                            onPress={() => answerRequest(true)}
+            <SheetStackContext value={sheetStack}>
+                <BottomSheetModalProvider>
+                    <View style={styles.screens} {...getCoveredViewProps(sheetIds.length > 0)}>
+                        {children}
+                    </View>
+                    {request && (
+                        <ConfirmationSheet
+                            key={request.question.title}
+                            {...request.question}
+                            onAnswer={answerRequest}
                         />
-                        <Button
-                            label={request.cancelLabel ?? 'Cancel'}
-                            variant="neutral"
-                            onPress={() => answerRequest(false)}
-                        />
-                    </BottomSheet>
-                )}
-            </BottomSheetModalProvider>
+                    )}
+                </BottomSheetModalProvider>
+            </SheetStackContext>
         </ConfirmationContext>
     );
 };
+
+const styles = StyleSheet.create({
+    screens: { flex: 1 },
+});
 
 export default SheetProvider;

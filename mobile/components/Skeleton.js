@@ -1,19 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../src/services/context';
-import { radii, spacing, useAppTheme, useThemedStyles } from '../src/theme';
+import { radii, spacing, useThemedStyles } from '../src/theme';
 import Card from './Card';
+import Shimmer from './Shimmer';
 
-/** Placeholder cards while data loads. The shimmer library reads plain Views only, so they are inline. */
+/** Placeholder cards while data loads. */
 const Skeleton = ({ hasHero, rowCount = 3 }) => {
-    const { SkeletonShimmer } = useServices();
-    const { colors } = useAppTheme();
     const styles = useThemedStyles(createStyles);
-    const shimmerColors = { backgroundColor: colors.border, highlightColor: colors.surfaceMuted };
     return (
         <View accessible role="progressbar" aria-label="Loading" style={styles.column}>
             {hasHero && (
                 <Card>
-                    <SkeletonShimmer {...shimmerColors}>
+                    <Shimmer>
                         <View style={styles.heroRow}>
                             <View style={styles.lines}>
                                 <View style={[styles.line, styles.shortLine]} />
@@ -23,11 +20,11 @@ const Skeleton = ({ hasHero, rowCount = 3 }) => {
                             </View>
                             <View style={styles.picture} />
                         </View>
-                    </SkeletonShimmer>
+                    </Shimmer>
                 </Card>
             )}
             <Card>
-                <SkeletonShimmer {...shimmerColors}>
+                <Shimmer>
                     <View style={styles.column}>
                         {Array.from({ length: rowCount }, (_, index) => (
                             <View key={index} style={styles.row}>
@@ -39,7 +36,7 @@ const Skeleton = ({ hasHero, rowCount = 3 }) => {
                             </View>
                         ))}
                     </View>
-                </SkeletonShimmer>
+                </Shimmer>
             </Card>
         </View>
     );

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import useIsLargeText from '../src/hooks/useIsLargeText';
 import { spacing, useThemedStyles } from '../src/theme';
 import AppText from './AppText';
 import Card from './Card';
 
-/** A card of figures side by side. A stat is `{ value, unit, label, color }`. */
+/** A card of figures side by side, or one per line with large text. A stat is `{ value, unit, label, color }`. */
 const StatRow = ({ stats, style }) => {
-    const styles = useThemedStyles(createStyles);
+    const styles = useThemedStyles(useIsLargeText() ? createStackedStyles : createColumnStyles);
     return (
         <Card isFlush style={[styles.card, style]}>
             {stats.map(({ value, unit, label, color }, index) => (
@@ -25,11 +26,25 @@ const StatRow = ({ stats, style }) => {
     );
 };
 
-const createStyles = ({ colors }) =>
+const createColumnStyles = ({ colors }) =>
     StyleSheet.create({
         card: { flexDirection: 'row', paddingVertical: spacing.md },
         stat: { flex: 1, paddingHorizontal: spacing.xs },
         dividedStat: { borderLeftWidth: StyleSheet.hairlineWidth, borderLeftColor: colors.border },
+    });
+
+const createStackedStyles = ({ colors }) =>
+    StyleSheet.create({
+        card: { paddingHorizontal: spacing.lg },
+        stat: {
+            flexDirection: 'row-reverse',
+            flexWrap: 'wrap',
+            alignItems: 'center',
+            justifyContent: 'space-between',
+            columnGap: spacing.md,
+            paddingVertical: spacing.sm,
+        },
+        dividedStat: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
     });
 
 export default StatRow;

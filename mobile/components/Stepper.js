@@ -20,7 +20,7 @@ const Stepper = ({ label, value, onChange, range, step = 1, formatValue = String
                     disabled={value <= range.min}
                     onPress={() => changeBy(-step)}
                 />
-                <AppText variant="numeral" aria-live="polite">
+                <AppText variant="numeral" align="center" aria-live="polite" style={styles.value}>
                     {formatValue(value)}
                 </AppText>
                 <IconButton
@@ -38,6 +38,7 @@ const Stepper = ({ label, value, onChange, range, step = 1, formatValue = String
 const createStyles = ({ colors }) =>
     StyleSheet.create({
         stepper: { borderRadius: radii.input, backgroundColor: colors.surfaceMuted },
+        value: { flexShrink: 1 },
     });
 
 export default Stepper;

@@ -1,10 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { spacing, useAppTheme, useThemedStyles } from '../src/theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing, useThemedStyles } from '../src/theme';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
+import AppTextInput from './AppTextInput';
 import FieldFrame from './FieldFrame';
 import { createInputStyles } from './inputStyles';
+
+// On iOS these keypads have no Return key, and get a toolbar button only with an `enterKeyHint`.
+const KEYPAD_INPUT_MODES = ['numeric', 'decimal'];
 
 /** Other props, such as `ref` and `inputMode`, go to the TextInput. `nextRef` makes Return focus that field. */
 const TextField = ({
@@ -17,18 +21,23 @@ const TextField = ({
     trailing,
     nextRef,
     onChange,
+    onFocus,
     onBlur,
     style,
     boxStyle,
     ...inputProps
 }) => {
-    const { colors } = useAppTheme();
     const inputStyles = useThemedStyles(createInputStyles);
     const [isFocused, setIsFocused] = useState(false);
     const nextFieldProps = nextRef && {
         enterKeyHint: 'next',
         submitBehavior: 'submit',
         onSubmitEditing: () => nextRef.current.focus(),
+    };
+
+    const handleFocus = () => {
+        setIsFocused(true);
+        onFocus?.();
     };
 
     const handleBlur = () => {
@@ -47,13 +56,12 @@ const TextField = ({
                 ]}
             >
                 {icon && <AppIcon name={icon} size={20} color="onSurfaceMuted" />}
-                <TextInput
+                <AppTextInput
                     aria-label={label}
-                    placeholderTextColor={colors.onSurfaceMuted}
-                    selectionColor={colors.primary}
-                    maxFontSizeMultiplier={2}
+                    accessibilityHint={error || hint || suffix}
+                    enterKeyHint={KEYPAD_INPUT_MODES.includes(inputProps.inputMode) ? 'done' : undefined}
                     onChangeText={onChange}
-                    onFocus={() => setIsFocused(true)}
+                    onFocus={handleFocus}
                     onBlur={handleBlur}
                     style={[inputStyles.input, inputProps.multiline && styles.multilineInput]}
                     {...nextFieldProps}

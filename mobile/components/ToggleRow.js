@@ -1,25 +1,37 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { useAppTheme } from '../src/theme';
 import ListRow from './ListRow';
 
-const ToggleRow = ({ title, value, onChange, ...rowProps }) => {
+/** The whole row is the switch, for touches and for screen readers; the native Switch shows its state. */
+const ToggleRow = ({ title, subtitle, value, onChange, ...rowProps }) => {
     const { colors } = useAppTheme();
     return (
         <ListRow
+            role="switch"
+            aria-label={title}
+            aria-checked={value}
+            accessibilityHint={subtitle}
             title={title}
-            action={
-                <Switch
-                    aria-label={title}
-                    value={value}
-                    onValueChange={onChange}
-                    thumbColor={colors.onHero}
-                    activeThumbColor={colors.onHero}
-                    trackColor={{ false: colors.borderStrong, true: colors.heroStart }}
-                />
+            subtitle={subtitle}
+            hasChevron={false}
+            onPress={() => onChange(!value)}
+            trailing={
+                <View aria-hidden style={styles.indicator}>
+                    <Switch
+                        value={value}
+                        thumbColor={colors.onHero}
+                        trackColor={{ false: colors.borderStrong, true: colors.switchTrack }}
+                        ios_backgroundColor={colors.borderStrong}
+                    />
+                </View>
             }
             {...rowProps}
         />
     );
 };
+
+const styles = StyleSheet.create({
+    indicator: { pointerEvents: 'none' },
+});
 
 export default ToggleRow;

@@ -23,7 +23,14 @@ const TopBar = ({ title }) => {
             >
                 <UserAvatar name={displayName} size={36} tone="primary" hasOutline />
             </Touchable>
-            <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+            <AppText
+                role="heading"
+                variant="title"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.25}
+                style={styles.title}
+            >
                 {title}
             </AppText>
             <MessagesButton />

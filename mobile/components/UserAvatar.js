@@ -21,7 +21,7 @@ const UserAvatar = ({ name, size = 40, tone = chooseTone(name ?? ''), hasOutline
     return (
         <View aria-hidden style={[styles.circle, hasOutline && styles.outline, circleStyle]}>
             <AppText variant="heading" color={color} allowFontScaling={false} style={initialStyle}>
-                {[...(name ?? '?')][0].toUpperCase()}
+                {[...(name || '?')][0].toUpperCase()}
             </AppText>
         </View>
     );

@@ -1,22 +1,20 @@
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../../src/services/context';
-import { radii, spacing, useAppTheme, useThemedStyles } from '../../src/theme';
+import { radii, spacing, useThemedStyles } from '../../src/theme';
+import Shimmer from '../Shimmer';
 
 /** Placeholder bubbles while the first page of a thread loads. */
 const ThreadSkeleton = () => {
-    const { SkeletonShimmer } = useServices();
-    const { colors } = useAppTheme();
     const styles = useThemedStyles(createStyles);
     return (
         <View accessible role="progressbar" aria-label="Loading" style={styles.frame}>
-            <SkeletonShimmer backgroundColor={colors.border} highlightColor={colors.surfaceMuted}>
+            <Shimmer>
                 <View style={styles.column}>
                     <View style={[styles.bubble, styles.longBubble]} />
                     <View style={[styles.bubble, styles.ownBubble]} />
                     <View style={styles.bubble} />
                     <View style={[styles.bubble, styles.longBubble, styles.ownBubble]} />
                 </View>
-            </SkeletonShimmer>
+            </Shimmer>
         </View>
     );
 };

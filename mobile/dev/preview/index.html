@@ -35,6 +35,10 @@
             textarea {
                 field-sizing: content;
             }
+            /* A switch's thumb keeps its thumbColor when on, as on a phone. */
+            div:has(+ input[role='switch']) {
+                background-color: #fff !important;
+            }
             * {
                 scrollbar-width: none;
             }

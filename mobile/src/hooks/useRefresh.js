@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { synchronize } from '../store/sync';
 
-/** Returns the `refreshing` and `onRefresh` props of a list. A pull syncs, and also runs `loadMore`. */
-const useRefresh = loadMore => {
+/** Returns the `refreshing` and `onRefresh` props of a RefreshControl. A pull syncs, and also runs `refetch`. */
+const useRefresh = refetch => {
     const dispatch = useDispatch();
     const [refreshing, setRefreshing] = useState(false);
 
     const onRefresh = async () => {
         setRefreshing(true);
-        await Promise.allSettled([dispatch(synchronize()), loadMore?.()]);
+        await Promise.allSettled([dispatch(synchronize()), refetch?.()]);
         setRefreshing(false);
     };
 

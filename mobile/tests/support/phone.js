@@ -8,7 +8,7 @@ import { startApp } from '../../src/store/lifecycle';
 import { selectSession } from '../../src/store/session';
 import { synchronize } from '../../src/store/sync';
 
-const WINDOW_METRICS = {
+export const WINDOW_METRICS = {
     frame: { x: 0, y: 0, width: 390, height: 844 },
     insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
