@@ -157,6 +157,17 @@ test('a field error that is out of view is scrolled into view', async ({ server,
     await expect(phone.page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
 
+test('the focused field stays in view when the keyboard opens', async ({ server, openPhone }) => {
+    const phone = await openCommunity(openPhone, await server.createCoach());
+    await phone.tap('Create a group');
+    await phone.getField('What it’s for').focus();
+
+    // The root view shrinks by the height of the keyboard.
+    await phone.page.setViewportSize({ width: 320, height: 568 - 253 });
+
+    await expect(phone.getField('What it’s for')).toBeInViewport({ ratio: 1 });
+});
+
 test('the coach restores a hidden post from the review list', async ({ server, openPhone }) => {
     const { coach, members, priya, post, pollPosts } = await createFeed(server);
     for (const member of members.filter(({ id }) => id !== priya.id)) {

@@ -5,14 +5,14 @@ import AppText from './AppText';
 
 /** The label above a field, and its error or hint below. A new error scrolls the field into view. */
 const FieldFrame = ({ label, isOptional, hint, error, style, children }) => {
-    const revealField = useContext(FieldRevealContext);
+    const fieldReveal = useContext(FieldRevealContext);
     const fieldRef = useRef(null);
 
     useEffect(() => {
         if (error) {
-            revealField?.(fieldRef.current);
+            fieldReveal?.revealField(fieldRef.current);
         }
-    }, [error, revealField]);
+    }, [error, fieldReveal]);
 
     return (
         <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>

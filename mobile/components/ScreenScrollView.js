@@ -4,16 +4,22 @@ import useFieldReveal, { FieldRevealContext } from '../src/hooks/useFieldReveal'
 import useScrollContentProps from '../src/hooks/useScrollContentProps';
 
 /** The scrolling body of a screen, with the gutter and the gap between cards. `refresh` is from useRefresh. */
-const ScreenScrollView = ({ ref, refresh, contentStyle, ...scrollProps }) => {
+const ScreenScrollView = ({ ref, refresh, contentStyle, onLayout, ...scrollProps }) => {
     const scrollRef = useRef(null);
-    const revealField = useFieldReveal(scrollRef);
+    const fieldReveal = useFieldReveal(scrollRef);
     const bodyProps = useScrollContentProps(contentStyle, refresh);
 
     useImperativeHandle(ref, () => scrollRef.current);
 
+    // iOS leaves the focused input out of view when the keyboard shrinks the scroll view.
+    const handleLayout = event => {
+        fieldReveal.revealFocusedInput();
+        onLayout?.(event);
+    };
+
     return (
-        <FieldRevealContext value={revealField}>
-            <ScrollView ref={scrollRef} {...bodyProps} {...scrollProps} />
+        <FieldRevealContext value={fieldReveal}>
+            <ScrollView ref={scrollRef} onLayout={handleLayout} {...bodyProps} {...scrollProps} />
         </FieldRevealContext>
     );
 };

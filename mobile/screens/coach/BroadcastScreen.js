@@ -16,11 +16,12 @@ import useSnackbar from '../../src/hooks/useSnackbar';
 import { queueBroadcast } from '../../src/store/chat/actions';
 import { formatCount } from '../../src/utils/format';
 
-const BroadcastScreen = () => {
+/** The optional `clientIds` are selected at the start. */
+const BroadcastScreen = ({ route }) => {
     const dispatch = useDispatch();
     const showSnackbar = useSnackbar();
     const form = useFormState({
-        initialValues: { text: '', clientIds: [] },
+        initialValues: { text: '', clientIds: route.params?.clientIds ?? [] },
         parse: values => ({ ...values, text: values.text.trim() }),
         validate: ({ text, clientIds }) => ({
             ...validateMessage({ text }),

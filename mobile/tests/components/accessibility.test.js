@@ -1,5 +1,5 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import LinearProgress from '../../components/LinearProgress';
 import TextField from '../../components/TextField';
@@ -57,4 +57,14 @@ test('a labelled progress bar is an accessibility element with its value', () =>
     render(<LinearProgress fraction={0.4} label="Protein" />);
 
     expect(screen.getByRole('progressbar', { name: 'Protein' })).toHaveAccessibilityValue({ now: 40 });
+});
+
+test('nested text sets no line height, which would clip its parent on Android', () => {
+    render(
+        <AppText variant="numeral">
+            72<AppText variant="small">kg</AppText>
+        </AppText>,
+    );
+
+    expect(StyleSheet.flatten(screen.getByText('kg').props.style).lineHeight).toBeUndefined();
 });
