@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useEffect, useState } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import AnimatedPart from './AnimatedPart';
@@ -30,29 +30,40 @@ const fitViewBox = ([x, y, boxWidth, boxHeight], { width, height }) => {
     };
 };
 
-/** Loops a demonstration, except while `isPaused` or covered by another screen. */
-const AnimatedFigure = ({ demonstrationKey, palette, isPaused, style }) => {
+const AnimatedScene = ({ demonstrationKey, palette, isPaused, size }) => {
     const colors = useFigureColors(palette);
     const scene = getAnimatedScene(demonstrationKey);
     const isFocused = useIsFocused();
     const progress = useLoopProgress(scene, isFocused && !isPaused);
-    const [size, setSize] = useState({ width: 0, height: 0 });
     const { scale, origin } = fitViewBox(scene.viewBox, size);
 
     return (
-        <View aria-hidden onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} style={style}>
+        <>
             <ShapeDrawing viewBox={scene.viewBox} shapes={scene.backdrop} colors={colors} />
-            {scale > 0 &&
-                scene.tracks.map((track, index) => (
-                    <AnimatedPart
-                        key={index}
-                        track={track}
-                        progress={progress}
-                        origin={origin}
-                        scale={scale}
-                        colors={colors}
-                    />
-                ))}
+            {scene.tracks.map((track, index) => (
+                <AnimatedPart
+                    key={index}
+                    track={track}
+                    progress={progress}
+                    origin={origin}
+                    scale={scale}
+                    colors={colors}
+                />
+            ))}
+        </>
+    );
+};
+
+/** Loops a demonstration, except while `isPaused` or covered by another screen. It draws after the rest. */
+const AnimatedFigure = ({ style, ...sceneProps }) => {
+    const [size, setSize] = useState({ width: 0, height: 0 });
+    return (
+        <View
+            aria-hidden
+            onLayout={({ nativeEvent: { layout } }) => startTransition(() => setSize(layout))}
+            style={style}
+        >
+            {size.width > 0 && size.height > 0 && <AnimatedScene {...sceneProps} size={size} />}
         </View>
     );
 };

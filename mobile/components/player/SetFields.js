@@ -74,7 +74,7 @@ export const COLUMN_GAP = spacing.xs;
 
 export const columnStyles = StyleSheet.create({
     number: { width: 26, textAlign: 'center' },
-    detail: { flex: 1 },
+    detail: { flex: 1, marginLeft: spacing.xs },
     action: { width: 48, alignItems: 'center' },
 });
 
