@@ -24,8 +24,8 @@ import { expect, test } from './support/fixtures.js';
 const listOwn = async (coach, path) =>
     (await listItems(coach, `${path}?limit=200`)).filter(record => record.ownerCoachId === coach.id);
 
-const openNewExercise = async (server, openPhone) => {
-    const phone = await openPhone(await server.createCoach());
+const openNewExercise = async (server, openPhone, options) => {
+    const phone = await openPhone(await server.createCoach(), options);
     await openBuilder(phone, 'Exercises');
     await phone.tap('New exercise');
     return phone;
@@ -110,6 +110,28 @@ test('an upload that failed offline can be tried again', async ({ server, openPh
     await expect(phone.getByRole('button', 'Pause video')).toBeVisible();
 });
 
+test('an upload without progress for 60 seconds starts again', async ({ server, openPhone }) => {
+    const phone = await openNewExercise(server, openPhone, { beforeLaunch: page => page.clock.install() });
+    await phone.page.route('**/media', () => {}, { times: 1 });
+    await Promise.all([phone.page.waitForRequest('**/media'), chooseVideo(phone)]);
+
+    await phone.page.clock.fastForward(60_000);
+
+    await expect(phone.getByRole('button', 'Replace')).toBeVisible();
+});
+
+test('unsaved edits survive the termination of the app', async ({ server, openPhone }) => {
+    const phone = await openNewExercise(server, openPhone);
+    await phone.fill('Name', 'Towel row');
+    await phone.page.waitForFunction(() => JSON.stringify(window.localStorage).includes('Towel row'));
+
+    await phone.relaunch();
+    await phone.openTab('Builder');
+    await phone.tap(/^Towel row/);
+
+    await expect(phone.getField('Name')).toHaveValue('Towel row');
+});
+
 test('a failed save keeps the edits', async ({ server, openPhone }) => {
     const phone = await openNewExercise(server, openPhone);
     await phone.fill('Name', 'Towel row');
@@ -165,6 +187,58 @@ test('two blocks are grouped into a circuit', async ({ server, openPhone }) => {
     expect((await listSavedBlocks()).map(block => block.circuitId)).toEqual(['A', 'A', null]);
 });
 
+test('an exercise created from the picker becomes a block', async ({ server, openPhone }) => {
+    const { phone } = await openWorkout(server, openPhone, ['Squat']);
+    await phone.tap('Add block');
+
+    await phone.tap('New exercise');
+    await phone.fill('Name', 'Towel row');
+    await saveEditor(phone, 'Exercise');
+
+    await expect(phone.getByRole('button', 'Options for Towel row')).toBeVisible();
+});
+
+test('a plan that failed to save is saved from its draft after a relaunch', async ({ server, openPhone }) => {
+    const coach = await server.createCoach();
+    await addCoachWorkout(coach, { title: 'Legs' });
+    const phone = await openPhone(coach);
+    await openBuilder(phone, 'Plans');
+    await phone.tap('New plan');
+    await phone.fill('Plan title', 'Strong Legs');
+    await phone.getByRole('radio', 'Legs').click();
+    await phone.setAirplaneMode(true);
+    await phone.tap('Save');
+    await phone.getText(/Your draft is kept/).waitFor();
+    await phone.tap('Back');
+    await phone.getText('Draft plan, not saved yet').waitFor();
+    await phone.setAirplaneMode(false);
+    await phone.relaunch();
+
+    await openBuilder(phone, 'Plans');
+    await phone.tap(/^Strong Legs/);
+    await saveEditor(phone, 'Plan');
+
+    expect(await listOwn(coach, '/plans')).toMatchObject([
+        { title: 'Strong Legs', days: [{ week: 1, day: 1 }] },
+    ]);
+    await expect(phone.getText('Draft plan, not saved yet')).toHaveCount(0);
+});
+
+for (const width of [320, 360, 375]) {
+    test(`a day of the plan grid is a 44 pt target in a window of ${width} pt`, async ({
+        server,
+        openPhone,
+    }) => {
+        const phone = await openPhone(await server.createCoach(), { viewport: { width, height: 568 } });
+        await openBuilder(phone, 'Plans');
+
+        await phone.tap('New plan');
+
+        const box = await getPlanDay(phone, 1, 7).boundingBox();
+        expect(Math.min(box.width, box.height)).toBeGreaterThanOrEqual(44);
+    });
+}
+
 test('a built-in plan is duplicated', async ({ server, openPhone }) => {
     const coach = await server.createCoach();
     const source = (await listItems(coach, '/plans')).find(plan => plan.isBuiltIn);
@@ -172,8 +246,8 @@ test('a built-in plan is duplicated', async ({ server, openPhone }) => {
     await openBuilder(phone, 'Plans');
     await phone.getByRole('radio', /^Built-in/).click();
 
-    await phone.tap(`Options for ${source.title}`);
-    await phone.tap(/^Duplicate and edit/);
+    await phone.getText(source.title).click();
+    await phone.tap('Duplicate');
     await saveEditor(phone, 'Plan');
 
     expect(await listOwn(coach, '/plans')).toMatchObject([

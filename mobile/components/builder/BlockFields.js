@@ -97,6 +97,7 @@ const BlockFields = ({ block, errors, units, isLinkedToNext, onChange, onToggleC
                 label="Note for the client"
                 isOptional
                 placeholder="Three seconds on the way down"
+                enterKeyHint="done"
                 value={block.notes ?? ''}
                 error={errors.notes}
                 onChange={text => setField('notes', text)}

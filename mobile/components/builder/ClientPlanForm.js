@@ -7,6 +7,7 @@ import useSnackbar from '../../src/hooks/useSnackbar';
 import { customizePlan } from '../../src/store/builder/actions';
 import { parsePlanDraft } from '../../src/utils/builderDrafts';
 import Notice from '../Notice';
+import OfflineBanner from '../OfflineBanner';
 import ScreenScrollView from '../ScreenScrollView';
 import EditorFooter from './EditorFooter';
 import PlanScheduleEditor from './PlanScheduleEditor';
@@ -34,10 +35,11 @@ const ClientPlanForm = ({ enrollmentId, clientName, enrollmentPlan }) => {
     return (
         <>
             <ScreenScrollView>
+                <OfflineBanner message="Saving needs a connection." />
                 <Notice
                     tone="accent"
                     icon="person-outline"
-                    message={`Changes are for ${clientName} only. Past days and progress stay as they are.`}
+                    message="Changes are for this client only. Past days and progress stay as they are."
                 />
                 <PlanScheduleEditor
                     form={form}

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import useRefresh from '../../src/hooks/useRefresh';
 import { getContentTitle, selectContentByScope } from '../../src/store/builder/selectors';
 import { spacing } from '../../src/theme';
+import { matchesSearch } from '../../src/utils/clientFormat';
 import ChipSelector from '../ChipSelector';
 import EmptyState from '../EmptyState';
 import IconButton from '../IconButton';
@@ -14,11 +15,15 @@ import ScreenList from '../ScreenList';
 import SearchField from '../SearchField';
 import { CONTENT_KINDS } from './contentKinds';
 import ContentRow from './ContentRow';
+import DraftList from './DraftList';
 
 const SCOPE_LABELS = { own: 'Mine', builtIn: 'Built-in', archived: 'Archived' };
 
-/** The searchable list of one kind of content. Without `onOpenMenu` it is a picker, and hides the archive. */
-const ContentList = ({ kind, initialScope = 'own', onSelect, onOpenMenu }) => {
+/**
+ * The searchable list of one kind of content. `isManaged` adds the archive and the drafts.
+ * `renderAction(record)` is the control at the end of a row, and `editorParams` go to the editor of a new record.
+ */
+const ContentList = ({ kind, isManaged, initialScope = 'own', editorParams, renderAction, onSelect }) => {
     const navigation = useNavigation();
     const recordsByScope = useSelector(state => selectContentByScope(state, kind));
     const [chosenScope, setScope] = useState(initialScope);
@@ -26,22 +31,22 @@ const ContentList = ({ kind, initialScope = 'own', onSelect, onOpenMenu }) => {
     const refresh = useRefresh();
     const { label, noun, icon, editorRoute, emptyMessage } = CONTENT_KINDS[kind];
 
-    const hasArchive = Boolean(onOpenMenu) && recordsByScope.archived.length > 0;
+    const hasArchive = isManaged && recordsByScope.archived.length > 0;
     const scopes = hasArchive ? ['own', 'builtIn', 'archived'] : ['own', 'builtIn'];
     const scope = scopes.includes(chosenScope) ? chosenScope : 'own';
-    const query = searchText.trim().toLowerCase();
     const listMatches = name =>
-        recordsByScope[name].filter(record => getContentTitle(record).toLowerCase().includes(query));
+        recordsByScope[name].filter(record => matchesSearch(getContentTitle(record), searchText));
 
     const createRecord = () => {
         setScope('own');
         setSearchText('');
-        navigation.push(editorRoute, {});
+        navigation.push(editorRoute, editorParams);
     };
 
     const header = (
         <View style={styles.header}>
             <OfflineBanner message="Saving needs a connection." />
+            {isManaged && <DraftList />}
             <Row>
                 <SearchField
                     placeholder={`Search ${label.toLowerCase()}`}
@@ -69,7 +74,7 @@ const ContentList = ({ kind, initialScope = 'own', onSelect, onOpenMenu }) => {
         </View>
     );
 
-    const emptyState = query ? (
+    const emptyState = searchText.trim() ? (
         <EmptyState
             icon="search-outline"
             title={`No ${label.toLowerCase()} found`}
@@ -89,11 +94,12 @@ const ContentList = ({ kind, initialScope = 'own', onSelect, onOpenMenu }) => {
             data={listMatches(scope)}
             refresh={refresh}
             windowSize={7}
+            keyboardDismissMode="on-drag"
             contentStyle={styles.content}
             ListHeaderComponent={header}
             ListEmptyComponent={emptyState}
             renderItem={({ item }) => (
-                <ContentRow kind={kind} record={item} onPress={onSelect} onOpenMenu={onOpenMenu} />
+                <ContentRow kind={kind} record={item} action={renderAction(item)} onPress={onSelect} />
             )}
         />
     );

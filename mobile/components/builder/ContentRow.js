@@ -5,7 +5,6 @@ import { selectWorkoutById } from '../../src/store/training/selectors';
 import { capitalizeFirst, joinDetails } from '../../src/utils/format';
 import { formatPlanSummary, formatWorkoutSummary, getCoverExerciseId } from '../../src/utils/trainingFormat';
 import Card from '../Card';
-import IconButton from '../IconButton';
 import ExerciseThumbnail from '../library/ExerciseThumbnail';
 import { formatEquipment } from '../library/filterOptions';
 import ListRow from '../ListRow';
@@ -27,13 +26,12 @@ const selectCoverExerciseId = (state, kind, record) => {
     );
 };
 
-const ContentRow = ({ kind, record, onPress, onOpenMenu }) => {
+const ContentRow = ({ kind, record, action, onPress }) => {
     const coverExerciseId = useSelector(state => selectCoverExerciseId(state, kind, record));
-    const title = getContentTitle(record);
     return (
         <Card isFlush>
             <ListRow
-                title={title}
+                title={getContentTitle(record)}
                 subtitle={SUMMARY_FORMATTERS[kind](record)}
                 titleAccessory={
                     <>
@@ -42,16 +40,7 @@ const ContentRow = ({ kind, record, onPress, onOpenMenu }) => {
                     </>
                 }
                 leading={<ExerciseThumbnail exerciseId={coverExerciseId} style={styles.thumbnail} />}
-                action={
-                    onOpenMenu && (
-                        <IconButton
-                            icon="ellipsis-horizontal"
-                            label={`Options for ${title}`}
-                            color="onSurfaceVariant"
-                            onPress={() => onOpenMenu(record)}
-                        />
-                    )
-                }
+                action={action}
                 onPress={() => onPress(record)}
             />
         </Card>

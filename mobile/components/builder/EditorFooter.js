@@ -1,9 +1,13 @@
 import ActionFooter from '../ActionFooter';
 import Button from '../Button';
 
-/** Repeats the first error, because its field may be scrolled out of view. `children` precede Save. */
-const EditorFooter = ({ form, onSave = form.submit, children }) => (
-    <ActionFooter error={form.formError ?? Object.values(form.errors)[0]}>
+// The first field error is repeated, because its field may be scrolled out of view.
+const describeError = ({ formError, errors }, isDraftKept) =>
+    formError && isDraftKept ? `${formError} Your draft is kept.` : (formError ?? Object.values(errors)[0]);
+
+/** `children` precede Save. */
+const EditorFooter = ({ form, isDraftKept, onSave = form.submit, children }) => (
+    <ActionFooter error={describeError(form, isDraftKept)}>
         {children}
         <Button label="Save" isFlexible isLoading={form.isSubmitting} onPress={onSave} />
     </ActionFooter>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { setDayWorkout, toPlanDay } from '@matside/domain/planEditing';
 import { getDayIndex, getWeekNumber } from '@matside/domain/schedule';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { formatCount } from '../../src/utils/format';
 import ChipSelector from '../ChipSelector';
@@ -68,7 +68,7 @@ const PlanScheduleEditor = ({ form, lockedDayIndexes = NONE, foreignWorkouts = N
         form.setValue('days', setDayWorkout(days, selectedDayIndex, workoutId));
     };
 
-    usePickerResult(({ workoutId }) => changeWorkout(workoutId));
+    usePickerResult(workout => changeWorkout(workout.id));
 
     const openPage = firstWeek => {
         const firstDayIndex = getDayIndex({ week: firstWeek, day: 1 });
@@ -78,7 +78,16 @@ const PlanScheduleEditor = ({ form, lockedDayIndexes = NONE, foreignWorkouts = N
     };
 
     const nearbyIds = collectNearbyWorkoutIds(pageDays, selectedDay.week);
+    const offeredMarks = marks.filter(({ id }) => offeredIds.includes(id) || nearbyIds.has(id));
     const isSelectionLocked = lockedDayIndexes.includes(selectedDayIndex);
+
+    const browseWorkouts = useCallback(
+        dayIndex => {
+            setChosenDayIndex(dayIndex);
+            navigation.push('WorkoutPicker', { title: formatPlanDay(toPlanDay(dayIndex)) });
+        },
+        [navigation],
+    );
 
     return (
         <>
@@ -105,7 +114,7 @@ const PlanScheduleEditor = ({ form, lockedDayIndexes = NONE, foreignWorkouts = N
                 selectedDayIndex={isSelectionLocked ? null : selectedDayIndex}
                 lockedDayIndexes={lockedDayIndexes}
                 getMark={dayIndex => marks.find(mark => mark.id === getWorkoutId(dayIndex))}
-                onSelect={setChosenDayIndex}
+                onSelect={marks.length > 0 ? setChosenDayIndex : browseWorkouts}
             />
             {!isSelectionLocked && (
                 <>
@@ -114,12 +123,10 @@ const PlanScheduleEditor = ({ form, lockedDayIndexes = NONE, foreignWorkouts = N
                         action={{ label: 'Copy week', onPress: () => setIsWeekMenuOpen(true) }}
                     />
                     <WorkoutPalette
-                        marks={marks.filter(({ id }) => offeredIds.includes(id) || nearbyIds.has(id))}
+                        marks={offeredMarks}
                         workoutId={getWorkoutId(selectedDayIndex)}
                         onChange={changeWorkout}
-                        onBrowse={() =>
-                            navigation.push('WorkoutPicker', { title: formatPlanDay(selectedDay) })
-                        }
+                        onBrowse={() => browseWorkouts(selectedDayIndex)}
                     />
                 </>
             )}

@@ -1,4 +1,5 @@
 import {
+    changeBlockFormat,
     createBlock,
     insertBlock,
     moveBlock,
@@ -9,6 +10,12 @@ import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { v4 as generateId } from 'uuid';
 import { toBlockDraft } from '../../src/utils/builderDrafts';
+
+/** Sets of reps become timed for an exercise that is measured in time. The other formats suit any exercise. */
+const replaceBlockExercise = (block, exercise) => ({
+    ...(exercise.isTimed && block.format === 'sets' ? changeBlockFormat(block, 'timed') : block),
+    exerciseId: exercise.id,
+});
 
 /** The edits of a workout form's `blocks`, and which block is open. `actions` keeps its identity. */
 const useBlockActions = (form, units) => {
@@ -24,16 +31,15 @@ const useBlockActions = (form, units) => {
             const { values, setValue } = formRef.current;
             setValue('blocks', getNewBlocks(values.blocks));
         };
-        const changeBlock = (key, changes) =>
-            changeBlocks(blocks =>
-                blocks.map(block => (block.key === key ? { ...block, ...changes } : block)),
-            );
+        const changeBlock = (key, getNewBlock) =>
+            changeBlocks(blocks => blocks.map(block => (block.key === key ? getNewBlock(block) : block)));
 
         return {
             openMenu: setMenu,
             toggleOpen: key => setOpenKey(currentKey => (currentKey === key ? null : key)),
-            change: block => changeBlock(block.key, block),
-            replaceExercise: (key, exercise) => changeBlock(key, { exerciseId: exercise.id }),
+            change: block => changeBlock(block.key, () => block),
+            replaceExercise: (key, exercise) =>
+                changeBlock(key, block => replaceBlockExercise(block, exercise)),
             toggleCircuit: index => changeBlocks(blocks => toggleCircuitLink(blocks, index)),
             remove: index => changeBlocks(blocks => removeBlock(blocks, index)),
             insert: (index, block) => changeBlocks(blocks => insertBlock(blocks, index, block)),

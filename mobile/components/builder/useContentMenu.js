@@ -23,7 +23,7 @@ const useContentMenu = kind => {
                 confirmLabel: `Archive ${noun}`,
             },
             sendRequest: () => dispatch(archiveContent(kind, record)),
-            successMessage: 'Archived',
+            successMessage: `${getContentTitle(record)} archived`,
         });
 
     const togglePublished = plan =>
@@ -41,7 +41,7 @@ const useContentMenu = kind => {
             onPress: () => navigation.navigate(editorRoute, { copyOfId: record.id }),
         };
         if (record.isArchived) {
-            const restoreRecord = () => saveRecord(record, 'Restored');
+            const restoreRecord = () => saveRecord(record, `${getContentTitle(record)} restored`);
             return [
                 { label: 'Restore', icon: 'arrow-undo-outline', onPress: restoreRecord },
                 duplicateAction,

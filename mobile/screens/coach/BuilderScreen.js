@@ -6,6 +6,7 @@ import ActionSheet from '../../components/ActionSheet';
 import { CONTENT_KINDS } from '../../components/builder/contentKinds';
 import ContentList from '../../components/builder/ContentList';
 import useContentMenu from '../../components/builder/useContentMenu';
+import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SegmentedControl from '../../components/SegmentedControl';
@@ -25,22 +26,37 @@ const BuilderScreen = () => {
     const listActions = useContentMenu(kind);
 
     const openRecord = record => {
-        const { editorRoute, idParam } = CONTENT_KINDS[kind];
-        if (!record.isBuiltIn && !record.isArchived) {
-            navigation.navigate(editorRoute, { [idParam]: record.id });
-        } else if (record.isBuiltIn && kind === 'exercises') {
-            navigation.navigate('ExerciseDetail', { exerciseId: record.id });
-        } else {
+        const { editorRoute, overviewRoute, idParam } = CONTENT_KINDS[kind];
+        if (record.isArchived) {
             setMenuRecord(record);
+        } else if (record.isBuiltIn) {
+            navigation.navigate(overviewRoute, { [idParam]: record.id, hasActions: true });
+        } else {
+            navigation.navigate(editorRoute, { [idParam]: record.id });
         }
     };
+
+    const renderMenuButton = record => (
+        <IconButton
+            icon="ellipsis-horizontal"
+            label={`Options for ${getContentTitle(record)}`}
+            color="onSurfaceVariant"
+            onPress={() => setMenuRecord(record)}
+        />
+    );
 
     return (
         <Screen>
             <TopBar title="Builder" />
             <SegmentedControl options={KIND_OPTIONS} value={kind} onChange={setKind} style={styles.kinds} />
             {hasSnapshot ? (
-                <ContentList key={kind} kind={kind} onSelect={openRecord} onOpenMenu={setMenuRecord} />
+                <ContentList
+                    key={kind}
+                    kind={kind}
+                    isManaged
+                    renderAction={renderMenuButton}
+                    onSelect={openRecord}
+                />
             ) : (
                 <ScreenScrollView>
                     <SnapshotContent />

@@ -1,28 +1,28 @@
+import { returnPickerResult } from '../../components/builder/usePickerResult';
 import IconButton from '../../components/IconButton';
 import ExerciseBrowser from '../../components/library/ExerciseBrowser';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 
-/** Returns an exercise to the workout editor: for a new block, or for the block `replacedBlockKey`. */
+/** Returns an exercise to the editor of `pickerRequest`: one of the library or, if `canCreate`, a new one. */
 const ExercisePickerScreen = ({ navigation, route }) => {
-    const { replacedBlockKey } = route.params;
-    const selectExercise = exercise =>
-        navigation.popTo('WorkoutEditor', { pickerResult: { exercise, replacedBlockKey } }, { merge: true });
-
+    const { title, pickerRequest, canCreate } = route.params;
     return (
         <Screen>
             <StackHeader
-                title={replacedBlockKey ? 'Swap exercise' : 'Add an exercise'}
+                title={title}
                 trailing={
-                    <IconButton
-                        icon="add"
-                        label="New exercise"
-                        color="primary"
-                        onPress={() => navigation.push('ExerciseEditor', {})}
-                    />
+                    canCreate && (
+                        <IconButton
+                            icon="add"
+                            label="New exercise"
+                            color="primary"
+                            onPress={() => navigation.push('ExerciseEditor', { pickerRequest })}
+                        />
+                    )
                 }
             />
-            <ExerciseBrowser onSelect={selectExercise} />
+            <ExerciseBrowser onSelect={exercise => returnPickerResult(navigation, pickerRequest, exercise)} />
         </Screen>
     );
 };

@@ -1,12 +1,13 @@
 import ClientPlanForm from '../../components/builder/ClientPlanForm';
 import PlanForm from '../../components/builder/PlanForm';
+import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
+import OfflineBanner from '../../components/OfflineBanner';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
-import StackHeader from '../../components/StackHeader';
 import { useEnrollmentPlanQuery } from '../../src/store/builder/queries';
 
-const ClientPlan = ({ enrollmentId, clientName = 'this client' }) => {
+const ClientPlan = ({ enrollmentId, clientName }) => {
     const query = useEnrollmentPlanQuery(enrollmentId, { refetchOnFocus: false });
     return query.currentData ? (
         <ClientPlanForm
@@ -16,6 +17,7 @@ const ClientPlan = ({ enrollmentId, clientName = 'this client' }) => {
         />
     ) : (
         <ScreenScrollView>
+            <OfflineBanner message="Customizing needs a connection." />
             <QueryContent query={query} />
         </ScreenScrollView>
     );
@@ -23,19 +25,14 @@ const ClientPlan = ({ enrollmentId, clientName = 'this client' }) => {
 
 /** With `enrollmentId`, it customizes that client's running plan. */
 const PlanEditorScreen = ({ route }) => {
-    const { planId, copyOfId, enrollmentId, clientName } = route.params ?? {};
-    if (enrollmentId) {
-        return (
-            <Screen>
-                <StackHeader title="Customize plan" />
-                <ClientPlan enrollmentId={enrollmentId} clientName={clientName} />
-            </Screen>
-        );
+    const { enrollmentId, clientName } = route.params ?? {};
+    if (!enrollmentId) {
+        return <PlanForm />;
     }
     return (
         <Screen>
-            <StackHeader title={planId ? 'Edit plan' : 'New plan'} />
-            <PlanForm planId={planId} copyOfId={copyOfId} />
+            <ClientScreenHeader title="Customize plan" clientName={clientName} />
+            <ClientPlan enrollmentId={enrollmentId} clientName={clientName} />
         </Screen>
     );
 };

@@ -1,27 +1,19 @@
 import { MAX_BLOCK_COUNT, validateWorkout } from '@matside/domain/library';
 import { estimateMinutes } from '@matside/domain/workouts';
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import BlockList from '../../components/builder/BlockList';
 import BlockMenu from '../../components/builder/BlockMenu';
-import EditorFooter from '../../components/builder/EditorFooter';
+import EditorLayout from '../../components/builder/EditorLayout';
 import TitleField from '../../components/builder/TitleField';
 import useAutoScroll from '../../components/builder/useAutoScroll';
 import useBlockActions from '../../components/builder/useBlockActions';
+import useContentEditor from '../../components/builder/useContentEditor';
 import usePickerResult from '../../components/builder/usePickerResult';
 import VideoField from '../../components/builder/VideoField';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import Screen from '../../components/Screen';
-import ScreenScrollView from '../../components/ScreenScrollView';
-import StackHeader from '../../components/StackHeader';
-import useContentSave from '../../src/hooks/useContentSave';
-import useFormState from '../../src/hooks/useFormState';
-import useLeaveGuard from '../../src/hooks/useLeaveGuard';
-import useSnackbar from '../../src/hooks/useSnackbar';
-import useVideoUpload, { checkUploadFinished } from '../../src/hooks/useVideoUpload';
+import useVideoUpload from '../../src/hooks/useVideoUpload';
 import { selectUnits } from '../../src/store/account/selectors';
-import { selectWorkoutById } from '../../src/store/training/selectors';
 import { parseBlockDraft, toWorkoutDraft } from '../../src/utils/builderDrafts';
 import { formatCount } from '../../src/utils/format';
 
@@ -40,33 +32,28 @@ const validateDraft = (workout, units) => {
     };
 };
 
-const WorkoutEditorScreen = ({ navigation, route }) => {
-    const { workoutId, copyOfId } = route.params ?? {};
-    const source = useSelector(state => selectWorkoutById(state, workoutId ?? copyOfId));
+const WorkoutEditorScreen = ({ navigation }) => {
     const units = useSelector(selectUnits);
-    const saveWorkout = useContentSave('workouts', workoutId);
-    const showSnackbar = useSnackbar();
     const autoScroll = useAutoScroll();
-    const [initialValues] = useState(() => toWorkoutDraft(source, Boolean(copyOfId), units));
-
     const upload = useVideoUpload(key => form.setValue('videoKey', key));
-    const form = useFormState({
-        initialValues,
+    const editor = useContentEditor('workouts', {
+        toValues: (workout, isCopy) => toWorkoutDraft(workout, isCopy, units),
         parse: draft => ({ ...draft, blocks: draft.blocks.map(block => parseBlockDraft(block, units)) }),
-        validate: workout => ({ ...validateDraft(workout, units), videoKey: checkUploadFinished(upload) }),
-        onSubmit: async workout => {
-            await saveWorkout(workout);
-            leave();
-            showSnackbar('Workout saved');
-        },
+        validate: workout => validateDraft(workout, units),
+        upload,
     });
-    const leave = useLeaveGuard(form.isDirty || upload.status !== 'idle');
+    const { form } = editor;
     const { actions, openKey, menu } = useBlockActions(form, units);
     const { blocks } = form.values;
 
-    const pickExercise = replacedBlockKey => navigation.push('ExercisePicker', { replacedBlockKey });
+    const pickExercise = replacedBlockKey =>
+        navigation.push('ExercisePicker', {
+            title: replacedBlockKey ? 'Swap exercise' : 'Add an exercise',
+            pickerRequest: { routeName: 'WorkoutEditor', target: replacedBlockKey },
+            canCreate: true,
+        });
 
-    usePickerResult(({ exercise, replacedBlockKey }) => {
+    usePickerResult((exercise, replacedBlockKey) => {
         if (replacedBlockKey) {
             actions.replaceExercise(replacedBlockKey, exercise);
         } else {
@@ -75,45 +62,43 @@ const WorkoutEditorScreen = ({ navigation, route }) => {
         }
     });
 
+    const addButton = (
+        <Button
+            label="Add block"
+            icon="add"
+            variant="secondary"
+            isFlexible
+            disabled={blocks.length >= MAX_BLOCK_COUNT}
+            onPress={() => pickExercise()}
+        />
+    );
+
     return (
-        <Screen>
-            <StackHeader title={workoutId ? 'Edit workout' : 'New workout'} />
-            <ScreenScrollView {...autoScroll.scrollProps}>
-                <TitleField
-                    label="Workout title"
-                    placeholder="Name this workout"
-                    summary={formatSummary(blocks)}
-                    {...form.getFieldProps('title')}
+        <EditorLayout editor={editor} footerButton={addButton} scrollProps={autoScroll.scrollProps}>
+            <TitleField
+                label="Workout title"
+                placeholder="Name this workout"
+                summary={formatSummary(blocks)}
+                {...form.getFieldProps('title')}
+            />
+            {blocks.length === 0 ? (
+                <EmptyState
+                    icon="barbell-outline"
+                    title="Start with an exercise"
+                    message="Each block is one exercise, done as sets, against the clock or every minute on the minute."
                 />
-                {blocks.length === 0 ? (
-                    <EmptyState
-                        icon="barbell-outline"
-                        title="Start with an exercise"
-                        message="Each block is one exercise, done as sets, against the clock or every minute on the minute."
-                    />
-                ) : (
-                    <BlockList blocks={blocks} openKey={openKey} actions={actions} autoScroll={autoScroll} />
-                )}
-                <VideoField
-                    label="Follow-along video"
-                    hint="The whole workout in one take."
-                    isFollowAlong
-                    upload={upload}
-                    {...form.getFieldProps('videoKey')}
-                />
-            </ScreenScrollView>
-            <EditorFooter form={form}>
-                <Button
-                    label="Add block"
-                    icon="add"
-                    variant="secondary"
-                    isFlexible
-                    disabled={blocks.length >= MAX_BLOCK_COUNT}
-                    onPress={() => pickExercise()}
-                />
-            </EditorFooter>
+            ) : (
+                <BlockList blocks={blocks} openKey={openKey} actions={actions} autoScroll={autoScroll} />
+            )}
+            <VideoField
+                label="Follow-along video"
+                hint="The whole workout in one take."
+                isFollowAlong
+                upload={upload}
+                {...form.getFieldProps('videoKey')}
+            />
             {menu && <BlockMenu blocks={blocks} actions={actions} onReplace={pickExercise} {...menu} />}
-        </Screen>
+        </EditorLayout>
     );
 };
 

@@ -29,7 +29,8 @@ export const toBlockDraft = (block, units) => ({
     ...BLANK_BLOCK_OPTIONS,
     ...block,
     key: generateId(),
-    weightText: toInputText(block.weightKg ?? null, 'mass', units),
+    // A stored draft holds NaN where the typed weight was not a number.
+    weightText: toInputText(Number.isFinite(block.weightKg) ? block.weightKg : null, 'mass', units),
 });
 
 export const parseBlockDraft = ({ key, weightText, ...block }, units) => ({

@@ -1,11 +1,12 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setUpFakeApi } from '../support/fakeApi';
 import { buildUser, createSignedInServices, launchApp } from '../support/phone';
 
 const api = setUpFakeApi();
 const coach = buildUser({ role: 'coach', displayName: 'Theo' });
 
-const buildExercise = (id, name) => ({
+const buildExercise = (id, name, isTimed = false) => ({
+    isTimed,
     id,
     name,
     ownerCoachId: coach.id,
@@ -29,7 +30,11 @@ const WORKOUT = {
 const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 const openBuilder = async (kindLabel, user = coach) => {
-    const exercises = [buildExercise('squat', 'Squat'), buildExercise('lunge', 'Lunge')];
+    const exercises = [
+        buildExercise('squat', 'Squat'),
+        buildExercise('lunge', 'Lunge'),
+        buildExercise('plank', 'Plank', true),
+    ];
     const services = await createSignedInServices(api, {
         user,
         collections: { exercises, workouts: [WORKOUT] },
@@ -64,6 +69,70 @@ test('an imperial coach who does not edit a weight keeps its stored value', asyn
     expect((await saveAndGetBlocks())[0].weightKg).toBe(60);
 });
 
+test('swapping to an exercise that is measured in time makes the block timed', async () => {
+    await openBuilder('Workouts');
+    await pressButton(/^Legs/);
+    await pressButton(/^Lunge/);
+    await pressButton('Options for Lunge');
+
+    await pressButton('Swap exercise');
+    await pressButton(/^Plank/);
+
+    expect((await saveAndGetBlocks())[1]).toMatchObject({
+        exerciseId: 'plank',
+        format: 'timed',
+        sets: 3,
+        reps: null,
+    });
+});
+
+test('an exercise links to an easier one', async () => {
+    await openBuilder('Exercises');
+    await pressButton(/^Lunge/);
+
+    await pressButton('Easier version');
+    await pressButton(/^Squat/);
+    await pressButton('Save');
+
+    await screen.findByText('Exercise saved');
+    expect((await api.getState()).collections.exercises[1].easierExerciseId).toBe('squat');
+});
+
+describe('drafts', () => {
+    const DRAFT_SUBTITLE = 'Draft exercise, not saved yet';
+
+    /** Resolves once the draft is in the Builder's list, under the editor. */
+    const typeNewExercise = async name => {
+        await openBuilder('Exercises');
+        await pressButton('New exercise');
+        fireEvent.changeText(await screen.findByLabelText('Name'), name);
+        await screen.findByText(DRAFT_SUBTITLE, { includeHiddenElements: true });
+    };
+
+    const waitUntilNoDraft = () =>
+        waitFor(() => expect(screen.queryByText(DRAFT_SUBTITLE, { includeHiddenElements: true })).toBeNull());
+
+    test('discarding the edits removes the draft', async () => {
+        await typeNewExercise('Towel row');
+
+        await pressButton('Back');
+        await pressButton('Discard changes');
+
+        await waitUntilNoDraft();
+    });
+
+    test('a draft that was kept after a failed save can be discarded', async () => {
+        await typeNewExercise('Towel row');
+        await api.stubResponse('POST', '/exercises', { status: 503 });
+        await pressButton('Save');
+
+        await pressButton('Discard');
+        await pressButton('Discard changes');
+
+        await waitUntilNoDraft();
+    });
+});
+
 test('an edit made after a lost response is saved', async () => {
     await openBuilder('Exercises');
     await api.stubResponse('POST', '/exercises', { isResponseLost: true, times: 1 });
@@ -77,7 +146,7 @@ test('an edit made after a lost response is saved', async () => {
     await screen.findByText('Exercise saved');
 
     const { exercises } = (await api.getState()).collections;
-    expect(exercises.map(exercise => exercise.name)).toEqual(['Squat', 'Lunge', 'Towel row']);
+    expect(exercises.map(exercise => exercise.name)).toEqual(['Squat', 'Lunge', 'Plank', 'Towel row']);
 });
 
 test('a video leaves the audio focus to the user’s music', async () => {

@@ -1,8 +1,22 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectUserId } from '../session';
-import { selectExercises, selectPlans, selectWorkouts } from '../training/selectors';
+import {
+    selectExerciseById,
+    selectExercises,
+    selectPlanById,
+    selectPlans,
+    selectWorkoutById,
+    selectWorkouts,
+} from '../training/selectors';
 
 const LIST_SELECTORS = { exercises: selectExercises, workouts: selectWorkouts, plans: selectPlans };
+const RECORD_SELECTORS = {
+    exercises: selectExerciseById,
+    workouts: selectWorkoutById,
+    plans: selectPlanById,
+};
+
+export const selectContentById = (state, kind, id) => RECORD_SELECTORS[kind](state, id);
 
 export const getContentTitle = record => record.title ?? record.name;
 
