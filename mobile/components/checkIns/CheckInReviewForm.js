@@ -7,11 +7,12 @@ import ActionFooter from '../ActionFooter';
 import Button from '../Button';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
+import OfflineBanner from '../OfflineBanner';
 import ScreenScrollView from '../ScreenScrollView';
-import TextField from '../TextField';
 import UserAvatar from '../UserAvatar';
 import CheckInCard from './CheckInCard';
 import CheckInContext from './CheckInContext';
+import CheckInReplyField from './CheckInReplyField';
 
 /** Give it the check-in's id as `key`, so that the next check-in starts with an empty reply. */
 const CheckInReviewForm = ({ checkIn, onReviewed, onSkip }) => {
@@ -28,6 +29,7 @@ const CheckInReviewForm = ({ checkIn, onReviewed, onSkip }) => {
     return (
         <>
             <ScreenScrollView>
+                <OfflineBanner message="Replying needs a connection." />
                 <ListCard>
                     <ListRow
                         title={checkIn.clientName}
@@ -37,16 +39,16 @@ const CheckInReviewForm = ({ checkIn, onReviewed, onSkip }) => {
                     />
                 </ListCard>
                 <CheckInCard checkIn={checkIn} />
-                <TextField
-                    label="Your reply"
-                    placeholder="What went well, and what to focus on next"
-                    multiline
-                    {...form.getFieldProps('text')}
-                />
+                <CheckInReplyField form={form} />
                 <CheckInContext clientId={checkIn.userId} />
             </ScreenScrollView>
             <ActionFooter error={form.formError}>
-                <Button label="Skip" variant="neutral" disabled={hasReply} onPress={onSkip} />
+                <Button
+                    label="Skip"
+                    variant="neutral"
+                    disabled={hasReply || form.isSubmitting}
+                    onPress={onSkip}
+                />
                 <Button
                     label={hasReply ? 'Send reply' : 'Mark as reviewed'}
                     variant={hasReply ? 'primary' : 'secondary'}

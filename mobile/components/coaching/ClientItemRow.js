@@ -11,7 +11,7 @@ const getStatusPill = ({ status, isSkipped }) => {
 };
 
 /** An item of a client's schedule. `today` is the client's date. */
-const ClientItemRow = ({ item, today, onPress }) => (
+const ClientItemRow = ({ item, today, action, onPress }) => (
     <ListRow
         title={item.title}
         subtitle={joinDetails(
@@ -27,6 +27,7 @@ const ClientItemRow = ({ item, today, onPress }) => (
             )
         }
         trailing={getStatusPill(item)}
+        action={action}
         onPress={onPress}
     />
 );

@@ -17,7 +17,8 @@ const describePreviousBest = ({ metric, previousValue }, units) =>
         ? `New best, up from ${formatBestValue({ metric, value: previousValue }, units)}`
         : 'New best';
 
-const ClientLogContent = ({ log }) => {
+/** `hasCommentsFirst` puts the comments above the sets, for a coach who came to read one. */
+const ClientLogContent = ({ log, hasCommentsFirst }) => {
     const units = useSelector(selectUnits);
     const hasFeedback = Boolean(log.effort || log.note);
     return (
@@ -44,8 +45,9 @@ const ClientLogContent = ({ log }) => {
                     ))}
                 </ListCard>
             )}
+            {hasCommentsFirst && <LogComments logId={log.id} />}
             <LogSetList log={log} units={units} />
-            <LogComments logId={log.id} />
+            {!hasCommentsFirst && <LogComments logId={log.id} />}
         </>
     );
 };

@@ -1,29 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
+import { getFirstName } from '../../src/utils/clientFormat';
+import { formatCount } from '../../src/utils/format';
 import { listOpenEnrollments } from '../../src/utils/planWeeks';
 import AppText from '../AppText';
 import Card from '../Card';
 import EmptyState from '../EmptyState';
-import IconTile from '../IconTile';
 import ListCard from '../ListCard';
-import ListRow from '../ListRow';
-import Pill from '../Pill';
+import Notice from '../Notice';
 import SectionHeader from '../SectionHeader';
 import ClientAboutCard from './ClientAboutCard';
 import ClientLogRow from './ClientLogRow';
 import ClientPlanCard from './ClientPlanCard';
+import ClientShortcuts from './ClientShortcuts';
 import ClientTodayCard from './ClientTodayCard';
 
 const ClientLogsTab = ({ client, onOpenTab }) => {
     const navigation = useNavigation();
-    const { id: clientId, displayName: clientName, today, note, unreviewedCheckInCount } = client;
+    const {
+        id: clientId,
+        displayName: clientName,
+        today,
+        preferredWorkoutTime,
+        note,
+        unreviewedCheckInCount,
+    } = client;
     const enrollments = listOpenEnrollments(client.enrollments);
     const earlierLogs = client.recentLogs.filter(log => log.date !== today);
-    const openScreen = (name, params) => navigation.push(name, { clientId, clientName, ...params });
-    const openSchedule = () =>
-        openScreen('ClientSchedule', { today, preferredWorkoutTime: client.preferredWorkoutTime });
+    const firstName = getFirstName(clientName);
+    const openScreen = (routeName, params) =>
+        navigation.push(routeName, { clientId, clientName, today, preferredWorkoutTime, ...params });
 
     return (
         <>
+            {unreviewedCheckInCount > 0 && (
+                <Notice
+                    tone="primary"
+                    icon="clipboard-outline"
+                    message={`${formatCount(unreviewedCheckInCount, 'check-in')} waiting`}
+                    action={{
+                        label: 'Review',
+                        onPress: () => navigation.push('CheckInReview', { clientId }),
+                    }}
+                />
+            )}
             {enrollments.map(enrollment => (
                 <ClientPlanCard key={enrollment.id} enrollment={enrollment} clientName={clientName} />
             ))}
@@ -32,12 +51,17 @@ const ClientLogsTab = ({ client, onOpenTab }) => {
                     icon="calendar-outline"
                     tone="accent"
                     title="No plan right now"
-                    message={`Assign one to get ${clientName} started.`}
+                    message={`Assign one to get ${firstName} started.`}
                 />
             )}
 
             <SectionHeader title="Today" />
-            <ClientTodayCard client={client} onOpenTab={onOpenTab} onOpenSchedule={openSchedule} />
+            <ClientTodayCard
+                client={client}
+                onOpenTab={onOpenTab}
+                onOpenSchedule={() => openScreen('ClientSchedule')}
+            />
+            <ClientShortcuts onOpen={openScreen} />
 
             {earlierLogs.length > 0 && (
                 <>
@@ -53,31 +77,7 @@ const ClientLogsTab = ({ client, onOpenTab }) => {
                 </>
             )}
 
-            <SectionHeader title="Records" />
-            <ListCard>
-                <ListRow
-                    title="Schedule"
-                    leading={<IconTile icon="calendar-outline" tone="accent" />}
-                    onPress={openSchedule}
-                />
-                <ListRow
-                    title="Personal bests"
-                    leading={<IconTile icon="trophy-outline" tone="warning" />}
-                    onPress={() => openScreen('ClientBests')}
-                />
-                <ListRow
-                    title="Check-ins"
-                    leading={<IconTile icon="clipboard-outline" />}
-                    trailing={
-                        unreviewedCheckInCount > 0 && (
-                            <Pill label={`${unreviewedCheckInCount} to review`} tone="primary" />
-                        )
-                    }
-                    onPress={() => openScreen('ClientCheckIns')}
-                />
-            </ListCard>
-
-            <SectionHeader title={`About ${clientName}`} />
+            <SectionHeader title={`About ${firstName}`} />
             <ClientAboutCard client={client} />
 
             <SectionHeader

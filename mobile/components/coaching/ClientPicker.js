@@ -3,13 +3,13 @@ import { useClientsQuery } from '../../src/store/coaching/clientQueries';
 import { filterClientsByName } from '../../src/utils/clientFormat';
 import Button from '../Button';
 import CheckMark from '../CheckMark';
-import EmptyState from '../EmptyState';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
 import QueryContent from '../QueryContent';
 import SearchField from '../SearchField';
 import SectionHeader from '../SectionHeader';
 import UserAvatar from '../UserAvatar';
+import NoClientsState from './NoClientsState';
 
 // The picker sits inside a scrolling form, where a list cannot be virtualized.
 const ROW_BATCH_SIZE = 40;
@@ -97,11 +97,7 @@ const ClientPicker = ({ selectedIds, onChange }) => (
             clients.length > 0 ? (
                 <ClientOptions clients={clients} selectedIds={selectedIds} onChange={onChange} />
             ) : (
-                <EmptyState
-                    icon="people-outline"
-                    title="No clients yet"
-                    message="Share your connect code from the Clients tab first."
-                />
+                <NoClientsState />
             )
         }
     </QueryContent>

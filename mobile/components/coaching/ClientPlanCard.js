@@ -36,6 +36,7 @@ const ClientPlanCard = ({ enrollment, clientName }) => {
         runAction({
             confirmation: buildEndQuestion(enrollment, clientName),
             sendRequest: () => endPlan({ id }).unwrap(),
+            successMessage: `${planTitle} ${isStarted ? 'ended' : 'removed'}`,
         });
 
     return (

@@ -16,6 +16,7 @@ const ConnectCodeSheet = ({ onClose }) => {
     const askConfirmation = useConfirmation();
     const connectCode = useSelector(state => selectUser(state)?.connectCode ?? '');
     const [errorMessage, setErrorMessage] = useState(null);
+    const [isReplacing, setIsReplacing] = useState(false);
 
     const handleShare = () =>
         Share.share({
@@ -30,7 +31,9 @@ const ConnectCodeSheet = ({ onClose }) => {
         });
         if (isConfirmed) {
             setErrorMessage(null);
+            setIsReplacing(true);
             await dispatch(replaceConnectCode()).catch(error => setErrorMessage(error.message));
+            setIsReplacing(false);
         }
     };
 
@@ -55,8 +58,14 @@ const ConnectCodeSheet = ({ onClose }) => {
                 you.
             </AppText>
             <Notice message={errorMessage} />
-            <Button label="Share code" icon="share-outline" onPress={handleShare} />
-            <Button label="Get a new code" variant="text" isCompact onPress={handleRegenerate} />
+            <Button label="Share code" icon="share-outline" disabled={isReplacing} onPress={handleShare} />
+            <Button
+                label="Get a new code"
+                variant="text"
+                isCompact
+                isLoading={isReplacing}
+                onPress={handleRegenerate}
+            />
         </BottomSheet>
     );
 };

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../src/theme';
-import SectionHeader from '../SectionHeader';
 import AttentionRow from './AttentionRow';
 import CardSegment from './CardSegment';
+import DashboardHeading from './DashboardHeading';
 import OnTrackRow from './OnTrackRow';
 import PracticeStats from './PracticeStats';
 
@@ -12,11 +12,7 @@ import PracticeStats from './PracticeStats';
 const DashboardRow = ({ row, now }) => {
     const navigation = useNavigation();
     if (row.type === 'header') {
-        return (
-            <View style={styles.header}>
-                <SectionHeader {...row.header} />
-            </View>
-        );
+        return <DashboardHeading {...row.header} />;
     }
     if (row.type === 'stats') {
         return <PracticeStats clients={row.clients} style={styles.stats} />;
@@ -34,7 +30,6 @@ const DashboardRow = ({ row, now }) => {
 };
 
 const styles = StyleSheet.create({
-    header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
     stats: { marginTop: spacing.md },
 });
 

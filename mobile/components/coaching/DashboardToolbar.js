@@ -34,6 +34,12 @@ const DashboardToolbar = ({ clients, searchText, onSearch, onInvite }) => {
             icon: 'checkmark-circle-outline',
             onPress: () => navigation.navigate('AssignHabit'),
         },
+        {
+            label: 'Send a message',
+            description: 'To one client or many',
+            icon: 'chatbubbles-outline',
+            onPress: () => navigation.navigate('Broadcast'),
+        },
     ];
 
     return (
@@ -47,7 +53,7 @@ const DashboardToolbar = ({ clients, searchText, onSearch, onInvite }) => {
                 />
                 <IconButton
                     icon="add"
-                    label="Invite or assign"
+                    label="Invite, assign or message"
                     color="onPrimary"
                     fill="primary"
                     onPress={() => setIsMenuOpen(true)}

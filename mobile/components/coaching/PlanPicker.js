@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 import { selectPlans } from '../../src/store/training/selectors';
 import { formatPlanSummary } from '../../src/utils/trainingFormat';
+import PreviewButton from '../builder/PreviewButton';
 import CheckMark from '../CheckMark';
-import IconTile from '../IconTile';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
 import Pill from '../Pill';
@@ -36,14 +36,8 @@ const PlanPicker = ({ value, onChange }) => {
                             title={plan.title}
                             titleAccessory={plan.isBuiltIn && <Pill label="Built-in" />}
                             subtitle={formatPlanSummary(plan)}
-                            leading={
-                                <IconTile
-                                    icon="calendar-outline"
-                                    tone={plan.isBuiltIn ? 'neutral' : 'primary'}
-                                />
-                            }
-                            trailing={<CheckMark isChecked={plan.id === value} color="primary" />}
-                            hasChevron={false}
+                            leading={<CheckMark isChecked={plan.id === value} color="primary" />}
+                            action={<PreviewButton kind="plans" record={plan} />}
                             onPress={() => onChange(plan.id)}
                         />
                     ))}

@@ -1,7 +1,12 @@
 import { filterClientsByName } from '../../src/utils/clientFormat';
 import { formatCount } from '../../src/utils/format';
+import { DEFAULT_FILTER } from './dashboardFilters';
 
 const REASON_ORDER = ['lowCompliance', 'inactive', 'noPlan', 'planEnding', 'checkIn'];
+const ON_TRACK_HEADER = { title: 'On track', aside: 'Compliance, last 4 weeks' };
+
+// Below more clients, the statistics would be out of view.
+const MAX_CLIENT_COUNT_ABOVE_STATS = 6;
 
 const getUrgencyRank = client => REASON_ORDER.indexOf(client.attentionReasons[0]);
 
@@ -27,25 +32,32 @@ const buildSection = (type, header, clients) =>
           ];
 
 /** Flattens the dashboard into rows of the types `header`, `attention`, `stats` and `onTrack`. */
-export const buildDashboardRows = (clients, searchText) => {
-    const matches = filterClientsByName(clients, searchText);
+export const buildDashboardRows = (clients, searchText, filter = DEFAULT_FILTER) => {
+    const matches = filterClientsByName(clients, searchText).filter(filter.matches);
     const attentionClients = matches.filter(client => client.attentionReasons.length > 0);
     const onTrackClients = matches.filter(client => client.attentionReasons.length === 0);
-    const hasStats = clients.length > 0 && searchText.trim() === '';
-    return [
-        ...buildSection(
-            'attention',
-            {
-                title: 'Needs attention',
-                aside: `${attentionClients.length} of ${formatCount(clients.length, 'client')}`,
-            },
-            attentionClients.sort(compareUrgency),
-        ),
-        ...(hasStats ? [{ id: 'stats', type: 'stats', clients }] : []),
-        ...buildSection(
-            'onTrack',
-            { title: 'On track', aside: 'Compliance, last 4 weeks' },
-            onTrackClients.sort(compareRecency),
-        ),
-    ];
+    const hasStats = clients.length > 0 && searchText.trim() === '' && !filter.bulkAction;
+    const filteredHeader = filter.bulkAction && {
+        title: formatCount(matches.length, 'client'),
+        bulkAction: filter.bulkAction,
+        clientIds: matches.map(client => client.id),
+    };
+    const attentionHeader = {
+        title: 'Needs attention',
+        aside: `${attentionClients.length} of ${formatCount(clients.length, 'client')}`,
+    };
+    const attentionRows = buildSection(
+        'attention',
+        filteredHeader ?? attentionHeader,
+        attentionClients.sort(compareUrgency),
+    );
+    const onTrackRows = buildSection(
+        'onTrack',
+        filteredHeader ?? ON_TRACK_HEADER,
+        onTrackClients.sort(compareRecency),
+    );
+    const statsRows = hasStats ? [{ id: 'stats', type: 'stats', clients }] : [];
+    return attentionClients.length > MAX_CLIENT_COUNT_ABOVE_STATS
+        ? [...statsRows, ...attentionRows, ...onTrackRows]
+        : [...attentionRows, ...statsRows, ...onTrackRows];
 };

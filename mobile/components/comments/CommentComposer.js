@@ -8,12 +8,12 @@ import Button from '../Button';
 import TextField from '../TextField';
 
 const CommentComposer = ({ logId, placeholder }) => {
-    const [addComment] = useAddLogCommentMutation();
+    const [addLogComment] = useAddLogCommentMutation();
     const form = useFormState({
         initialValues: { id: null, text: '' },
         validate: validateLogComment,
         onSubmit: async comment => {
-            await addComment({ ...comment, logId }).unwrap();
+            await addLogComment({ ...comment, logId }).unwrap();
             form.setValue('text', '');
         },
     });

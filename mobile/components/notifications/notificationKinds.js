@@ -1,7 +1,11 @@
 import { formatBestValue } from '../../src/utils/trainingFormat';
 
-const getLogRoute = ({ subjectId: logId, senderName }, user) =>
-    user.role === 'coach' ? ['ClientLog', { logId, clientName: senderName }] : ['LogDetail', { logId }];
+const getLogRoute = ({ kind, subjectId: logId, senderName }, user) => {
+    const params = { logId, hasCommentsFirst: kind === 'logComment' };
+    return user.role === 'coach'
+        ? ['ClientLog', { ...params, clientName: senderName }]
+        : ['LogDetail', params];
+};
 
 const describeBest = ({ best }, user) => {
     const description = `${best.title}: ${formatBestValue(best, user.units)}`;

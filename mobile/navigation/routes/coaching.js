@@ -5,6 +5,7 @@ export default {
     },
     coach: {
         AssignPlan: () => require('../../screens/coach/AssignPlanScreen').default,
+        CheckInReply: () => require('../../screens/coach/CheckInReplyScreen').default,
         CheckInReview: () => require('../../screens/coach/CheckInQueueScreen').default,
         ClientDetail: () => require('../../screens/coach/ClientDetailScreen').default,
         ClientLogs: () => require('../../screens/coach/ClientLogListScreen').default,

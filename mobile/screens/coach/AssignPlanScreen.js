@@ -1,8 +1,8 @@
-import ActionFooter from '../../components/ActionFooter';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
+import AssignFooter from '../../components/coaching/AssignFooter';
 import ClientPicker from '../../components/coaching/ClientPicker';
 import PlanPicker from '../../components/coaching/PlanPicker';
+import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import StackHeader from '../../components/StackHeader';
@@ -42,31 +42,21 @@ const AssignPlanScreen = ({ navigation, route }) => {
         <Screen>
             <StackHeader title="Assign a plan" />
             <ScreenScrollView>
+                <OfflineBanner message="Assigning needs a connection." />
                 <PlanPicker value={planId} onChange={id => form.setValue('planId', id)} />
                 {Boolean(planId) && (
                     <>
+                        <AppText variant="small" color="onSurfaceMuted">
+                            Each client gets a notification and picks their own start date.
+                        </AppText>
                         <ClientPicker
                             selectedIds={clientIds}
                             onChange={ids => form.setValue('clientIds', ids)}
                         />
-                        <AppText variant="small" color="onSurfaceMuted">
-                            Each client gets a notification and picks their own start date.
-                        </AppText>
                     </>
                 )}
             </ScreenScrollView>
-            <ActionFooter error={form.formError ?? form.errors.planId ?? form.errors.clientIds}>
-                <Button
-                    label={
-                        clientIds.length > 0
-                            ? `Assign to ${formatCount(clientIds.length, 'client')}`
-                            : 'Assign'
-                    }
-                    isFlexible
-                    isLoading={form.isSubmitting}
-                    onPress={form.submit}
-                />
-            </ActionFooter>
+            <AssignFooter form={form} />
         </Screen>
     );
 };

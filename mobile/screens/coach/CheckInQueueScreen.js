@@ -2,6 +2,7 @@ import { useState } from 'react';
 import AppText from '../../components/AppText';
 import CheckInReviewForm from '../../components/checkIns/CheckInReviewForm';
 import EmptyState from '../../components/EmptyState';
+import OfflineBanner from '../../components/OfflineBanner';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
@@ -15,11 +16,17 @@ const CheckInQueueScreen = ({ navigation, route }) => {
     const query = useUnreviewedCheckInsQuery();
     const [reviewedIds, setReviewedIds] = useState([]);
     const [skippedIds, setSkippedIds] = useState([]);
+    const [shownId, setShownId] = useState(checkInId);
 
     const queue = (query.currentData ?? []).filter(
         ({ id }) => !reviewedIds.includes(id) && !skippedIds.includes(id),
     );
-    const checkIn = queue.find(({ id, userId }) => id === checkInId || userId === clientId) ?? queue[0];
+    // A refetch may reorder the queue, which must not replace the check-in whose reply is being typed.
+    const checkIn =
+        queue.find(({ id }) => id === shownId) ?? queue.find(({ userId }) => userId === clientId) ?? queue[0];
+    if (checkIn && checkIn.id !== shownId && !query.isFetching) {
+        setShownId(checkIn.id);
+    }
 
     const renderEnd = () => (
         <EmptyState
@@ -57,6 +64,7 @@ const CheckInQueueScreen = ({ navigation, route }) => {
                 />
             ) : (
                 <ScreenScrollView>
+                    <OfflineBanner message="Replying needs a connection." />
                     <QueryContent query={query}>{renderEnd}</QueryContent>
                 </ScreenScrollView>
             )}

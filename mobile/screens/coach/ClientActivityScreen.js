@@ -7,11 +7,13 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
 import ActivityFields from '../../components/schedule/ActivityFields';
+import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
-import useRequestAction from '../../src/hooks/useRequestAction';
 import useFormState from '../../src/hooks/useFormState';
 import useLeaveGuard from '../../src/hooks/useLeaveGuard';
+import useRepeatableCreate from '../../src/hooks/useRepeatableCreate';
+import useRequestAction from '../../src/hooks/useRequestAction';
 import useSnackbar from '../../src/hooks/useSnackbar';
 import {
     useAddClientActivityMutation,
@@ -32,6 +34,7 @@ const ClientActivityScreen = ({ route }) => {
     const { clientId, clientName, today, preferredWorkoutTime, item } = route.params;
     const showSnackbar = useSnackbar();
     const runAction = useRequestAction();
+    const runCreate = useRepeatableCreate();
     const [addActivity] = useAddClientActivityMutation();
     const [changeItem] = useChangeClientItemMutation();
     const [removeActivity] = useRemoveClientActivityMutation();
@@ -42,7 +45,9 @@ const ClientActivityScreen = ({ route }) => {
         parse: values => ({ ...values, id, durationMinutes: parseInteger(values.durationMinutes) }),
         validate: activity => validateActivity(activity, today),
         onSubmit: async activity => {
-            await (item ? changeItem(activity) : addActivity({ ...activity, userId: clientId })).unwrap();
+            const create = () => addActivity({ ...activity, userId: clientId }).unwrap();
+            const update = () => changeItem(activity).unwrap();
+            await (item ? update() : runCreate({ create, update }));
             showSnackbar(`Saved to ${clientName}’s schedule`);
             leave();
         },
@@ -55,7 +60,13 @@ const ClientActivityScreen = ({ route }) => {
             message: `It leaves ${clientName}’s schedule.`,
             confirmLabel: 'Delete activity',
         };
-        if (await runAction({ confirmation, sendRequest: () => removeActivity(item).unwrap() })) {
+        if (
+            await runAction({
+                confirmation,
+                sendRequest: () => removeActivity(item).unwrap(),
+                successMessage: `${item.title} deleted`,
+            })
+        ) {
             leave();
         }
     };
@@ -67,6 +78,7 @@ const ClientActivityScreen = ({ route }) => {
                 clientName={clientName}
             />
             <ScreenScrollView>
+                <OfflineBanner message="Saving needs a connection." />
                 <ActivityFields form={form} />
                 <AppText variant="small" color="onSurfaceMuted">
                     The date and time are in {clientName}’s time zone.

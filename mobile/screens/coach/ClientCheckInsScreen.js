@@ -1,8 +1,9 @@
-import Button from '../../components/Button';
+import { StyleSheet } from 'react-native';
 import CheckInCard from '../../components/checkIns/CheckInCard';
 import CheckInStatusPill from '../../components/checkIns/CheckInStatusPill';
 import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
 import QueryList from '../../components/coaching/QueryList';
+import LinkButton from '../../components/LinkButton';
 import Pill from '../../components/Pill';
 import Screen from '../../components/Screen';
 import useRefetchOnReturn from '../../src/hooks/useRefetchOnReturn';
@@ -12,19 +13,24 @@ const ClientCheckInsScreen = ({ navigation, route }) => {
     const { clientId, clientName } = route.params;
     const query = useRefetchOnReturn(useClientCheckInsInfiniteQuery(clientId));
 
-    const renderCheckIn = checkIn =>
-        checkIn.reviewedAt ? (
-            <CheckInCard checkIn={checkIn} status={<CheckInStatusPill checkIn={checkIn} />} />
-        ) : (
-            <CheckInCard checkIn={checkIn} status={<Pill label="To review" tone="primary" />}>
-                <Button
-                    label="Reply"
-                    variant="secondary"
-                    isCompact
-                    onPress={() => navigation.push('CheckInReview', { checkInId: checkIn.id })}
-                />
-            </CheckInCard>
-        );
+    const renderCheckIn = checkIn => (
+        <CheckInCard
+            checkIn={checkIn}
+            status={
+                checkIn.reviewedAt ? (
+                    <CheckInStatusPill checkIn={checkIn} />
+                ) : (
+                    <Pill label="To review" tone="primary" />
+                )
+            }
+        >
+            <LinkButton
+                label={checkIn.reply ? 'Edit reply' : 'Reply'}
+                onPress={() => navigation.push('CheckInReply', { checkIn, clientName })}
+                style={styles.replyButton}
+            />
+        </CheckInCard>
+    );
 
     return (
         <Screen>
@@ -42,5 +48,9 @@ const ClientCheckInsScreen = ({ navigation, route }) => {
         </Screen>
     );
 };
+
+const styles = StyleSheet.create({
+    replyButton: { alignSelf: 'flex-end' },
+});
 
 export default ClientCheckInsScreen;

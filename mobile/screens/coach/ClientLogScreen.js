@@ -13,7 +13,7 @@ import { selectToday } from '../../src/store/environment';
 import { formatDay, joinDetails } from '../../src/utils/format';
 
 const ClientLogScreen = ({ route }) => {
-    const { logId, clientName } = route.params;
+    const { logId, clientName, hasCommentsFirst } = route.params;
     const query = useClientLogQuery(logId);
     const refresh = useRefresh(query.refetch);
     const today = useSelector(selectToday);
@@ -35,7 +35,7 @@ const ClientLogScreen = ({ route }) => {
                     />
                 ) : (
                     <QueryContent query={query} skeleton={<Skeleton rowCount={6} />}>
-                        {() => <ClientLogContent log={log} />}
+                        {() => <ClientLogContent log={log} hasCommentsFirst={hasCommentsFirst} />}
                     </QueryContent>
                 )}
             </ScreenScrollView>

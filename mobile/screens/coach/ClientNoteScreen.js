@@ -3,6 +3,7 @@ import ActionFooter from '../../components/ActionFooter';
 import Button from '../../components/Button';
 import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
 import Notice from '../../components/Notice';
+import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import TextField from '../../components/TextField';
@@ -31,10 +32,12 @@ const ClientNoteScreen = ({ route }) => {
         <Screen>
             <ClientScreenHeader title="Private notes" clientName={clientName} />
             <ScreenScrollView>
+                <OfflineBanner message="Saving needs a connection." />
                 <TextField
                     label="Notes"
                     placeholder="Goals, preferences, things to follow up"
                     multiline
+                    autoFocus={text === ''}
                     {...form.getFieldProps('text')}
                 />
                 <Notice

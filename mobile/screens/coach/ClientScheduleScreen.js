@@ -2,12 +2,12 @@ import { COMPLIANCE_DAY_COUNT } from '@matside/domain/coaching';
 import { addDays } from '@matside/domain/dates';
 import { useState } from 'react';
 import ActionFooter from '../../components/ActionFooter';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ClientItemRow from '../../components/coaching/ClientItemRow';
 import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
 import QueryList from '../../components/coaching/QueryList';
 import DateTimePicker from '../../components/DateTimePicker';
+import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import useRequestAction from '../../src/hooks/useRequestAction';
@@ -33,7 +33,7 @@ const PERIODS = [
     },
 ];
 
-/** Dates and times are the client's. Tapping an activity edits it, and tapping a workout moves it. */
+/** Dates and times are the client's. An activity opens in its form, and a workout in its overview. */
 const ClientScheduleScreen = ({ navigation, route }) => {
     const { clientId, clientName, today } = route.params;
     const runAction = useRequestAction();
@@ -44,7 +44,31 @@ const ClientScheduleScreen = ({ navigation, route }) => {
     const [changeItem] = useChangeClientItemMutation();
 
     const openActivityForm = item => navigation.push('ClientActivity', { ...route.params, item });
-    const editItem = item => (item.kind === 'activity' ? openActivityForm(item) : setMovingItem(item));
+    const openItem = item =>
+        item.kind === 'activity'
+            ? openActivityForm(item)
+            : navigation.push('WorkoutOverview', { workoutId: item.refId });
+
+    const renderItemRow = item => {
+        const isOpen = item.status !== 'done';
+        const moveButton = (
+            <IconButton
+                icon="calendar-outline"
+                label={`Move ${item.title} from ${formatDay(item.date, today)}`}
+                color="primary"
+                iconSize={22}
+                onPress={() => setMovingItem(item)}
+            />
+        );
+        return (
+            <ClientItemRow
+                item={item}
+                today={today}
+                action={isOpen && moveButton}
+                onPress={isOpen || item.kind === 'workout' ? () => openItem(item) : undefined}
+            />
+        );
+    };
 
     const handleMove = date =>
         runAction({
@@ -57,28 +81,13 @@ const ClientScheduleScreen = ({ navigation, route }) => {
             <ClientScreenHeader title="Schedule" clientName={clientName} />
             <QueryList
                 query={query}
-                header={
-                    <>
-                        <SegmentedControl options={PERIODS} value={periodName} onChange={setPeriodName} />
-                        {query.currentData?.length > 0 && (
-                            <AppText variant="small" color="onSurfaceMuted">
-                                Tap a workout to move it, or an activity to edit it.
-                            </AppText>
-                        )}
-                    </>
-                }
+                header={<SegmentedControl options={PERIODS} value={periodName} onChange={setPeriodName} />}
                 emptyState={{
                     icon: 'calendar-outline',
                     title: 'Nothing scheduled',
                     message: period.emptyMessage,
                 }}
-                renderRow={item => (
-                    <ClientItemRow
-                        item={item}
-                        today={today}
-                        onPress={item.status === 'done' ? undefined : () => editItem(item)}
-                    />
-                )}
+                renderRow={renderItemRow}
             />
             <ActionFooter>
                 <Button label="Schedule an activity" isFlexible onPress={() => openActivityForm()} />

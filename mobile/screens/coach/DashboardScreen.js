@@ -1,11 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import ChipSelector from '../../components/ChipSelector';
 import ConnectCodeRow from '../../components/coaching/ConnectCodeRow';
 import ConnectCodeSheet from '../../components/coaching/ConnectCodeSheet';
+import { DEFAULT_FILTER, listDashboardFilters } from '../../components/coaching/dashboardFilters';
 import DashboardRow from '../../components/coaching/DashboardRow';
 import { buildDashboardRows } from '../../components/coaching/dashboardRows';
 import DashboardToolbar from '../../components/coaching/DashboardToolbar';
+import FirstSteps from '../../components/coaching/FirstSteps';
+import NoClientsState from '../../components/coaching/NoClientsState';
 import EmptyState from '../../components/EmptyState';
 import FailedWriteList from '../../components/FailedWriteList';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -23,15 +27,29 @@ import { spacing } from '../../src/theme';
 const POLLING_INTERVAL_MILLISECONDS = 60_000;
 const NO_CLIENTS = [];
 
+const toFilterOption = ({ value, label, clientCount }) => ({ value, label: `${label} · ${clientCount}` });
+
 const DashboardScreen = () => {
     const pollingInterval = useIsFocused() ? POLLING_INTERVAL_MILLISECONDS : 0;
     const query = useRefetchOnReturn(useClientsQuery(undefined, { pollingInterval }));
     const refresh = useRefresh(query.refetch);
     const now = useMinuteClock();
     const [searchText, setSearchText] = useState('');
+    const [filterName, setFilterName] = useState(DEFAULT_FILTER.value);
     const [isInviteOpen, setIsInviteOpen] = useState(false);
     const clients = query.currentData ?? NO_CLIENTS;
-    const rows = useMemo(() => buildDashboardRows(clients, searchText), [clients, searchText]);
+    const filters = useMemo(() => listDashboardFilters(clients), [clients]);
+    const chosenFilter = filters.find(({ value }) => value === filterName) ?? DEFAULT_FILTER;
+    // A filter ends once its last client has left it.
+    if (chosenFilter.value !== filterName) {
+        setFilterName(chosenFilter.value);
+    }
+    const isSearching = searchText.trim() !== '';
+    const filter = isSearching ? DEFAULT_FILTER : chosenFilter;
+    const rows = useMemo(
+        () => buildDashboardRows(clients, searchText, filter),
+        [clients, searchText, filter],
+    );
     const openInvite = () => setIsInviteOpen(true);
 
     const renderEmptyState = () =>
@@ -42,12 +60,10 @@ const DashboardScreen = () => {
                 message="Check the spelling, or invite them with your connect code."
             />
         ) : (
-            <EmptyState
-                icon="people-outline"
-                title="No clients yet"
-                message="Share your connect code. Everyone who enters it shows up here."
-                action={{ label: 'Invite a client', icon: 'person-add-outline', onPress: openInvite }}
-            />
+            <>
+                <NoClientsState />
+                <FirstSteps />
+            </>
         );
 
     return (
@@ -58,6 +74,7 @@ const DashboardScreen = () => {
                 renderItem={({ item }) => <DashboardRow row={item} now={now} />}
                 refresh={refresh}
                 initialNumToRender={16}
+                keyboardDismissMode="on-drag"
                 contentStyle={styles.content}
                 ListHeaderComponentStyle={styles.header}
                 ListHeaderComponent={
@@ -70,6 +87,14 @@ const DashboardScreen = () => {
                                 searchText={searchText}
                                 onSearch={setSearchText}
                                 onInvite={openInvite}
+                            />
+                        )}
+                        {filters.length > 0 && !isSearching && (
+                            <ChipSelector
+                                label="Show"
+                                options={filters.map(toFilterOption)}
+                                value={filter.value}
+                                onChange={setFilterName}
                             />
                         )}
                     </>
@@ -91,7 +116,7 @@ const DashboardScreen = () => {
 const styles = StyleSheet.create({
     content: { gap: 0 },
     header: { gap: spacing.md },
-    empty: { paddingTop: spacing.md },
+    empty: { gap: spacing.md, paddingTop: spacing.md },
 });
 
 export default DashboardScreen;

@@ -1,4 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { listDashboardFilters } from '../../components/coaching/dashboardFilters';
 import { buildDashboardRows } from '../../components/coaching/dashboardRows';
 import { setUpFakeApi } from '../support/fakeApi';
 import { buildUser, createSignedInServices, launchApp } from '../support/phone';
@@ -52,6 +54,45 @@ test('the most urgent client is listed first', () => {
 
 test('search ignores case and accents', () => {
     expect(listClientNames(' ZOE')).toEqual(['Zoë']);
+});
+
+test('a short client list has no filters', () => {
+    expect(listDashboardFilters(CLIENTS)).toEqual([]);
+});
+
+test('each filter counts the clients who have its reason', () => {
+    const filters = listDashboardFilters([...CLIENTS, ...CLIENTS]);
+
+    expect(Object.fromEntries(filters.map(({ value, clientCount }) => [value, clientCount]))).toEqual({
+        all: 10,
+        lowCompliance: 4,
+        inactive: 2,
+        noPlan: 2,
+        planEnding: 2,
+        onTrack: 2,
+    });
+});
+
+const pressShareCode = async () => {
+    launchApp(await createCoachServices());
+    await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Share code' }));
+};
+
+test('Share code opens the share sheet with the connect code', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValueOnce({ action: Share.sharedAction });
+
+    await pressShareCode();
+
+    expect(share).toHaveBeenLastCalledWith({ message: expect.stringContaining('K7M4Q2') });
+});
+
+test('a share sheet that fails to open gets a message', async () => {
+    jest.spyOn(Share, 'share').mockRejectedValueOnce(new Error('No activity handles ACTION_SEND'));
+
+    await pressShareCode();
+
+    expect(await screen.findByText(/^We couldn’t open sharing/)).toBeOnTheScreen();
 });
 
 test('the dashboard gives every reason for attention', async () => {

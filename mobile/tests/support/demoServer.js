@@ -24,6 +24,7 @@ const fetchDemoData = async ({ url, tokensByRole }) => {
             ({ status, kind }) => status === 'pending' && kind === 'workout',
         ),
         exerciseId: snapshot.personalBests.items[0].exerciseId,
+        checkIn: snapshot.checkIns.items[0],
         habit: snapshot.habits.items[0],
         meal: snapshot.meals.items[0],
         goal: snapshot.goals.items[0],
