@@ -1,10 +1,26 @@
-import { chooseVideo, dragBlock, getPlanDay, openBuilder } from '../support/builder.js';
+import { addBlock, chooseVideo, dragBlock, getPlanDay, openBuilder } from '../support/builder.js';
+import { openClient } from '../support/coaching.js';
 import { test } from './fixtures.js';
 
 test('builder lists', async ({ demoUsers, openPhone, capture }) => {
     const phone = await openPhone(demoUsers.theo);
     await openBuilder(phone, 'Plans');
     await capture(phone, 'builder-plans');
+    await phone.getByRole('radio', /^Archived/).click();
+    await capture(phone, 'builder-archived');
+    await phone.getByRole('radio', /^Built-in/).click();
+    await phone.tap(/^Dumbbell Strength/);
+    await capture(phone, 'plan-overview');
+    await phone.getText('Squat & Press 1').click();
+    await capture(phone, 'workout-overview');
+    await phone.tap('Back');
+    await phone.tap('Duplicate');
+    await capture(phone, 'plan-editor-copy');
+    await phone.tap('Back');
+    await phone.getByRole('radio', /^Mine/).click();
+    await phone.fill('Search plans', 'Yoga');
+    await capture(phone, 'builder-no-match');
+    await phone.tap('Clear search');
     await phone.tap('Options for Home Strength');
     await capture(phone, 'builder-plan-menu');
     await phone.tap('Archive');
@@ -18,6 +34,13 @@ test('builder lists', async ({ demoUsers, openPhone, capture }) => {
     await capture(phone, 'builder-exercises-offline');
 });
 
+test('builder states', async ({ server, captureRequestStates }) => {
+    await captureRequestStates(await server.createCoach(), 'builder', {
+        urlPattern: '**/snapshot*',
+        openScreen: phone => phone.openTab('Builder'),
+    });
+});
+
 test('builder of a new coach', async ({ server, openPhone, capture }) => {
     const phone = await openPhone(await server.createCoach());
     await openBuilder(phone, 'Plans');
@@ -29,6 +52,14 @@ test('builder of a new coach', async ({ server, openPhone, capture }) => {
     await phone.openTab('Workouts');
     await phone.tap('New workout');
     await capture(phone, 'workout-editor-empty');
+    await phone.fill('Workout title', 'Twenty Minutes of Kettlebell Conditioning for Busy Parents');
+    await addBlock(phone, 'Goblet squat');
+    await phone.setAirplaneMode(true);
+    await phone.tap('Save');
+    await phone.getText(/^Not saved yet/).scrollIntoViewIfNeeded();
+    await capture(phone, 'workout-editor-save-failed');
+    await phone.tap('Back');
+    await capture(phone, 'builder-draft');
 });
 
 test('exercise editor', async ({ demoUsers, openPhone, capture }) => {
@@ -44,7 +75,7 @@ test('exercise editor', async ({ demoUsers, openPhone, capture }) => {
     await phone.tap('Cancel upload');
     await chooseVideo(phone, { name: 'notes.mp4', mimeType: 'video/mp4', buffer: Buffer.from('notes') });
     await capture(phone, 'exercise-editor-refused');
-    await phone.getByRole('checkbox', 'Triceps').scrollIntoViewIfNeeded();
+    await phone.getText('Clients can swap to these during a workout.').scrollIntoViewIfNeeded();
     await capture(phone, 'exercise-editor-end');
 });
 
@@ -84,21 +115,18 @@ test('plan editor', async ({ demoUsers, openPhone, capture }) => {
     await capture(phone, 'plan-editor-end');
     await phone.tap('Save');
     await capture(phone, 'plan-editor-in-use');
-    await phone.relaunch();
-    await openBuilder(phone, 'Plans');
-    await phone.getByRole('radio', /^Built-in/).click();
-    await phone.tap(/^Dumbbell Strength/);
-    await phone.tap(/^Duplicate and edit/);
-    await capture(phone, 'plan-editor-copy');
 });
 
-test('customizing a plan', async ({ demoUsers, openPhone, capture }) => {
+test('customizing a plan', async ({ demoUsers, openPhone, capture, captureRequestStates }) => {
+    const openScreen = async phone => {
+        await openClient(phone, 'Oskar');
+        await phone.tap('Customize');
+    };
     const phone = await openPhone(demoUsers.theo);
-    await phone.tap(/^Oskar/);
-    await phone.tap('Customize');
+    await openScreen(phone);
     await capture(phone, 'plan-editor-client');
-    await phone.tap('Back');
-    await phone.setAirplaneMode(true);
-    await phone.tap('Customize');
-    await capture(phone, 'plan-editor-client-offline');
+    await captureRequestStates(demoUsers.theo, 'plan-editor-client', {
+        urlPattern: '**/enrollments/*/plan',
+        openScreen,
+    });
 });
