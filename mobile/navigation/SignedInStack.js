@@ -11,7 +11,7 @@ import progressRoutes from './routes/progress';
 import scheduleRoutes from './routes/schedule';
 import settingsRoutes from './routes/settings';
 import socialRoutes from './routes/social';
-import { renderScreens, Stack, STACK_OPTIONS } from './stack';
+import StackNavigator from './StackNavigator';
 
 // Each lists its screens under `client`, `coach` or `shared`.
 const FEATURE_ROUTES = [
@@ -41,7 +41,7 @@ export const listScreens = role =>
 
 const SignedInStack = ({ role }) => (
     <>
-        <Stack.Navigator screenOptions={STACK_OPTIONS}>{renderScreens(listScreens(role))}</Stack.Navigator>
+        <StackNavigator screens={listScreens(role)} />
         <BadgeCelebration />
         <BackgroundTasks />
     </>

@@ -1,4 +1,4 @@
-import { renderScreens, Stack, STACK_OPTIONS } from './stack';
+import StackNavigator from './StackNavigator';
 
 const SCREENS_BY_STAGE = {
     signedOut: {
@@ -12,8 +12,6 @@ const SCREENS_BY_STAGE = {
 };
 
 /** The screens that come before the app itself. */
-const SignedOutStack = ({ stage }) => (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>{renderScreens(SCREENS_BY_STAGE[stage])}</Stack.Navigator>
-);
+const SignedOutStack = ({ stage }) => <StackNavigator screens={SCREENS_BY_STAGE[stage]} />;
 
 export default SignedOutStack;

@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import SheetProvider from '../components/SheetProvider';
 import SnackbarProvider from '../components/SnackbarProvider';
@@ -41,10 +42,10 @@ const StageNavigator = () => {
     const isInApp = stage === 'client' || stage === 'coach';
 
     // Android no longer resizes an edge-to-edge window, so both platforms pad for the keyboard.
-    // The inner View shrinks with it, and with that the sheets and snackbars that it hosts.
+    // The provider shrinks with the sheets and snackbars that it hosts, and then reports no bottom inset.
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.root}>
-            <View style={styles.root}>
+            <SafeAreaProvider>
                 {stage !== 'starting' && (
                     <NavigationContainer
                         key={stage}
@@ -58,7 +59,7 @@ const StageNavigator = () => {
                         </SnackbarProvider>
                     </NavigationContainer>
                 )}
-            </View>
+            </SafeAreaProvider>
         </KeyboardAvoidingView>
     );
 };

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
-import { radii, sizes, typography, useAppTheme, useThemedStyles } from '../../src/theme';
+import { StyleSheet } from 'react-native';
+import { radii, sizes, typography, useThemedStyles } from '../../src/theme';
+import AppTextInput from '../AppTextInput';
 
 /** A number in a table of sets. `variant` is `upcoming`, `active` or `done`. */
 const SetInput = ({ label, value, variant = 'upcoming', isInvalid, onChange, onFocus, ...inputProps }) => {
-    const { colors } = useAppTheme();
     const styles = useThemedStyles(createStyles);
     const [isFocused, setIsFocused] = useState(false);
 
@@ -14,12 +14,10 @@ const SetInput = ({ label, value, variant = 'upcoming', isInvalid, onChange, onF
     };
 
     return (
-        <TextInput
+        <AppTextInput
             aria-label={label}
             value={value}
             placeholder="–"
-            placeholderTextColor={colors.onSurfaceMuted}
-            selectionColor={colors.primary}
             selectTextOnFocus
             maxLength={8}
             maxFontSizeMultiplier={1.2}

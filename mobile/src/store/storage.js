@@ -3,7 +3,7 @@
 export const FORMAT_VERSION = 1;
 
 // Characters of JSON. It bounds the time to launch and to persist, however long the app has been in use.
-const MAX_CACHE_LENGTH = 500_000;
+const MAX_CACHE_LENGTH = 300_000;
 
 const getUserPrefix = userId => `matside/${userId}/`;
 
