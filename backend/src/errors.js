@@ -42,6 +42,18 @@ export const createFieldError = ({ status = 400, code, field, detail, message })
 export const createUnauthorizedError = detail =>
     new ApiError({ status: 401, code: 'unauthorized', detail, message: 'Please sign in again.' });
 
+/** For input that the app never sends, so the message names no field. */
+export const createBadRequestError = (detail, { status = 400, code = 'bad_request' } = {}) =>
+    new ApiError({ status, code, detail, message: 'We couldn’t read that. Check it and try again.' });
+
+export const createInternalError = () =>
+    new ApiError({
+        status: 500,
+        code: 'internal_error',
+        detail: 'See the server log',
+        message: 'Something went wrong on our side. Try again in a moment.',
+    });
+
 const MAX_DESCRIBED_VALUE_LENGTH = 80;
 
 // JSON.stringify overflows the stack on a deeply nested value.

@@ -64,3 +64,9 @@ test('a request is logged without its token or query string', async () => {
     await expect.poll(() => logLines.join('')).toContain('/badges');
     expect(logLines.join('')).not.toMatch(new RegExp(`${accessToken}|2020-02-02`));
 });
+
+test('a deeply nested body is a 400', async () => {
+    const text = `{"email": ${'['.repeat(100_000)}${']'.repeat(100_000)}}`;
+
+    expect((await supertest(server.url).post('/auth/session').type('json').send(text)).status).toBe(400);
+});

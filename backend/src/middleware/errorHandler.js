@@ -1,5 +1,11 @@
 import { formatNumber } from '@matside/domain/numbers';
-import { ApiError, createNotFoundError, describeField } from '../errors.js';
+import {
+    ApiError,
+    createBadRequestError,
+    createInternalError,
+    createNotFoundError,
+    describeField,
+} from '../errors.js';
 
 const MAX_REPORTED_ERROR_COUNT = 20;
 
@@ -58,12 +64,10 @@ const toProblem = (error, request) => {
         };
     }
     if (error.status < 500 || DATA_EXCEPTION_PATTERN.test(error.code)) {
-        const message = 'We couldn’t read that. Check it and try again.';
-        return { status: error.status ?? 400, code: 'bad_request', detail: error.message, message };
+        return createBadRequestError(error.message, { status: error.status }).problem;
     }
     request.log.error({ err: error }, 'Request failed');
-    const message = 'Something went wrong on our side. Try again in a moment.';
-    return { status: 500, code: 'internal_error', detail: 'See the server log', message };
+    return createInternalError().problem;
 };
 
 export const handleUnknownRoute = request => {

@@ -1,6 +1,7 @@
 import express from 'express';
 import { middleware as createOpenApiValidator } from 'express-openapi-validator';
 import { isValidTimezone } from '@matside/domain/timezones';
+import { assertStorable } from '../storableInput.js';
 import { getUploadOptions, handleUploadError, rejectOversizedUpload } from './uploads.js';
 
 // Express parses the query string on every read, which would discard the validator's coercion.
@@ -9,17 +10,15 @@ const cacheQuery = (request, _response, next) => {
     next();
 };
 
-// PostgreSQL stores neither NUL nor a lone surrogate.
-const rejectUnstorableText = (key, value) => {
-    if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
-        throw new SyntaxError(`${key} contains a NUL character or a lone surrogate`);
-    }
-    return value;
+const rejectUnstorableBody = (request, _response, next) => {
+    assertStorable(request.body, 'body');
+    next();
 };
 
 export const createRequestValidators = (contract, config) => [
     rejectOversizedUpload,
-    express.json({ limit: '1mb', reviver: rejectUnstorableText }),
+    express.json({ limit: '1mb' }),
+    rejectUnstorableBody,
     cacheQuery,
     ...createOpenApiValidator({
         apiSpec: structuredClone(contract),

@@ -1,4 +1,4 @@
-import { ApiError, createNotFoundError, createUnauthorizedError } from '../errors.js';
+import { ApiError, createInternalError, createNotFoundError, createUnauthorizedError } from '../errors.js';
 import { hasSession } from '../models/socketSessions.js';
 import { ACCESS_TOKEN_LIFETIME_MILLISECONDS, authenticateToken } from '../services/sessions.js';
 import { CHAT_EVENTS } from './chatEvents.js';
@@ -11,8 +11,7 @@ const toProblem = (logger, error) => {
         return error.problem;
     }
     logger.error({ err: error }, 'Socket event failed');
-    const message = 'Something went wrong on our side. Try again in a moment.';
-    return { status: 500, code: 'internal_error', detail: 'See the server log', message, errors: {} };
+    return createInternalError().problem;
 };
 
 const createBacklogError = () =>
