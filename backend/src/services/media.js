@@ -7,6 +7,7 @@ import { ApiError, createFieldError } from '../errors.js';
 import { deleteUnreferencedMedia, findMedia, insertMedia } from '../models/media.js';
 import { encodeImage } from './images.js';
 import { consumeRateLimit } from './rateLimits.js';
+import { eraseVideoMetadata } from './videos.js';
 
 // A phone may upload a file and then stay offline before it sends the record that refers to it.
 const UNATTACHED_LIFETIME_MILLISECONDS = 30 * MILLISECONDS_PER_DAY;
@@ -41,6 +42,7 @@ const writeImage = async (mediaStore, key, filePath) => {
 };
 
 const writeVideo = async (mediaStore, key, filePath) => {
+    await eraseVideoMetadata(filePath);
     await rename(filePath, mediaStore.getPath(key));
     return { byteCount: (await stat(mediaStore.getPath(key))).size };
 };
