@@ -15,7 +15,7 @@ const isWorkoutShared = user => sql`
         UNION
         SELECT ref_id FROM scheduled_items WHERE user_id = ${user.id} AND kind = 'workout'))`;
 
-const isExerciseShared = user => sql`
+export const isExerciseShared = user => sql`
     exercises.owner_coach_id = ${user.coachId}
     OR exercises.id = ANY (ARRAY(
         SELECT (block ->> 'exerciseId')::uuid FROM workouts, jsonb_array_elements(workouts.blocks) block
@@ -23,22 +23,25 @@ const isExerciseShared = user => sql`
 
 const isBuiltInOrOwned = user => sql`(owner_coach_id IS NULL AND is_built_in) OR owner_coach_id = ${user.id}`;
 
+export const EXERCISE_FIELDS = [
+    'name',
+    'category',
+    'videoKey',
+    'demonstrationKey',
+    'instructions',
+    'formCue',
+    'equipment',
+    'muscles',
+    'isTimed',
+    'easierExerciseId',
+    'harderExerciseId',
+];
+
 export const exerciseTable = defineLibraryTable({
     name: 'exercises',
-    fields: [
-        'name',
-        'category',
-        'videoKey',
-        'demonstrationKey',
-        'instructions',
-        'formCue',
-        'equipment',
-        'muscles',
-        'isTimed',
-        'easierExerciseId',
-        'harderExerciseId',
-    ],
+    fields: EXERCISE_FIELDS,
     isVisibleTo: user => sql`${isBuiltInOrOwned(user)} OR ${isExerciseShared(user)}`,
+    retainedTableName: 'retained_exercises',
 });
 
 export const workoutTable = defineLibraryTable({

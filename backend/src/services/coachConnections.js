@@ -2,6 +2,7 @@ import { normalizeCode } from '@matside/domain/accounts';
 import { createFieldError } from '../errors.js';
 import { deleteConnection, insertConnection } from '../models/coachConnections.js';
 import { withUserTransaction } from '../models/database.js';
+import { deleteRetainedExercises, insertRetainedExercises } from '../models/retainedExercises.js';
 import { findCoachByConnectCode, findUser, updateUserFields } from '../models/users.js';
 import { generateConnectCode } from './coachInvites.js';
 import { notifyCoachOfConnection } from './notifications.js';
@@ -39,8 +40,10 @@ export const connectToCoach = async (context, userId, connectCode) => {
                     : 'A coach can’t have a coach.',
             });
         }
-        await insertConnection(database, { clientId: userId, coachId: coach.id });
-        await notifyCoachOfConnection(database, { clientId: userId, coachId: coach.id });
+        const members = { clientId: userId, coachId: coach.id };
+        await insertConnection(database, members);
+        await deleteRetainedExercises(database, members);
+        await notifyCoachOfConnection(database, members);
         return findUser(database, userId);
     });
     context.realtime.markSnapshotStale([userId, coach.id]);
@@ -48,13 +51,16 @@ export const connectToCoach = async (context, userId, connectCode) => {
 };
 
 /** Foreign keys to the connection end everything that depends on it. */
-export const endConnection = async ({ pool, realtime }, { clientId, coachId }) => {
-    if (
-        await withUserTransaction(pool, clientId, database =>
-            deleteConnection(database, { clientId, coachId }),
-        )
-    ) {
-        realtime.markSnapshotStale([clientId, coachId]);
+export const endConnection = async ({ pool, realtime }, members) => {
+    const wasConnected = await withUserTransaction(pool, members.clientId, async database => {
+        const connection = await deleteConnection(database, members);
+        if (connection) {
+            await insertRetainedExercises(database, members);
+        }
+        return Boolean(connection);
+    });
+    if (wasConnected) {
+        realtime.markSnapshotStale([members.clientId, members.coachId]);
     }
 };
 

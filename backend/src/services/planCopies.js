@@ -34,7 +34,6 @@ const changePlanCopy = async (database, enrollment, plan, changes) => {
 /**
  * Moves an enrollment to a copy of its plan that `ownerCoachId` owns, and to ownerless copies of the
  * workouts of `formerCoachId`.
- * Exercises are not copied, because the client's bests and history refer to their ids.
  */
 export const detachEnrollment = async (database, enrollment, formerCoachId, ownerCoachId = null) => {
     const plan = await planTable.find(database, enrollment.planId);

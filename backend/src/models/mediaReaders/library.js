@@ -2,5 +2,5 @@ import sql from 'sql-template-tag';
 import { exerciseTable, workoutTable } from '../library.js';
 
 export const isReadableBy = (user, key) => sql`
-    EXISTS (SELECT FROM exercises WHERE video_key = ${key} AND (${exerciseTable.isVisibleTo(user)}))
-    OR EXISTS (SELECT FROM workouts WHERE video_key = ${key} AND (${workoutTable.isVisibleTo(user)}))`;
+    EXISTS (SELECT FROM ${exerciseTable.getVisibleRows(user)} WHERE video_key = ${key})
+    OR EXISTS (SELECT FROM ${workoutTable.getVisibleRows(user)} WHERE video_key = ${key})`;
