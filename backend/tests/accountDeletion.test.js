@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
 import { loadDemoData } from '../dev/demo/index.js';
-import { listUploadedKeys } from '../src/models/accountDeletion.js';
+import { listUploads } from '../src/models/media.js';
 import { setUpServer } from './support/setUpServer.js';
 import { TEST_PASSWORD } from './support/testServer.js';
 import { listItems } from './support/responses.js';
@@ -35,7 +35,7 @@ const deleteAccount = async user => {
 
 test.each(['nora', 'theo'])('no row and no file of the demo user %s remains', async name => {
     const user = server.actAs(demoUsers[name]);
-    const keys = await listUploadedKeys(server.pool, user.id);
+    const keys = (await listUploads(server.pool, user.id)).map(upload => upload.key);
     expect(keys).not.toEqual([]);
 
     await deleteAccount(user);

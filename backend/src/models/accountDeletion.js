@@ -14,9 +14,6 @@ export const deactivateUser = async (database, user) => {
     );
 };
 
-export const listUploadedKeys = async (database, userId) =>
-    (await queryRows(database, sql`SELECT key FROM media WHERE uploader_id = ${userId}`)).map(row => row.key);
-
 /** Foreign keys remove the user's records, and leave a coach's content with no owner and no videos. */
 export const deleteUser = (database, userId) =>
     queryRows(database, sql`DELETE FROM users WHERE id = ${userId} AND deleted_at IS NOT NULL`);

@@ -20,6 +20,9 @@ const toCamelCase = name => name.replace(/_(.)/g, (_, letter) => letter.toUpperC
 
 export const toSnakeCase = name => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
+export const toSnakeCaseKeys = record =>
+    Object.fromEntries(Object.entries(record).map(([key, value]) => [toSnakeCase(key), value]));
+
 // `{ name, keys }`: the name under which a statement is prepared, and the keys of its rows.
 const statementsByText = new Map();
 

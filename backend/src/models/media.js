@@ -14,6 +14,9 @@ export const insertMedia = (database, media) =>
                 ${media.byteCount}, ${media.width ?? null}, ${media.height ?? null}, ${media.createdAt})`,
     );
 
+export const listUploads = (database, userId) =>
+    queryRows(database, sql`SELECT key, content_type FROM media WHERE uploader_id = ${userId}`);
+
 // The uploads of a deleted account are hidden at once, before the job removes them.
 const selectMedia = key => sql`
     SELECT key, uploader_id, kind, content_type, byte_count, width, height FROM media

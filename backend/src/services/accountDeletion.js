@@ -1,11 +1,7 @@
-import {
-    deactivateUser,
-    deleteUnusedOwnerlessContent,
-    deleteUser,
-    listUploadedKeys,
-} from '../models/accountDeletion.js';
+import { deactivateUser, deleteUnusedOwnerlessContent, deleteUser } from '../models/accountDeletion.js';
 import { withTransaction, withUserTransaction } from '../models/database.js';
 import { enqueueJob } from '../models/jobs.js';
+import { listUploads } from '../models/media.js';
 import { deleteUserRateLimits } from '../models/rateLimits.js';
 import { deleteAccountSessions } from '../models/sessions.js';
 
@@ -26,7 +22,7 @@ export const closeAccount = async ({ pool, realtime }, user) => {
 
 /** Files go first: if the job fails midway, its retry still finds their keys. */
 export const purgeUser = async ({ pool, mediaStore }, userId) => {
-    for (const key of await listUploadedKeys(pool, userId)) {
+    for (const { key } of await listUploads(pool, userId)) {
         await mediaStore.remove(key);
     }
     await withTransaction(pool, async database => {

@@ -1,9 +1,10 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { Readable } from 'node:stream';
 import { ZipArchive } from 'archiver';
 import { stringify } from 'csv-stringify/sync';
 import { assertFound } from '../errors.js';
-import { listExportedTables, listOwnedRows } from '../models/dataExport.js';
-import { toSnakeCase } from '../models/database.js';
+import { listExportedTables, readOwnedRows } from '../models/dataExport.js';
+import { toSnakeCaseKeys, withTransaction } from '../models/database.js';
+import { listUploads } from '../models/media.js';
 import { findUser } from '../models/users.js';
 import { signLink, verifyLink } from './linkSignatures.js';
 import { consumeRateLimit } from './rateLimits.js';
@@ -19,28 +20,11 @@ const FILE_EXTENSIONS = {
     'video/x-m4v': 'm4v',
 };
 
-const CSV_BATCH_ROW_COUNT = 500;
-
 // Escaping keeps text such as "=1+1" from running.
 const CSV_OPTIONS = {
     escape_formulas: true,
     cast: { boolean: String, date: date => date.toISOString() },
 };
-
-/** Works in batches, so that a long history does not stall other requests. */
-const formatCsv = async rows => {
-    let text = '';
-    for (let offset = 0; offset < rows.length; offset += CSV_BATCH_ROW_COUNT) {
-        const batch = rows.slice(offset, offset + CSV_BATCH_ROW_COUNT);
-        // The byte order mark makes spreadsheets read UTF-8.
-        text += stringify(batch, { ...CSV_OPTIONS, header: offset === 0, bom: offset === 0 });
-        await yieldToEventLoop();
-    }
-    return text;
-};
-
-const toSnakeCaseKeys = record =>
-    Object.fromEntries(Object.entries(record).map(([key, value]) => [toSnakeCase(key), value]));
 
 const listSetRows = logs =>
     logs.flatMap(log =>
@@ -67,26 +51,48 @@ export const createExportLink = async (context, user) => {
     };
 };
 
+/**
+ * Formats the user's rows batch by batch, and returns the chunks of each CSV file by name. They stay in
+ * memory so that a slow download holds no database connection.
+ */
+const buildCsvFiles = async (database, user) => {
+    const chunksByName = {};
+    const addRows = (name, rows) => {
+        if (rows.length > 0) {
+            const isFirst = !chunksByName[name];
+            // The byte order mark makes spreadsheets read UTF-8.
+            const text = stringify(rows, { ...CSV_OPTIONS, header: isFirst, bom: isFirst });
+            (chunksByName[name] ??= []).push(Buffer.from(text));
+        }
+    };
+
+    addRows('profile', [toSnakeCaseKeys(user)]);
+    for (const table of await listExportedTables(database)) {
+        for await (const rows of readOwnedRows(database, table, user.id)) {
+            addRows(table.tableName, rows);
+            if (table.tableName === 'logs') {
+                addRows('sets', listSetRows(rows));
+            }
+        }
+    }
+    return chunksByName;
+};
+
 /** Returns a ZIP stream with one CSV file per table that has rows of the user, and the user's uploads. */
 export const openExportArchive = async (context, userId, query) => {
     const { pool, mediaStore } = context;
     verifyLink(context, `export:${userId}`, query);
     await consumeRateLimit(context, 'dataExport', `download:${userId}`);
-    const rowsByName = {
-        profile: [toSnakeCaseKeys(assertFound(await findUser(pool, userId), 'User', userId))],
-    };
-    for (const table of await listExportedTables(pool)) {
-        rowsByName[table.tableName] = await listOwnedRows(pool, table, userId);
-    }
-    rowsByName.sets = listSetRows(rowsByName.logs);
+    const user = assertFound(await findUser(pool, userId), 'User', userId);
+    const chunksByName = await withTransaction(pool, database => buildCsvFiles(database, user));
 
     const archive = new ZipArchive();
-    for (const [name, rows] of Object.entries(rowsByName).filter(([, tableRows]) => tableRows.length > 0)) {
-        archive.append(await formatCsv(rows), { name: `${name}.csv` });
+    for (const [name, chunks] of Object.entries(chunksByName)) {
+        archive.append(Readable.from(chunks), { name: `${name}.csv` });
     }
-    for (const media of rowsByName.media) {
-        archive.file(mediaStore.getPath(media.key), {
-            name: `media/${media.key}.${FILE_EXTENSIONS[media.content_type]}`,
+    for (const { key, contentType } of await listUploads(pool, userId)) {
+        archive.file(mediaStore.getPath(key), {
+            name: `media/${key}.${FILE_EXTENSIONS[contentType]}`,
             store: true,
         });
     }
