@@ -28,7 +28,7 @@ beforeEach(async () => {
 describe('an import', () => {
     test.each([
         ['/daily-metrics', { source: 'appleHealth', steps: 8000 }],
-        ['/logs', { source: 'device', title: 'Run', durationSec: 1800 }],
+        ['/logs', { source: 'device', provider: 'appleHealth', title: 'Run', durationSec: 1800 }],
         ['/meals', { source: 'device', provider: 'appleHealth', kcal: 310, fatG: 0 }],
         ['/measurements', { source: 'device', provider: 'appleHealth', value: 71 }],
     ])('shows in %s with its source', async (path, fields) => {
@@ -180,5 +180,50 @@ describe('goals and workouts', () => {
 
         expect(await listItems(client, '/logs')).toHaveLength(2);
         expect(await listItems(client, '/goals')).toMatchObject([{ progressPercent: 33 }]);
+    });
+});
+
+describe('a meal that the food app has replaced', () => {
+    const EDITED_SOUP = { ...SOUP, externalId: 'edited soup', kcal: 400 };
+    const SECOND_SOUP = { ...SOUP, externalId: 'second soup', kcal: 200 };
+
+    const importAllMeals = (meals, fields) => importHealth(client, { meals, hasAllMeals: true, ...fields });
+    const listKcal = async () => (await listItems(client, '/meals')).map(meal => meal.kcal).sort();
+
+    beforeEach(() => importAllMeals([SOUP]));
+
+    test('is removed', async () => {
+        await importAllMeals([EDITED_SOUP]);
+
+        expect(await listKcal()).toEqual([400]);
+    });
+
+    test('returns if the store reports it again', async () => {
+        await importAllMeals([EDITED_SOUP]);
+
+        await importAllMeals([SOUP, EDITED_SOUP]);
+
+        expect(await listKcal()).toEqual([310, 400]);
+    });
+
+    test('stays when the read is shorter', async () => {
+        await importAllMeals([SOUP, SECOND_SOUP]);
+
+        await importAllMeals([EDITED_SOUP]);
+
+        expect(await listKcal()).toEqual([200, 310, 400]);
+    });
+
+    test.each([
+        ['the read may be partial', EDITED_SOUP, { hasAllMeals: false }],
+        ['the read is of another store', EDITED_SOUP, { provider: 'healthConnect' }],
+        ['the new entry is another food', { ...EDITED_SOUP, name: 'Bread' }],
+        ['the new entry is of another meal type', { ...EDITED_SOUP, mealType: 'dinner' }],
+        ['the new entry is of another date', { ...EDITED_SOUP, date: '2026-06-09' }],
+        ['the new entry is rejected', { ...EDITED_SOUP, kcal: 5001 }],
+    ])('stays when %s', async (_description, meal, fields) => {
+        await importAllMeals([meal], fields);
+
+        expect(await listKcal()).toContain(310);
     });
 });

@@ -66,9 +66,12 @@ const splitIntoBatches = listsByName => {
 };
 
 /** Returns the request bodies for the period `{ startDate, now, timezone }`; none when the store is empty. */
-export const readImportBatches = async (healthSource, dataGroup, period) =>
-    splitIntoBatches(await READERS[dataGroup](healthSource, period)).map(lists => ({
+export const readImportBatches = async (healthSource, dataGroup, period) => {
+    const batches = splitIntoBatches(await READERS[dataGroup](healthSource, period));
+    return batches.map(lists => ({
         provider: healthSource.provider,
         timezone: period.timezone,
+        hasAllMeals: dataGroup === 'nutrition' && batches.length === 1,
         ...lists,
     }));
+};

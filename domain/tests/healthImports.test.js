@@ -37,16 +37,24 @@ test('the first night is read whole, and the partly read night before it is left
     expect(batch.metrics).toEqual([{ date: '2026-06-10', sleepMinutes: 480 }]);
 });
 
-test('a list over the limit of the API is split', async () => {
-    const nutrition = Array.from({ length: 1001 }, (_, index) => ({
+const readMealBatches = mealCount => {
+    const nutrition = Array.from({ length: mealCount }, (_, index) => ({
         id: `${index}`,
         startTime: CLOCK.now,
         kcal: 1,
     }));
+    return readImportBatches(buildHealthSource({ nutrition }), 'nutrition', PERIOD);
+};
 
-    const batches = await readImportBatches(buildHealthSource({ nutrition }), 'nutrition', PERIOD);
+test('a list over the limit of the API is split', async () => {
+    expect((await readMealBatches(1001)).map(batch => batch.meals.length)).toEqual([1000, 1]);
+});
 
-    expect(batches.map(batch => batch.meals.length)).toEqual([1000, 1]);
+test.each([
+    [1000, [true]],
+    [1001, [false, false]],
+])('a read of %i meals has batches with hasAllMeals=%j', async (mealCount, expectedFlags) => {
+    expect((await readMealBatches(mealCount)).map(batch => batch.hasAllMeals)).toEqual(expectedFlags);
 });
 
 test('an empty store needs no request', async () => {

@@ -151,6 +151,7 @@ schemas:
       userId: { $ref: '#/components/schemas/Id' }
       title: { type: string }
       source: { type: string, enum: [manual, device] }
+      provider: { $ref: '#/components/schemas/ImportProvider' }
       startedAt: { $ref: '#/components/schemas/Timestamp' }
       date: { $ref: '#/components/schemas/Date' }
       durationSec: { type: integer }

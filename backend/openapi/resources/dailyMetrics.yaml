@@ -24,6 +24,11 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/DailyMetric' } } }
 schemas:
   HealthProvider: { type: string, enum: [appleHealth, healthConnect] }
+  ImportProvider:
+    type: string
+    nullable: true
+    enum: [appleHealth, healthConnect, null]
+    description: The health store of an imported record.
   DailyMetricInput:
     type: object
     required: [date, source]

@@ -4,8 +4,8 @@ paths:
       operationId: createHealthImport
       description: |
         Upserts up to 1,000 records of each kind. Metrics and measurements are keyed by date, workouts and
-        meals by `externalId`. A value out of range rejects its record only. An import deletes nothing,
-        and never restores a record that the user deleted.
+        meals by `externalId`. A value out of range rejects its record only. An empty or shorter read
+        deletes nothing, and an import never restores a record that the user deleted.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/HealthImportInput' } } }
@@ -39,6 +39,11 @@ schemas:
     properties:
       provider: { $ref: '#/components/schemas/HealthProvider' }
       timezone: { $ref: '#/components/schemas/Timezone' }
+      hasAllMeals:
+        type: boolean
+        description: |
+          `meals` holds every entry of its dates. A meal with a new `externalId` then replaces a stored
+          one of the same date, meal type and name that is no longer listed.
       metrics:
         type: array
         maxItems: 1000

@@ -90,6 +90,7 @@ schemas:
       <<: *logFields
       userId: { $ref: '#/components/schemas/Id' }
       date: { $ref: '#/components/schemas/Date' }
+      provider: { $ref: '#/components/schemas/ImportProvider' }
   LogPage:
     type: object
     required: [items]

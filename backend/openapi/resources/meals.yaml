@@ -79,11 +79,7 @@ schemas:
       <<: *editableFields
       id: { $ref: '#/components/schemas/Id' }
       source: { type: string, enum: [manual, device] }
-      provider:
-        type: string
-        nullable: true
-        enum: [appleHealth, healthConnect, null]
-        description: The health store of an imported meal.
+      provider: { $ref: '#/components/schemas/ImportProvider' }
   Meal:
     type: object
     required: [id, userId, date, mealType, name, portion, kcal, proteinG, carbsG, fatG, source, createdAt]

@@ -1,5 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
-import { queryRows, toColumnList, toSnakeCase } from './database.js';
+import { queryRows, toColumnList, toSnakeCaseKeys } from './database.js';
 
 /** Stores each `{ id, fingerprint }`. Returns the ids that are new or changed, except deleted records. */
 export const saveFingerprints = async (database, userId, fingerprints) => {
@@ -16,16 +16,13 @@ export const saveFingerprints = async (database, userId, fingerprints) => {
     return new Set(rows.map(row => row.id));
 };
 
-const toRow = record =>
-    Object.fromEntries(Object.entries(record).map(([field, value]) => [toSnakeCase(field), value]));
-
 /**
  * Sets `updatedFields` on the device records of `table` that match on `keyFields`, and inserts the others.
  * Every one of `records` has the same fields, whose names are constants.
  */
 export const upsertImportedRecords = async (database, { table, keyFields, updatedFields }, records) => {
     const tableName = raw(table.name);
-    const rows = sql`jsonb_populate_recordset(NULL::${tableName}, ${JSON.stringify(records.map(toRow))})`;
+    const rows = sql`jsonb_populate_recordset(NULL::${tableName}, ${JSON.stringify(records.map(toSnakeCaseKeys))})`;
     const matchedFields = ['userId', 'source', ...keyFields];
     const columns = toColumnList(Object.keys(records[0]));
     await queryRows(
@@ -40,3 +37,19 @@ export const upsertImportedRecords = async (database, { table, keyFields, update
         sql`INSERT INTO ${tableName} (${columns}) SELECT ${columns} FROM ${rows} ON CONFLICT DO NOTHING`,
     );
 };
+
+export const listImportedMeals = (database, { userId, provider, dates }) =>
+    queryRows(
+        database,
+        sql`SELECT id, date, meal_type, name FROM meals JOIN import_fingerprints USING (user_id, id)
+            WHERE user_id = ${userId} AND provider = ${provider} AND date = ANY (${dates})`,
+    );
+
+/** Leaves no tombstone, so a meal returns if the health store reports it again. */
+export const deleteImportedMeals = (database, userId, ids) =>
+    queryRows(
+        database,
+        sql`WITH fingerprints AS (
+                DELETE FROM import_fingerprints WHERE user_id = ${userId} AND id = ANY (${ids}))
+            DELETE FROM meals WHERE user_id = ${userId} AND id = ANY (${ids})`,
+    );

@@ -4,7 +4,7 @@ import { defineUserTable } from './userTable.js';
 /** Logs without their sets, as the client's current coach sees them in a list. */
 export const logSummaryTable = defineUserTable({
     name: 'logs',
-    fields: ['title', 'source', 'startedAt', 'date', 'durationSec', 'effort'],
+    fields: ['title', 'source', 'provider', 'startedAt', 'date', 'durationSec', 'effort'],
     derivedColumns: sql`
         jsonb_array_length(sets) AS set_count,
         (SELECT coalesce(json_agg(json_build_object('title', title, 'metric', metric, 'value', value)), '[]')

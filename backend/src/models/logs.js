@@ -9,6 +9,7 @@ export const logTable = defineUserTable({
         'scheduledItemId',
         'title',
         'source',
+        'provider',
         'startedAt',
         'date',
         'durationSec',

@@ -8,6 +8,7 @@ import { toLocalDate } from '@matside/domain/timezones';
 import { logTable } from '../models/logs.js';
 import { mealTable } from '../models/meals.js';
 import { measurementTable } from '../models/measurements.js';
+import { removeReplacedMeals } from './replacedMeals.js';
 
 const MEAL_FIELDS = ['name', 'kcal', 'proteinG', 'carbsG', 'fatG'];
 
@@ -18,12 +19,13 @@ export const workoutKind = {
     updatedFields: ['title', 'startedAt', 'durationSec', 'date'],
     getKey: ({ externalId }, { provider }) => `${provider}/${externalId}`,
     validate: (sample, { now, units }) => validateLog({ ...sample, sets: [] }, { now, units }),
-    buildFields: ({ title, startedAt, durationSec }, { timezone }) => ({
+    buildFields: ({ title, startedAt, durationSec }, { provider, timezone }) => ({
         title: title?.trim() || 'Workout',
         startedAt: new Date(startedAt),
         date: toLocalDate(startedAt, timezone),
         durationSec,
         sets: [],
+        provider,
     }),
 };
 
@@ -34,6 +36,7 @@ export const mealKind = {
     updatedFields: MEAL_FIELDS,
     getKey: ({ externalId }, { provider }) => `${provider}/${externalId}`,
     validate: validateMeal,
+    removeReplacedRecords: removeReplacedMeals,
     buildFields: ({ date, mealType, name, kcal, proteinG, carbsG, fatG }, { provider }) => ({
         date,
         mealType,

@@ -54,6 +54,7 @@ const importRecords = (database, batch, kind, samples) => {
             source: 'device',
             ...kind.buildFields(sample, batch),
         }));
+        await kind.removeReplacedRecords?.(database, batch, records);
         const changedIds = await saveFingerprints(database, userId, records.map(toFingerprint));
         if (changedIds.size > 0) {
             const changedRecords = records.filter(record => changedIds.has(record.id));
@@ -79,6 +80,7 @@ export const importHealthData = async (context, user, input) => {
         userId: user.id,
         units: user.units,
         provider: input.provider,
+        hasAllMeals: input.hasAllMeals,
         timezone: input.timezone ?? user.timezone,
         today: getToday(context, user, input.timezone),
         now: context.clock.now(),
