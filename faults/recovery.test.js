@@ -7,7 +7,7 @@ import { afterAll, afterEach, beforeEach, expect, test } from 'vitest';
 import { migrateDatabase } from '../backend/database/migrate.js';
 import { createUser } from '../backend/dev/createUser.js';
 import { createLogger } from '../backend/src/logger.js';
-import { createPool } from '../backend/src/models/database.js';
+import { createPool, lockUsers } from '../backend/src/models/database.js';
 import { enqueueJob } from '../backend/src/models/jobs.js';
 import { generateToken } from '../backend/src/services/secrets.js';
 import { openSession } from '../backend/src/services/sessions.js';
@@ -98,14 +98,54 @@ test('every acknowledged write survives a database crash, and the server recover
     expect(await countStoredLogs(ids)).toBe(ids.length);
 });
 
-test('jobs run again after a database crash', async () => {
-    await crashDatabase();
+const createDeletedUser = async () => {
     const user = await createTestUser();
     await pool.query('UPDATE users SET deleted_at = now() WHERE id = $1', [user.id]);
+    return user;
+};
+
+const countRows = async (text, values) => (await pool.query(text, values)).rowCount;
+
+/** Fails as soon as the server's process has ended. */
+const waitForPurge = async user => {
+    const isWaiting = async () =>
+        server.isRunning() && (await countRows('SELECT FROM users WHERE id = $1', [user.id])) > 0;
+    await expect.poll(isWaiting).toBe(false);
+    expect(server.isRunning()).toBe(true);
+};
+
+test('jobs run again after a database crash', async () => {
+    await crashDatabase();
+    const user = await createDeletedUser();
 
     await enqueueJob(pool, 'purgeUser', { userId: user.id });
 
-    await expect
-        .poll(async () => (await pool.query('SELECT FROM users WHERE id = $1', [user.id])).rowCount)
-        .toBe(0);
+    await waitForPurge(user);
+});
+
+test('a job that a database crash interrupts runs again, and the server keeps running', async () => {
+    const user = await createDeletedUser();
+    const blocker = await pool.connect();
+    await blocker.query('BEGIN');
+    await lockUsers(blocker, [user.id]);
+    await enqueueJob(pool, 'purgeUser', { userId: user.id });
+    await expect.poll(() => countRows('SELECT FROM pg_locks WHERE NOT granted')).toBe(1);
+
+    await crashDatabase();
+    blocker.release(true);
+
+    await waitForPurge(user);
+});
+
+test('a server that starts while the database is down serves and runs jobs once it is up', async () => {
+    await server.stop();
+    await cluster.crash();
+    await startServer();
+    await cluster.start();
+    const user = await createDeletedUser();
+
+    await enqueueJob(pool, 'purgeUser', { userId: user.id });
+
+    await waitForPurge(user);
+    expect((await fetch(`${server.url}/health`)).status).toBe(200);
 });

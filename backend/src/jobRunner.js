@@ -1,10 +1,11 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run, runOnce } from 'graphile-worker';
 import { importDirectory } from './importDirectory.js';
+import { unlockJobs } from './models/jobs.js';
 
 // A module in jobs/ exports `runJob(context, payload)` and, if it is periodic, a crontab `schedule`.
-const jobsByName = await importDirectory(new URL('jobs/', import.meta.url));
+export const jobsByName = await importDirectory(new URL('jobs/', import.meta.url));
 
 const RESTART_DELAY_MILLISECONDS = 2000;
 const LOG_METHODS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
@@ -18,10 +19,14 @@ const createRunnerOptions = context => ({
     ),
 });
 
-const startRunner = context =>
+const startRunner = (context, events) =>
     run({
         ...createRunnerOptions(context),
+        events,
         concurrency: 2,
+        // Only with batching does the runner handle a failure to store a job's result. Without it,
+        // that failure is an unhandled rejection, which ends the process.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
         parsedCronItems: parseCronItems(
             Object.entries(jobsByName)
                 .filter(([, job]) => job.schedule)
@@ -29,31 +34,42 @@ const startRunner = context =>
         ),
     });
 
-/** Runs one runner until `signal` aborts, a query for the next job fails, or the runner ends itself. */
+/**
+ * Runs one runner until `signal` aborts, a query for the next job fails, or the runner ends itself.
+ * Resolves to the id under which it has locked jobs.
+ */
 const runUntilFailure = async (context, signal) => {
-    const runner = await startRunner(context);
+    let poolId;
     let hasEnded = false;
-    runner.events.once('stop', () => (hasEnded = true));
-    const failure = once(runner.events, 'worker:getJob:error', { signal });
-    await Promise.race([runner.promise, failure]).catch(() => {});
-    if (!hasEnded) {
-        await runner.stop();
-    }
+    const events = new EventEmitter()
+        .once('pool:create', ({ workerPool }) => (poolId = workerPool.id))
+        .once('stop', () => (hasEnded = true));
+    const runner = await startRunner(context, events);
+    await Promise.race([runner.promise, once(events, 'worker:getJob:error', { signal })]).catch(() => {});
+    await (hasEnded ? runner.promise : runner.stop());
+    return poolId;
 };
 
 /**
  * Runs queued and periodic jobs until `stop()`. Each job runs in one of the server processes.
  * After a database outage a runner may have ended, or may have cached a failed lookup, so it is replaced.
+ * The jobs whose results it could not store run again.
  */
 export const startJobRunner = context => {
     const controller = new AbortController();
     const { signal } = controller;
 
     const superviseRunners = async () => {
+        let endedPoolId = null;
         while (!signal.aborted) {
-            await runUntilFailure(context, signal).catch(err =>
-                context.logger.warn({ err }, 'Job runner failed'),
-            );
+            try {
+                if (endedPoolId) {
+                    await unlockJobs(context.pool, endedPoolId);
+                }
+                endedPoolId = await runUntilFailure(context, signal);
+            } catch (err) {
+                context.logger.warn({ err }, 'Job runner failed');
+            }
             await sleep(RESTART_DELAY_MILLISECONDS, null, { signal }).catch(() => {});
         }
     };

@@ -17,9 +17,7 @@ import { addExercise, buildLog } from './support/training.js';
 const MEGABYTE = 1024 * 1024;
 
 const server = await setUpServer();
-const production = await startProductionServer(server, {
-    nodeArguments: ['--max-old-space-size=512'],
-});
+const production = await startProductionServer(server);
 const anonymous = createApiCaller(production.url);
 const callAs = user => createApiCaller(production.url, user.getAccessToken);
 

@@ -12,3 +12,7 @@ export const enqueueJob = (database, name, payload, { runAt = null, key = null }
                 ${name}, ${JSON.stringify(payload)},
                 run_at => ${runAt}, job_key => ${key}, job_key_mode => 'preserve_run_at')`,
     );
+
+/** Releases the jobs that a worker pool still holds. Call it only after that pool has ended. */
+export const unlockJobs = (database, poolId) =>
+    queryRow(database, sql`SELECT graphile_worker.force_unlock_workers(${[poolId]})`);

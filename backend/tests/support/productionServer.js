@@ -15,12 +15,22 @@ const printFatalLines = chunk => {
     }
 };
 
+/** Resolves to the port that the server logs, and rejects if its output ends first. */
+const readListeningPort = async output => {
+    const lines = createInterface(output);
+    for await (const line of lines) {
+        const { msg, port } = JSON.parse(line);
+        if (msg === 'Server is listening') {
+            lines.close();
+            return port;
+        }
+    }
+    throw new Error('The server process ended before it was listening');
+};
+
 /** Starts the production entry point in its own process, on the database of a test server. */
-export const startProductionServer = async (
-    { context: { config } },
-    { port = 0, nodeArguments = [] } = {},
-) => {
-    const child = spawn(process.execPath, [HEAP_CAP_ARGUMENT, ...nodeArguments, START_COMMAND], {
+export const startProductionServer = async ({ context: { config } }, { port = 0 } = {}) => {
+    const child = spawn(process.execPath, [HEAP_CAP_ARGUMENT, START_COMMAND], {
         stdio: ['ignore', 'pipe', 'inherit'],
         env: {
             NODE_ENV: 'production',
@@ -32,15 +42,13 @@ export const startProductionServer = async (
         },
     });
     const exit = once(child, 'exit');
-    const lines = createInterface(child.stdout);
-    const [firstLine] = await once(lines, 'line');
-    lines.close();
+    const listeningPort = await readListeningPort(child.stdout);
     child.stdout.on('data', printFatalLines).resume();
-    const listeningPort = JSON.parse(firstLine).port;
 
     return {
         port: listeningPort,
         url: `http://127.0.0.1:${listeningPort}`,
+        isRunning: () => child.exitCode === null && child.signalCode === null,
         getRssMegabytes: () => Math.round(execFileSync('ps', ['-o', 'rss=', '-p', String(child.pid)]) / 1024),
         stop: async (signal = 'SIGTERM') => {
             child.kill(signal);
