@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useImperativeHandle, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import useFieldReveal, { FieldRevealContext } from '../src/hooks/useFieldReveal';
@@ -10,6 +11,7 @@ const ScreenScrollView = ({ ref, refresh, contentStyle, onLayout, ...scrollProps
     const bodyProps = useScrollContentProps(contentStyle, refresh);
 
     useImperativeHandle(ref, () => scrollRef.current);
+    useScrollToTop(scrollRef);
 
     // iOS leaves the focused input out of view when the keyboard shrinks the scroll view.
     const handleLayout = event => {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../src/store/account/selectors';
@@ -45,4 +46,4 @@ const styles = StyleSheet.create({
     title: { flex: 1, marginLeft: spacing.sm },
 });
 
-export default TopBar;
+export default memo(TopBar);
