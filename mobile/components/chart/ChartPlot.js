@@ -1,22 +1,35 @@
 import { memo, useId } from 'react';
-import Svg, { Defs, G, LinearGradient, Stop } from 'react-native-svg';
-import { VictoryArea, VictoryLine } from 'victory-native';
+import Svg, { Defs, G, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Area, Curve, VictoryArea, VictoryLine } from 'victory-native';
 import { useAppTheme } from '../../src/theme';
+
+/** Replaces victory-native's path, which passes `accessibilityHint` on to SVG elements that reject it. */
+const SeriesPath = ({ d: pathData, paintProps }) => <Path d={pathData} {...paintProps} />;
 
 /** The grid, the goal line and the series. `layout` is from computeLayout. */
 const ChartPlot = ({ points, goalValue, layout }) => {
     const { colors } = useAppTheme();
     const gradientId = useId().replace(/\W/g, '');
-    const { width, height, padding, domain, ticks, getDayIndex } = layout;
-    const sharedProps = { width, height, padding, domain, standalone: false, groupComponent: <G /> };
-    const series = points.map(({ date, value }) => ({ x: getDayIndex(date), y: value, y0: ticks[0] }));
+    const { width, height, padding, domain, ticks, getDayIndex, getY } = layout;
+    const data = points.map(({ date, value }) => ({ x: getDayIndex(date), y: value, y0: ticks[0] }));
+    const seriesProps = { data, width, height, padding, domain, standalone: false, groupComponent: <G /> };
+    const areaPaint = { fill: `url(#${gradientId})` };
+    const linePaint = {
+        fill: 'none',
+        stroke: colors.primary,
+        strokeWidth: 2.5,
+        strokeLinecap: 'round',
+        strokeLinejoin: 'round',
+    };
 
-    const renderRule = (value, style) => (
-        <VictoryLine
+    const renderRule = (value, paintProps) => (
+        <Line
             key={value}
-            {...sharedProps}
-            data={domain.x.map(x => ({ x, y: value }))}
-            style={{ data: style }}
+            x1={padding.left}
+            x2={width - padding.right}
+            y1={getY(value)}
+            y2={getY(value)}
+            {...paintProps}
         />
     );
 
@@ -33,24 +46,15 @@ const ChartPlot = ({ points, goalValue, layout }) => {
                 .map(tick => renderRule(tick, { stroke: colors.border, strokeWidth: 1 }))}
             {goalValue !== undefined &&
                 renderRule(goalValue, { stroke: colors.success, strokeWidth: 1.5, strokeDasharray: '4,4' })}
-            {series.length > 1 && (
+            {data.length > 1 && (
                 <G>
                     <VictoryArea
-                        {...sharedProps}
-                        data={series}
-                        style={{ data: { fill: `url(#${gradientId})`, stroke: 'none' } }}
+                        {...seriesProps}
+                        dataComponent={<Area pathComponent={<SeriesPath paintProps={areaPaint} />} />}
                     />
                     <VictoryLine
-                        {...sharedProps}
-                        data={series}
-                        style={{
-                            data: {
-                                stroke: colors.primary,
-                                strokeWidth: 2.5,
-                                strokeLinecap: 'round',
-                                strokeLinejoin: 'round',
-                            },
-                        }}
+                        {...seriesProps}
+                        dataComponent={<Curve pathComponent={<SeriesPath paintProps={linePaint} />} />}
                     />
                 </G>
             )}
