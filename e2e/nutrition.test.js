@@ -2,7 +2,7 @@ import { addMeal } from '../backend/tests/support/nutrition.js';
 import { getBody, listItems } from '../backend/tests/support/responses.js';
 import { expect, test } from './support/fixtures.js';
 import { enterFood, openFoodForm, openNutrition } from './support/nutrition.js';
-import { enterWeight, openProgressTab } from './support/progress.js';
+import { enterWeight, openClientTab, openProgressTab } from './support/progress.js';
 
 const TODAY = '2026-06-10';
 
@@ -194,6 +194,22 @@ test('a coach sees a client’s meals against the targets that the coach sets', 
 
     await expect(phone.getText('Lentil soup')).toBeVisible();
     await expectEaten(phone, '310 / 2,000 kcal');
+});
+
+test('a coach returns to today from a week that failed to load', async ({ openPhone }) => {
+    await addMeal(client, { date: TODAY });
+    const phone = await openPhone(coach);
+    await openClientTab(phone, client, 'Nutrition');
+    await expectEaten(phone, '310 kcal');
+    await phone.page.route(/\/meals\?.*from=2026-01-/, route => route.abort());
+    await phone.tap(/^Choose a day/);
+    await phone.pickValue('2026-01-20');
+    await phone.getText('We couldn’t load this').waitFor();
+
+    await phone.tap(/^Choose a day/);
+    await phone.pickValue(TODAY);
+
+    await expectEaten(phone, '310 kcal');
 });
 
 test('two phones end with one measurement and one meal after a lost response', async ({ openPhone }) => {

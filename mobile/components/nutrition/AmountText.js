@@ -1,14 +1,13 @@
 import { formatNumber } from '@matside/domain/numbers';
-import AppText from '../AppText';
+import ValueText from '../progress/ValueText';
 
 /** "76 / 120 g", or "76 g" when `target` is null. */
-const AmountText = ({ amount, target, unit, variant = 'bodyStrong' }) => (
-    <AppText variant={variant}>
-        {formatNumber(amount)}
-        <AppText variant="small" color="onSurfaceMuted">
-            {target ? ` / ${formatNumber(target)} ${unit}` : ` ${unit}`}
-        </AppText>
-    </AppText>
+const AmountText = ({ amount, target, unit }) => (
+    <ValueText
+        variant="bodyStrong"
+        number={formatNumber(amount)}
+        unit={target ? `/ ${formatNumber(target)} ${unit}` : unit}
+    />
 );
 
 export default AmountText;

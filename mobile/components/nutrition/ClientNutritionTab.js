@@ -8,8 +8,10 @@ import {
     useSetClientNutritionTargetMutation,
 } from '../../src/store/nutrition/endpoints';
 import { spacing } from '../../src/theme';
+import Card from '../Card';
 import EmptyState from '../EmptyState';
 import QueryContent from '../QueryContent';
+import DayNavigator from './DayNavigator';
 import DaySummaryCard from './DaySummaryCard';
 import MealCard from './MealCard';
 import TargetCard from './TargetCard';
@@ -53,6 +55,11 @@ const ClientNutritionTab = ({ client }) => {
                         target={target}
                         onSave={newTarget => setTarget({ ...newTarget, userId: client.id }).unwrap()}
                     />
+                    {!mealsQuery.currentData && (
+                        <Card isFlush>
+                            <DayNavigator date={date} today={today} onChange={setPickedDate} />
+                        </Card>
+                    )}
                     <QueryContent query={mealsQuery}>
                         {weekMeals => (
                             <ClientWeek

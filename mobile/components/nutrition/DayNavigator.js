@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween } from '@matside/domain/dates';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { sizes } from '../../src/theme';
+import { sizes, spacing } from '../../src/theme';
 import { formatCalendarDate, formatDay } from '../../src/utils/format';
 import AppText from '../AppText';
 import DateTimePicker from '../DateTimePicker';
@@ -10,12 +10,12 @@ import Row from '../Row';
 import Touchable from '../Touchable';
 
 /** Steps through the days up to `today`. The date opens the picker. */
-const DayNavigator = ({ date, today, onChange, style }) => {
+const DayNavigator = ({ date, today, onChange }) => {
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const dayName = formatDay(date, today);
     const label = countDaysBetween(date, today) <= 1 ? `${dayName}, ${formatCalendarDate(date)}` : dayName;
     return (
-        <Row gap={0} style={style}>
+        <Row gap={0} style={styles.row}>
             <IconButton
                 icon="chevron-back"
                 iconSize={20}
@@ -51,6 +51,7 @@ const DayNavigator = ({ date, today, onChange, style }) => {
 };
 
 const styles = StyleSheet.create({
+    row: { paddingHorizontal: spacing.xxs },
     date: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });
 

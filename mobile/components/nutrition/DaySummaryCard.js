@@ -15,7 +15,7 @@ const describeRing = (totals, target) => {
     if (remainingKcal === null) {
         return { kcal: totals.kcal, caption: 'kcal eaten', fraction: 0 };
     }
-    const caption = remainingKcal < 0 ? 'kcal above' : 'kcal left';
+    const caption = remainingKcal < 0 ? 'kcal over' : 'kcal left';
     return { kcal: Math.abs(remainingKcal), caption, fraction: totals.kcal / target.kcal };
 };
 
@@ -31,7 +31,7 @@ const DaySummaryCard = ({ date, today, totals, target, onDateChange }) => {
     const ring = describeRing(totals, target);
     return (
         <Card isFlush>
-            <DayNavigator date={date} today={today} onChange={onDateChange} style={styles.navigator} />
+            <DayNavigator date={date} today={today} onChange={onDateChange} />
             <Row isWrapping gap={spacing.lg} style={styles.body}>
                 <CircularProgress fraction={ring.fraction} size={104} strokeWidth={10}>
                     <AppText variant="title" maxFontSizeMultiplier={1.1}>
@@ -68,7 +68,6 @@ const DaySummaryCard = ({ date, today, totals, target, onDateChange }) => {
 };
 
 const styles = StyleSheet.create({
-    navigator: { paddingHorizontal: spacing.xxs },
     body: { justifyContent: 'center', paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
     amounts: { flexGrow: 1, flexBasis: 130, gap: spacing.sm },
 });

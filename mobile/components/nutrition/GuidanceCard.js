@@ -30,9 +30,7 @@ const GuidanceCard = ({ totals, target, date, mealType }) => {
                         {title}
                     </AppText>
                     <AppText variant="small" color="onSurfaceVariant">
-                        {suggestions.length > 0
-                            ? `${message} From your own foods, for ${mealType}:`
-                            : message}
+                        {suggestions.length > 0 ? `${message} Tap a food to add it to ${mealType}.` : message}
                     </AppText>
                 </View>
             </Row>

@@ -9,8 +9,8 @@ import TextField from '../TextField';
 
 const MACRO_PROPS = { suffix: 'g', inputMode: 'decimal', placeholder: '0' };
 
-/** `children` appear under the nutrients. */
-const MealFields = ({ form, today, children }) => {
+/** `autoFocus` focuses the name. `children` appear under the nutrients. */
+const MealFields = ({ form, today, autoFocus, children }) => {
     const portionRef = useRef(null);
     const kcalRef = useRef(null);
     const proteinRef = useRef(null);
@@ -23,6 +23,7 @@ const MealFields = ({ form, today, children }) => {
             <TextField
                 label="Food"
                 placeholder="Lentil soup"
+                autoFocus={autoFocus}
                 nextRef={portionRef}
                 {...form.getFieldProps('name')}
             />

@@ -16,6 +16,7 @@ const MealRow = ({ meal, onPress }) => {
     return (
         <ListRow
             title={meal.name}
+            titleAccessory={<PendingPill recordId={meal.id} />}
             hasChevron={false}
             onPress={onPress}
             trailing={
@@ -30,7 +31,6 @@ const MealRow = ({ meal, onPress }) => {
                 </AppText>
                 <FoodHints food={meal} />
                 {sourceLabel && <Pill label={sourceLabel} icon="sync-outline" />}
-                <PendingPill recordId={meal.id} />
             </Row>
         </ListRow>
     );

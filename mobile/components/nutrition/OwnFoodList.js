@@ -1,9 +1,13 @@
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectRecentFoods } from '../../src/store/nutrition/selectors';
+import { spacing } from '../../src/theme';
+import { scaleServings } from '../../src/utils/mealForm';
 import EmptyState from '../EmptyState';
 import ListCard from '../ListCard';
 import FoodRow from './FoodRow';
 import FoodSection from './FoodSection';
+import ServingStepper from './ServingStepper';
 
 const MAX_ROW_COUNTS = { browsing: 40, searching: 4 };
 
@@ -15,7 +19,10 @@ const matchesQuery = (food, query) =>
 
 const isSameFood = (food, other) => food.name === other.name && food.portion === other.portion;
 
-/** The client's recent foods that match `query`, after the selected foods that are not among them. */
+/**
+ * The client's recent foods that match `query`, after the selected foods that are not among them.
+ * Each of `selectedFoods` has a `servingCount`.
+ */
 const OwnFoodList = ({ query, selectedFoods, onChange }) => {
     const recentFoods = useSelector(selectRecentFoods)
         .filter(food => matchesQuery(food, query))
@@ -25,15 +32,33 @@ const OwnFoodList = ({ query, selectedFoods, onChange }) => {
         : selectedFoods.filter(food => !recentFoods.some(other => isSameFood(food, other)));
 
     const renderFood = food => {
-        const remainingFoods = selectedFoods.filter(other => !isSameFood(food, other));
-        const isSelected = remainingFoods.length < selectedFoods.length;
+        const selectedFood = selectedFoods.find(other => isSameFood(food, other));
+        const toggleSelection = () =>
+            onChange(
+                selectedFood
+                    ? selectedFoods.filter(other => other !== selectedFood)
+                    : [...selectedFoods, { ...food, servingCount: 1 }],
+            );
+        const setServingCount = servingCount =>
+            onChange(
+                selectedFoods.map(other => (other === selectedFood ? { ...food, servingCount } : other)),
+            );
         return (
-            <FoodRow
-                key={`${food.name}/${food.portion}`}
-                food={food}
-                isSelected={isSelected}
-                onPress={() => onChange(isSelected ? remainingFoods : [...selectedFoods, food])}
-            />
+            <View key={`${food.name}/${food.portion}`}>
+                <FoodRow
+                    food={scaleServings(food, selectedFood?.servingCount ?? 1)}
+                    isSelected={Boolean(selectedFood)}
+                    onPress={toggleSelection}
+                />
+                {selectedFood && (
+                    <ServingStepper
+                        food={food}
+                        value={selectedFood.servingCount}
+                        onChange={setServingCount}
+                        style={styles.servings}
+                    />
+                )}
+            </View>
         );
     };
 
@@ -52,11 +77,22 @@ const OwnFoodList = ({ query, selectedFoods, onChange }) => {
                 <EmptyState
                     icon="search-outline"
                     title="What did you eat?"
-                    message="Search for a food or enter your own. Whatever you log waits here for next time."
+                    message="Search for a food or enter your own. What you log is listed here next time."
                 />
             )}
         </>
     );
 };
+
+const styles = StyleSheet.create({
+    servings: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        paddingHorizontal: spacing.lg,
+        paddingBottom: spacing.md,
+    },
+});
 
 export default OwnFoodList;

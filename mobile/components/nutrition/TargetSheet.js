@@ -1,14 +1,21 @@
 import { parseInteger } from '@matside/domain/numbers';
 import { validateNutritionTarget } from '@matside/domain/nutrition';
 import { useRef } from 'react';
+import { useSelector } from 'react-redux';
 import useFormState from '../../src/hooks/useFormState';
-import AppText from '../AppText';
+import { selectUnits } from '../../src/store/account/selectors';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import Notice from '../Notice';
 import TextField from '../TextField';
 
+const PROTEIN_HINTS = {
+    metric: 'A common aim with training is 1.6 g per kg of body weight.',
+    imperial: 'A common aim with training is 0.7 g per lb of body weight.',
+};
+
 const TargetSheet = ({ target, onSave, onClose }) => {
+    const units = useSelector(selectUnits);
     const proteinRef = useRef(null);
     const form = useFormState({
         initialValues: { kcal: String(target.kcal ?? ''), proteinG: String(target.proteinG ?? '') },
@@ -20,10 +27,11 @@ const TargetSheet = ({ target, onSave, onClose }) => {
         },
     });
     return (
-        <BottomSheet title="Daily targets" isLocked={form.isDirty} onClose={onClose}>
-            <AppText color="onSurfaceVariant">Leave one empty to see its total only.</AppText>
+        <BottomSheet title="Daily targets" hasUnsavedChanges={form.isDirty} onClose={onClose}>
             <TextField
                 label="Calorie target"
+                isOptional
+                hint="Not sure? Start from the average of a few normal days."
                 suffix="kcal"
                 inputMode="numeric"
                 nextRef={proteinRef}
@@ -32,6 +40,8 @@ const TargetSheet = ({ target, onSave, onClose }) => {
             <TextField
                 ref={proteinRef}
                 label="Protein target"
+                isOptional
+                hint={PROTEIN_HINTS[units]}
                 suffix="g"
                 inputMode="numeric"
                 onSubmitEditing={form.submit}

@@ -22,11 +22,15 @@ export const getWeekRange = (date, today) => {
     return { from: addDays(to, 1 - DAY_COUNT), to };
 };
 
+/** The calories or protein of each day of a week. A week without meals has no card. */
 const WeekCard = ({ meals, date, today, target, onDateChange }) => {
     const [field, setField] = useState('kcal');
     const { tone, formatAmount } = NUTRIENTS.find(nutrient => nutrient.value === field);
     const { from, to } = getWeekRange(date, today);
     const { days, loggedDayCount, average } = summarizeDays(meals, listDates(from, DAY_COUNT), today);
+    if (loggedDayCount === 0) {
+        return null;
+    }
     return (
         <Card>
             <Row isSpread isWrapping gap={0}>

@@ -21,6 +21,7 @@ import useLeaveGuard from '../../src/hooks/useLeaveGuard';
 import { selectToday } from '../../src/store/environment';
 import { selectMealsOnDate } from '../../src/store/nutrition/selectors';
 import { formatDay } from '../../src/utils/format';
+import { scaleServings } from '../../src/utils/mealForm';
 import { MEAL_TYPE_OPTIONS } from '../../src/utils/nutritionFormat';
 
 const AddFoodScreen = ({ navigation, route }) => {
@@ -34,6 +35,7 @@ const AddFoodScreen = ({ navigation, route }) => {
     const [tableFood, setTableFood] = useState(null);
     const [isSaving, setIsSaving] = useState(false);
     const hasSelection = selectedFoods.length > 0;
+    const scaledFoods = selectedFoods.map(food => scaleServings(food, food.servingCount));
     const leave = useLeaveGuard(hasSelection);
     const query = searchText.trim();
     const previousMeals = previousDayMeals.filter(meal => meal.mealType === mealType);
@@ -48,7 +50,8 @@ const AddFoodScreen = ({ navigation, route }) => {
     };
 
     const handlePortionChoice = food => {
-        setSelectedFoods([...selectedFoods.filter(other => other.name !== food.name), food]);
+        const otherFoods = selectedFoods.filter(other => other.name !== food.name);
+        setSelectedFoods([...otherFoods, { ...food, servingCount: 1 }]);
         setTableFood(null);
         setSearchText('');
     };
@@ -88,7 +91,7 @@ const AddFoodScreen = ({ navigation, route }) => {
                         <CopyMealRow
                             date={date}
                             meals={previousMeals}
-                            onPress={() => saveFoods([...selectedFoods, ...previousMeals])}
+                            onPress={() => saveFoods([...scaledFoods, ...previousMeals])}
                         />
                     )}
                 </ListCard>
@@ -99,11 +102,11 @@ const AddFoodScreen = ({ navigation, route }) => {
                 <SelectionFooter
                     date={date}
                     mealType={mealType}
-                    addition={sumNutrients(selectedFoods)}
+                    addition={sumNutrients(scaledFoods)}
                     // The results need the room while the keyboard is open.
                     hasTotals={query === ''}
                     isSaving={isSaving}
-                    onSave={() => saveFoods(selectedFoods)}
+                    onSave={() => saveFoods(scaledFoods)}
                 />
             )}
             {tableFood && (

@@ -1,10 +1,22 @@
 import { parseDecimal, parseInteger, roundTo } from '@matside/domain/numbers';
+import { scaleNutrients } from '@matside/domain/nutrition';
+import { formatServings } from './nutritionFormat';
 
 const MACRO_FIELDS = ['proteinG', 'carbsG', 'fatG'];
 
 const formatAmount = amount => (amount === undefined ? '' : String(roundTo(amount, 1)));
 
-export const formatNutrientFields = nutrients =>
+/** Returns `food` with the portion and nutrients of `servingCount` servings. */
+export const scaleServings = (food, servingCount) =>
+    servingCount === 1
+        ? food
+        : {
+              ...food,
+              ...scaleNutrients(food, servingCount),
+              portion: formatServings(servingCount, food.portion),
+          };
+
+const formatNutrientFields = nutrients =>
     Object.fromEntries(['kcal', ...MACRO_FIELDS].map(field => [field, formatAmount(nutrients[field])]));
 
 /** `meal` has `date` and `mealType`, and may lack the rest. */

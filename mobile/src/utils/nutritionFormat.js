@@ -1,4 +1,4 @@
-import { formatNumber } from '@matside/domain/numbers';
+import { formatNumber, parseInteger } from '@matside/domain/numbers';
 import { MAX_PORTION_LENGTH, MEAL_TYPES } from '@matside/domain/nutrition';
 import { capitalizeFirst, joinDetails } from './format';
 
@@ -12,11 +12,20 @@ export const formatProtein = grams => `${formatNumber(grams)} g protein`;
 export const describeFood = food =>
     joinDetails(food.portion, formatKcal(food.kcal), formatProtein(food.proteinG));
 
-/** "1 bowl" or "1.5 × 1 bowl". */
-export const formatServings = (servingCount, portion) =>
-    servingCount === 1
-        ? portion
-        : `${formatNumber(servingCount, 2)} × ${portion || 'portion'}`.slice(0, MAX_PORTION_LENGTH);
+// "2 × 1 medium (236 g)". The multiplier and the total weight are optional.
+const PORTION_PATTERN = /^(?:(\d+(?:\.\d+)?) × )?(.*?)(?: \((\d[\d,]*) g\))?$/s;
+
+/** Multiplies a portion: 1.5 servings of "2 × 1 medium (236 g)" are "3 × 1 medium (354 g)". */
+export const formatServings = (servingCount, portion) => {
+    if (servingCount === 1) {
+        return portion;
+    }
+    const [, multiplier = 1, label, grams] = PORTION_PATTERN.exec(portion || 'portion');
+    const count = servingCount * multiplier;
+    const prefix = count === 1 ? '' : `${formatNumber(count, 2)} × `;
+    const weight = grams ? ` (${formatNumber(servingCount * parseInteger(grams))} g)` : '';
+    return `${prefix}${label}${weight}`.slice(0, MAX_PORTION_LENGTH);
+};
 
 /** Returns the `title` and `message` of the day's guidance, from `getRemainingNutrients`. */
 export const describeRemaining = ({ kcal, proteinG }) => {
@@ -30,9 +39,7 @@ export const describeRemaining = ({ kcal, proteinG }) => {
         return {
             title: `${formatProtein(proteinG)} to go`,
             message:
-                kcal === null
-                    ? 'A little with every meal adds up.'
-                    : `You have ${formatKcal(kcal)} left for it.`,
+                kcal === null ? 'A little with every meal adds up.' : `You have ${formatKcal(kcal)} left.`,
         };
     }
     return {

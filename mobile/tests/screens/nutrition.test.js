@@ -1,5 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { parseMealValues, toMealValues } from '../../src/utils/mealForm';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setUpFakeApi } from '../support/fakeApi';
 import { createSignedInServices, launchApp } from '../support/phone';
 
@@ -37,17 +36,32 @@ test('a meal that the server rejects reopens with its values', async () => {
     expect(await screen.findByLabelText('Calories')).toHaveDisplayValue('300');
 });
 
-test('a macro that the user did not edit keeps its unrounded value', () => {
-    const meal = {
-        date: '2026-06-10',
-        mealType: 'lunch',
-        name: 'Soup',
-        kcal: 300,
-        proteinG: 12.345,
-        fatG: 1.234,
-    };
+const selectRecentFood = async food => {
+    const recentFoods = [{ proteinG: 18, carbsG: 45, fatG: 6, createdAt: '2026-01-01T12:00:00Z', ...food }];
+    launchApp(await createSignedInServices(api, { values: { recentFoods } }));
+    await userEvent.press(await screen.findByRole('tab', { name: 'Nutrition' }));
+    await pressButton('Add food to lunch');
+    await userEvent.press(await screen.findByRole('checkbox', { name: new RegExp(`^${food.name}`) }));
+};
 
-    const fields = parseMealValues({ ...toMealValues(meal), fatG: '2,5' }, meal);
+test('a recent food is logged with the chosen servings', async () => {
+    await selectRecentFood({ name: 'Soup', portion: '1 bowl', kcal: 300 });
 
-    expect(fields).toMatchObject({ proteinG: 12.345, carbsG: 0, fatG: 2.5 });
+    await pressButton('Increase Servings');
+    await pressButton('Increase Servings');
+    await pressButton('Add to lunch · 450 kcal');
+
+    await waitFor(async () =>
+        expect((await api.getState()).collections.meals).toMatchObject([
+            { portion: '1.5 × 1 bowl', kcal: 450, proteinG: 27 },
+        ]),
+    );
+});
+
+test('servings stop at the calorie limit of an entry', async () => {
+    await selectRecentFood({ name: 'Feast', portion: '', kcal: 4000 });
+
+    await pressButton('Increase Servings');
+
+    expect(screen.getByRole('button', { name: 'Increase Servings' })).toBeDisabled();
 });
