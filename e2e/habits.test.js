@@ -140,6 +140,18 @@ test('a coach archives a client’s habit', async ({ openPhone }) => {
     await expectStored(client, '/habits', [{ isArchived: true }]);
 });
 
+test('a coach is asked before archiving discards a typed name', async ({ openPhone }) => {
+    await addHabit(client);
+    const phone = await openWalkAsCoach(openPhone);
+    await phone.fill('Habit name', 'Evening walk');
+
+    await phone.tap('Archive habit');
+    await phone.tap('Keep editing');
+
+    await expect(phone.getField('Habit name')).toHaveValue('Evening walk');
+    await expectStored(client, '/habits', [{ isArchived: false }]);
+});
+
 test('a coach restores a client’s archived habit', async ({ openPhone }) => {
     const habit = await addHabit(client);
     await client.put(`/habits/${habit.id}`, { isArchived: true });

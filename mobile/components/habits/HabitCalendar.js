@@ -2,7 +2,9 @@ import { addDays, countDaysBetween, getWeekStart, listDates } from '@matside/dom
 import moment from 'moment';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import useHabitCheckRange from '../../src/hooks/useHabitCheckRange';
+import { selectIsOnline } from '../../src/store/environment';
 import { spacing } from '../../src/theme';
 import { formatCalendarDate } from '../../src/utils/format';
 import AppText from '../AppText';
@@ -27,8 +29,12 @@ const listWeeks = (from, to) => {
 const HabitCalendar = ({ habit, today, onCountPress }) => {
     const [from, setFrom] = useState(getMonthStart(today));
     const to = getMonthEnd(from);
-    const { status, canCheck } = useHabitCheckRange(from, to);
+    const { status, reload, canCheck } = useHabitCheckRange(from, to);
+    const isOnline = useSelector(selectIsOnline);
     const weeks = listWeeks(from, to);
+    const noticeProps = isOnline
+        ? { message: 'We couldn’t load this month.', action: { label: 'Try again', onPress: reload } }
+        : { message: 'Days more than 4 weeks ago need a connection.' };
 
     const renderDay = date => (
         <View key={date} style={styles.column}>
@@ -82,11 +88,11 @@ const HabitCalendar = ({ habit, today, onCountPress }) => {
                     {week.map(renderDay)}
                 </Row>
             ))}
-            <Notice
-                tone="warning"
-                icon="cloud-offline-outline"
-                message={status === 'unavailable' && 'Days more than 4 weeks ago need a connection.'}
-            />
+            {status === 'unavailable' && (
+                <View style={styles.notice}>
+                    <Notice tone="warning" icon="cloud-offline-outline" {...noticeProps} />
+                </View>
+            )}
         </Card>
     );
 };
@@ -94,6 +100,7 @@ const HabitCalendar = ({ habit, today, onCountPress }) => {
 const styles = StyleSheet.create({
     card: { gap: 0, padding: spacing.sm },
     weekdays: { marginVertical: spacing.xs },
+    notice: { margin: spacing.xs },
     column: { flex: 1 },
 });
 

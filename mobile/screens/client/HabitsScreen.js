@@ -12,7 +12,7 @@ import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import ScreenScrollView from '../../components/ScreenScrollView';
+import ScreenList from '../../components/ScreenList';
 import SnapshotContent from '../../components/SnapshotContent';
 import StackHeader from '../../components/StackHeader';
 import useRefresh from '../../src/hooks/useRefresh';
@@ -26,6 +26,7 @@ import {
 import { spacing } from '../../src/theme';
 
 const WRITE_TYPES = Object.keys(writeTypes);
+const INITIAL_CARD_COUNT = 5;
 const TITLES_BY_REMAINING_COUNT = ['All done today', 'One to go today', 'Two to go today'];
 
 const DaySummary = ({ metCount, habitCount }) => (
@@ -61,49 +62,57 @@ const HabitsScreen = ({ navigation }) => {
         onPress: () => navigation.navigate('HabitForm'),
     };
 
+    const header = (
+        <>
+            <OfflineBanner />
+            <FailedWriteList types={WRITE_TYPES} />
+            <SnapshotContent>
+                {habits.length > 0 ? (
+                    <DaySummary metCount={metCount} habitCount={habits.length} />
+                ) : (
+                    <EmptyState
+                        icon="flame-outline"
+                        title={archivedHabits.length > 0 ? 'No active habits' : 'No habits yet'}
+                        message="Pick one small thing to do every day. Seven days in a row earns a badge."
+                        action={addAction}
+                    />
+                )}
+            </SnapshotContent>
+        </>
+    );
+
+    const footer = (
+        <>
+            {habits.length > 0 && <Button variant="secondary" {...addAction} />}
+            <Notice
+                tone="neutral"
+                message={isFull && `You have ${MAX_HABIT_COUNT} habits. Delete one to add another.`}
+            />
+            <ArchivedHabitList habits={archivedHabits} onSelect={openHabit} />
+        </>
+    );
+
     return (
         <Screen>
             <StackHeader title="Habits" />
-            <ScreenScrollView refresh={refresh}>
-                <OfflineBanner />
-                <FailedWriteList types={WRITE_TYPES} />
-                <SnapshotContent>
-                    {habits.length > 0 ? (
-                        <>
-                            <DaySummary metCount={metCount} habitCount={habits.length} />
-                            {habits.map(habit => (
-                                <OwnHabitCard
-                                    key={habit.id}
-                                    habit={habit}
-                                    today={today}
-                                    onPress={() => openHabit(habit)}
-                                />
-                            ))}
-                            <Button variant="secondary" {...addAction} />
-                        </>
-                    ) : (
-                        <EmptyState
-                            icon="flame-outline"
-                            title={archivedHabits.length > 0 ? 'No active habits' : 'No habits yet'}
-                            message="Pick one small thing to do every day. Seven days in a row earns a badge."
-                            action={addAction}
-                        />
-                    )}
-                    <Notice
-                        tone="neutral"
-                        message={
-                            isFull &&
-                            `You have ${MAX_HABIT_COUNT} habits. Delete an archived one to add another.`
-                        }
-                    />
-                    <ArchivedHabitList habits={archivedHabits} onSelect={openHabit} />
-                </SnapshotContent>
-            </ScreenScrollView>
+            <ScreenList
+                data={habits}
+                renderItem={({ item }) => (
+                    <OwnHabitCard habit={item} today={today} onPress={() => openHabit(item)} />
+                )}
+                refresh={refresh}
+                initialNumToRender={INITIAL_CARD_COUNT}
+                ListHeaderComponent={header}
+                ListHeaderComponentStyle={styles.section}
+                ListFooterComponent={footer}
+                ListFooterComponentStyle={styles.section}
+            />
         </Screen>
     );
 };
 
 const styles = StyleSheet.create({
+    section: { gap: spacing.md },
     summaryText: { flex: 1 },
 });
 

@@ -2,14 +2,16 @@ import { validateHabit } from '@matside/domain/habits';
 import Button from '../../components/Button';
 import { parseHabitValues, toHabitValues } from '../../components/habits/HabitFields';
 import HabitFormLayout from '../../components/habits/HabitFormLayout';
+import useConfirmation from '../../src/hooks/useConfirmation';
 import useFormState from '../../src/hooks/useFormState';
-import useLeaveGuard from '../../src/hooks/useLeaveGuard';
+import useLeaveGuard, { DISCARD_QUESTION } from '../../src/hooks/useLeaveGuard';
 import useSnackbar from '../../src/hooks/useSnackbar';
 import { useChangeClientHabitMutation } from '../../src/store/habits/endpoints';
 
 const ClientHabitFormScreen = ({ route }) => {
     const { habit, clientName } = route.params;
     const showSnackbar = useSnackbar();
+    const askConfirmation = useConfirmation();
     const [changeHabit, { isLoading }] = useChangeClientHabitMutation();
 
     const saveChanges = async changes => {
@@ -25,17 +27,22 @@ const ClientHabitFormScreen = ({ route }) => {
     });
     const leave = useLeaveGuard(form.isDirty);
 
-    const toggleArchived = () =>
-        saveChanges({ isArchived: !habit.isArchived }).then(
-            () => showSnackbar(`${habit.title} ${habit.isArchived ? 'restored' : 'archived'}`),
-            error => showSnackbar(error.message),
-        );
+    const toggleArchived = async () => {
+        if (form.isDirty && !(await askConfirmation(DISCARD_QUESTION))) {
+            return;
+        }
+        try {
+            await saveChanges({ isArchived: !habit.isArchived });
+            showSnackbar(`${habit.title} ${habit.isArchived ? 'restored' : 'archived'}`);
+        } catch (error) {
+            showSnackbar(error.message);
+        }
+    };
 
     return (
         <HabitFormLayout title={`${clientName}’s habit`} form={form} storedHabit={habit}>
             <Button
                 label={habit.isArchived ? 'Restore habit' : 'Archive habit'}
-                icon="archive-outline"
                 variant="neutral"
                 disabled={isLoading}
                 onPress={toggleArchived}

@@ -9,8 +9,9 @@ import useRecordRange from './useRecordRange';
 const useHabitCheckRange = (from, to) => {
     const today = useSelector(selectToday);
     const snapshotStart = addDays(today, 1 - HABIT_HISTORY_DAY_COUNT);
-    const { status } = useRecordRange(habitChecks, { from, to, isSkipped: from >= snapshotStart });
-    return { status, canCheck: date => date <= today && (date >= snapshotStart || status === 'loaded') };
+    const { status, reload } = useRecordRange(habitChecks, { from, to, isSkipped: from >= snapshotStart });
+    const canCheck = date => date <= today && (date >= snapshotStart || status === 'loaded');
+    return { status, reload, canCheck };
 };
 
 export default useHabitCheckRange;
