@@ -1,5 +1,6 @@
 import { formatNumber } from '@matside/domain/numbers';
-import { useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectUnits } from '../../src/store/account/selectors';
 import { selectDeviceValue, setDeviceValue } from '../../src/store/deviceValues';
@@ -11,6 +12,18 @@ import { getBadgeName } from './badgeText';
 import MilestoneSheet from './MilestoneSheet';
 
 const CELEBRATED_KEYS = 'celebratedMilestones';
+
+// A sheet would cover a running timer or the shutter.
+const UNINTERRUPTED_ROUTE_NAMES = ['WorkoutPlayer', 'ExerciseSwap', 'Camera'];
+
+const useCanInterrupt = () => {
+    // Outside a navigator, this is the container's ref.
+    const navigation = useNavigation();
+    return useSyncExternalStore(
+        useCallback(listener => navigation.addListener('state', listener), [navigation]),
+        () => navigation.isReady() && !UNINTERRUPTED_ROUTE_NAMES.includes(navigation.getCurrentRoute().name),
+    );
+};
 
 const describeAchievedGoal = (goal, units) => {
     if (goal.type === 'steps') {
@@ -36,13 +49,14 @@ const describeMilestone = ({ badge, goal }, units) =>
               message: describeAchievedGoal(goal, units),
           };
 
-/** Celebrates each streak badge and achieved goal once on this phone, on whichever screen is open. */
+/** Celebrates each streak badge and achieved goal once on this phone. */
 const BadgeCelebration = () => {
     const dispatch = useDispatch();
     const hasSnapshot = useSelector(selectHasSnapshot);
     const milestones = useSelector(selectMilestones);
     const celebratedKeys = useSelector(state => selectDeviceValue(state, CELEBRATED_KEYS));
     const units = useSelector(selectUnits);
+    const canInterrupt = useCanInterrupt();
 
     // What the first snapshot holds counts as celebrated. A milestone that is undone can be celebrated again.
     useEffect(() => {
@@ -53,7 +67,7 @@ const BadgeCelebration = () => {
     }, [dispatch, hasSnapshot, milestones, celebratedKeys]);
 
     const milestone = celebratedKeys && milestones.find(({ key }) => !celebratedKeys.includes(key));
-    if (!milestone) {
+    if (!milestone || !canInterrupt) {
         return null;
     }
     return (

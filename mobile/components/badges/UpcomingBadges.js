@@ -15,7 +15,6 @@ const MAX_SHOWN_COUNT = 6;
 const UpcomingBadges = () => {
     const navigation = useNavigation();
     const badges = useSelector(selectUpcomingBadges);
-    const openHabits = () => navigation.navigate('Habits');
     return (
         <>
             <SectionHeader title="Next up" />
@@ -25,7 +24,7 @@ const UpcomingBadges = () => {
                         title="Start a new habit"
                         subtitle="Seven days in a row earns a badge"
                         leading={<BadgeIcon kind="streak7" size={56} isLocked />}
-                        onPress={openHabits}
+                        onPress={() => navigation.navigate('HabitForm')}
                     />
                 </ListCard>
             ) : (
@@ -40,7 +39,7 @@ const UpcomingBadges = () => {
                                 title={title}
                                 detail={`${currentStreak} of ${dayCount} days`}
                                 label={`${title}: ${currentStreak} of ${dayCount} days`}
-                                onPress={openHabits}
+                                onPress={() => navigation.navigate('HabitDetail', { habitId: refId })}
                             >
                                 <LinearProgress
                                     fraction={currentStreak / dayCount}

@@ -11,6 +11,7 @@ import AppText from '../AppText';
 import Card from '../Card';
 import CommentRow from '../comments/CommentRow';
 import Divider from '../Divider';
+import ValueText from '../progress/ValueText';
 import Row from '../Row';
 import { ADHERENCE_LABELS, ENERGY_LABELS } from './ratingLabels';
 
@@ -40,10 +41,7 @@ const Answer = ({ label, value, unit, detail, color }) => (
         <AppText variant="overline" color="onSurfaceMuted">
             {label}
         </AppText>
-        <AppText variant="numeral" color={color}>
-            {value}
-            {Boolean(unit) && <AppText variant="smallStrong" color="onSurfaceMuted">{` ${unit}`}</AppText>}
-        </AppText>
+        <ValueText number={value} unit={unit} color={color} unitVariant="smallStrong" />
         <AppText variant="small" color="onSurfaceMuted">
             {detail}
         </AppText>
@@ -85,7 +83,7 @@ const CheckInCard = ({ checkIn, status, children }) => {
 
 const styles = StyleSheet.create({
     answers: { alignItems: 'flex-start' },
-    answer: { flexGrow: 1, minWidth: 76, gap: spacing.xxs },
+    answer: { flexGrow: 1, flexBasis: 0, minWidth: 76, gap: spacing.xxs },
 });
 
 export default CheckInCard;

@@ -25,14 +25,12 @@ const CheckInPrompt = () => {
         if (isCheckInDue(latestCheckIn?.date, today)) {
             const openForm = () => navigation.navigate('CheckInForm');
             return {
-                title: 'Your week',
                 subtitle: `Tell ${coachName} how it went`,
                 action: <Button label="Check in" variant="secondary" isCompact onPress={openForm} />,
             };
         }
         const { reply, date } = latestCheckIn;
         return {
-            title: 'Weekly check-in',
             subtitle: reply ? `${reply.coachName}: ${reply.text}` : formatDay(date, today),
             titleAccessory: <CheckInStatusPill checkIn={latestCheckIn} />,
         };
@@ -41,6 +39,7 @@ const CheckInPrompt = () => {
     return (
         <ListCard>
             <ListRow
+                title="Weekly check-in"
                 leading={<IconTile icon="clipboard-outline" />}
                 onPress={() => navigation.navigate('CheckIns')}
                 {...getRowProps()}

@@ -5,12 +5,11 @@ import FieldFrame from '../FieldFrame';
 import Row from '../Row';
 import Touchable from '../Touchable';
 
-/** A rating from 1 to the number of `ratingLabels`. */
+/** A rating from 1 to the number of `ratingLabels`. It names both ends of the scale, then the choice. */
 const RatingField = ({ label, ratingLabels, value, error, onChange }) => {
     const styles = useThemedStyles(createStyles);
-    const scaleHint = `1 is “${ratingLabels[0]}”, ${ratingLabels.length} is “${ratingLabels.at(-1)}”`;
     return (
-        <FieldFrame label={label} hint={value ? ratingLabels[value - 1] : scaleHint} error={error}>
+        <FieldFrame label={label} error={error}>
             <Row role="radiogroup" aria-label={label}>
                 {ratingLabels.map((ratingLabel, index) => {
                     const rating = index + 1;
@@ -30,6 +29,19 @@ const RatingField = ({ label, ratingLabels, value, error, onChange }) => {
                         </Touchable>
                     );
                 })}
+            </Row>
+            <Row aria-hidden isSpread isWrapping>
+                {value ? (
+                    <AppText variant="smallStrong" color="primary">
+                        {ratingLabels[value - 1]}
+                    </AppText>
+                ) : (
+                    [ratingLabels[0], ratingLabels.at(-1)].map(endLabel => (
+                        <AppText key={endLabel} variant="small" color="onSurfaceMuted">
+                            {endLabel}
+                        </AppText>
+                    ))
+                )}
             </Row>
         </FieldFrame>
     );

@@ -9,6 +9,7 @@ import QueryContent from '../QueryContent';
 import Skeleton from '../Skeleton';
 import { getWeightRangeStart } from './photos/comparison';
 import PhotoCompare from './photos/PhotoCompare';
+import { describePhoto } from './photos/PhotoImage';
 
 const NO_MEASUREMENTS = [];
 
@@ -31,7 +32,9 @@ const SharedPhotos = ({ client, photos }) => {
             units={units}
             today={today}
             onPoseChange={setPose}
-            onOpen={({ mediaKey }) => navigation.navigate('ImageViewer', { mediaKey })}
+            onOpen={photo =>
+                navigation.navigate('ImageViewer', { mediaKey: photo.mediaKey, title: describePhoto(photo) })
+            }
         />
     );
 };

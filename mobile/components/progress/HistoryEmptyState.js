@@ -2,9 +2,9 @@ import EmptyState from '../EmptyState';
 import Skeleton from '../Skeleton';
 
 /** Shows the empty state only once `history`, from useRecordRange, has confirmed that there is nothing. */
-const HistoryEmptyState = ({ history, ...emptyStateProps }) => {
+const HistoryEmptyState = ({ history, skeleton = <Skeleton hasHero rowCount={1} />, ...emptyStateProps }) => {
     if (history.status === 'loading') {
-        return <Skeleton hasHero rowCount={1} />;
+        return skeleton;
     }
     const unavailableProps = history.status === 'unavailable' && {
         title: 'Nothing on this phone yet',

@@ -4,10 +4,10 @@ import ActionFooter from '../../components/ActionFooter';
 import Button from '../../components/Button';
 import CheckInCard from '../../components/checkIns/CheckInCard';
 import CheckInStatusPill from '../../components/checkIns/CheckInStatusPill';
-import EmptyState from '../../components/EmptyState';
-import ErrorState from '../../components/ErrorState';
 import FailedWriteList from '../../components/FailedWriteList';
 import OfflineBanner from '../../components/OfflineBanner';
+import HistoryEmptyState from '../../components/progress/HistoryEmptyState';
+import HistoryNotice from '../../components/progress/HistoryNotice';
 import Screen from '../../components/Screen';
 import ScreenList from '../../components/ScreenList';
 import Skeleton from '../../components/Skeleton';
@@ -23,25 +23,23 @@ import { spacing } from '../../src/theme';
 const CheckInHistoryScreen = ({ navigation }) => {
     const coachName = useSelector(state => selectUser(state)?.coachName);
     const checkIns = useSelector(selectCheckIns);
-    const { status, reload } = useRecordRange(checkInCollection, {});
-    const refresh = useRefresh(reload);
+    const history = useRecordRange(checkInCollection, {});
+    const refresh = useRefresh(history.reload);
     useNotificationReceipt(checkIns.find(checkIn => checkIn.reply)?.id);
 
-    const emptyComponents = {
-        loading: <Skeleton />,
-        unavailable: <ErrorState onRetry={reload} />,
-        loaded: (
-            <EmptyState
-                icon="clipboard-outline"
-                title="No check-ins yet"
-                message={
-                    coachName
-                        ? `Once a week, tell ${coachName} how it’s going. It takes a minute.`
-                        : 'Connect with a coach in Settings to send weekly check-ins.'
-                }
-            />
-        ),
-    };
+    const emptyState = (
+        <HistoryEmptyState
+            history={history}
+            skeleton={<Skeleton />}
+            icon="clipboard-outline"
+            title="No check-ins yet"
+            message={
+                coachName
+                    ? `Once a week, tell ${coachName} how it’s going. It takes a minute.`
+                    : 'Connect with a coach in Settings to send weekly check-ins.'
+            }
+        />
+    );
 
     return (
         <Screen>
@@ -57,9 +55,10 @@ const CheckInHistoryScreen = ({ navigation }) => {
                     <>
                         <OfflineBanner message="Check in anyway, we’ll send it later." />
                         <FailedWriteList types={['createCheckIn']} />
+                        <HistoryNotice history={history} />
                     </>
                 }
-                ListEmptyComponent={emptyComponents[status]}
+                ListEmptyComponent={emptyState}
             />
             {Boolean(coachName) && (
                 <ActionFooter>

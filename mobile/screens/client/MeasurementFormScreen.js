@@ -4,14 +4,12 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import ActionFooter from '../../components/ActionFooter';
 import Button from '../../components/Button';
-import ChipSelector from '../../components/ChipSelector';
-import DateTimeField from '../../components/DateTimeField';
 import IconButton from '../../components/IconButton';
+import MeasurementFields from '../../components/progress/measurements/MeasurementFields';
 import useMeasurementDeletion from '../../components/progress/measurements/useMeasurementDeletion';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import StackHeader from '../../components/StackHeader';
-import TextField from '../../components/TextField';
 import useEditedRecord from '../../src/hooks/useEditedRecord';
 import useFormState from '../../src/hooks/useFormState';
 import useLeaveGuard from '../../src/hooks/useLeaveGuard';
@@ -19,15 +17,9 @@ import useSnackbar from '../../src/hooks/useSnackbar';
 import { selectUnits } from '../../src/store/account/selectors';
 import { selectToday } from '../../src/store/environment';
 import { addMeasurement, changeMeasurement, showMeasurementType } from '../../src/store/progress/actions';
-import { selectLatestMeasurements, selectMeasurementById } from '../../src/store/progress/selectors';
+import { selectMeasurementById } from '../../src/store/progress/selectors';
 import { spacing } from '../../src/theme';
-import { formatDay, formatShortDate, joinDetails } from '../../src/utils/format';
-import {
-    formatMeasurement,
-    getMeasurementUnit,
-    MEASUREMENT_NAMES,
-    MEASUREMENT_OPTIONS,
-} from '../../src/utils/progressFormat';
+import { formatShortDate } from '../../src/utils/format';
 
 /** Takes `type` and `date` for a new entry, `measurementId` to edit one, or `failedWriteId`. */
 const MeasurementFormScreen = ({ route }) => {
@@ -36,7 +28,6 @@ const MeasurementFormScreen = ({ route }) => {
     const deleteMeasurement = useMeasurementDeletion();
     const units = useSelector(selectUnits);
     const today = useSelector(selectToday);
-    const latestMeasurements = useSelector(selectLatestMeasurements);
     const { measurementId, failedWriteId, ...defaults } = route.params ?? {};
     const { record, isNew, errors } = useEditedRecord(
         state => selectMeasurementById(state, measurementId),
@@ -69,8 +60,6 @@ const MeasurementFormScreen = ({ route }) => {
         },
     });
     const leave = useLeaveGuard(form.isDirty && form.values.value !== '');
-    const { type } = form.values;
-    const latest = !record && latestMeasurements.find(measurement => measurement.type === type);
 
     const confirmEntryDeletion = async () => {
         if (await deleteMeasurement(record)) {
@@ -94,29 +83,7 @@ const MeasurementFormScreen = ({ route }) => {
                 }
             />
             <ScreenScrollView contentStyle={styles.content}>
-                {!record && (
-                    <ChipSelector
-                        label="Measurement type"
-                        options={MEASUREMENT_OPTIONS}
-                        {...form.getFieldProps('type')}
-                    />
-                )}
-                <TextField
-                    label={MEASUREMENT_NAMES[type]}
-                    inputMode="decimal"
-                    autoFocus={!record}
-                    suffix={getMeasurementUnit(type, units)}
-                    hint={
-                        latest &&
-                        joinDetails(
-                            `Latest: ${formatMeasurement(latest, units)}`,
-                            formatDay(latest.date, today),
-                        )
-                    }
-                    onSubmitEditing={form.submit}
-                    {...form.getFieldProps('value')}
-                />
-                <DateTimeField label="Date" maxDate={today} {...form.getFieldProps('date')} />
+                <MeasurementFields form={form} isBlank={!record} units={units} today={today} />
             </ScreenScrollView>
             <ActionFooter error={form.formError}>
                 <Button label="Save" isFlexible isLoading={form.isSubmitting} onPress={form.submit} />

@@ -2,8 +2,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import FailedWriteList from '../../components/FailedWriteList';
 import IconButton from '../../components/IconButton';
+import OfflineBanner from '../../components/OfflineBanner';
 import PendingPill from '../../components/PendingPill';
 import PhotoFields from '../../components/progress/photos/PhotoFields';
+import { describePhoto } from '../../components/progress/photos/PhotoImage';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import StackHeader from '../../components/StackHeader';
@@ -31,7 +33,8 @@ const PhotoDetailScreen = ({ route, navigation }) => {
         }
     };
 
-    const openViewer = () => navigation.navigate('ImageViewer', { mediaKey: photo.mediaKey });
+    const openViewer = () =>
+        navigation.navigate('ImageViewer', { mediaKey: photo.mediaKey, title: describePhoto(photo) });
 
     return (
         <Screen>
@@ -50,6 +53,7 @@ const PhotoDetailScreen = ({ route, navigation }) => {
                 }
             />
             <ScreenScrollView>
+                <OfflineBanner message="We’ll sync your changes later." />
                 <FailedWriteList types={['updatePhoto']} />
                 {photo ? (
                     <PhotoFields

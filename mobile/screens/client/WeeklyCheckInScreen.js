@@ -1,5 +1,6 @@
 import { validateCheckIn } from '@matside/domain/coaching';
 import { getUnitLabel, parseQuantity, toInputText } from '@matside/domain/units';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import ActionFooter from '../../components/ActionFooter';
@@ -11,14 +12,17 @@ import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import StackHeader from '../../components/StackHeader';
 import TextField from '../../components/TextField';
+import useEditedRecord from '../../src/hooks/useEditedRecord';
 import useFormState from '../../src/hooks/useFormState';
 import useLeaveGuard from '../../src/hooks/useLeaveGuard';
 import useSnackbar from '../../src/hooks/useSnackbar';
 import { selectUnits, selectUser } from '../../src/store/account/selectors';
 import { sendCheckIn } from '../../src/store/coaching/actions';
 import { selectIsOnline, selectToday } from '../../src/store/environment';
-import { selectWriteById } from '../../src/store/writeQueue';
+import { selectLatestMeasurement } from '../../src/store/progress/selectors';
 import { spacing } from '../../src/theme';
+import { joinDetails } from '../../src/utils/format';
+import { formatMeasurement } from '../../src/utils/progressFormat';
 
 const EMPTY_CHECK_IN = { weightKg: null, energy: null, adherence: null, note: '' };
 
@@ -30,12 +34,14 @@ const WeeklyCheckInScreen = ({ route }) => {
     const units = useSelector(selectUnits);
     const today = useSelector(selectToday);
     const isOnline = useSelector(selectIsOnline);
-    const failedWrite = useSelector(state => selectWriteById(state, failedWriteId));
-    const { weightKg, energy, adherence, note } = failedWrite?.payload ?? EMPTY_CHECK_IN;
+    const latestWeight = useSelector(state => selectLatestMeasurement(state, 'weight'));
+    const noteRef = useRef(null);
+    const { record, errors } = useEditedRecord(() => EMPTY_CHECK_IN, failedWriteId);
+    const { weightKg, energy, adherence, note } = record;
 
     const form = useFormState({
         initialValues: { weightKg: toInputText(weightKg, 'mass', units), energy, adherence, note },
-        initialErrors: failedWrite?.error?.errors,
+        initialErrors: errors,
         parse: values => ({ ...values, weightKg: parseQuantity(values.weightKg, 'mass', units, weightKg) }),
         validate: checkIn => validateCheckIn({ ...checkIn, date: today }, { today, units }),
         onSubmit: async checkIn => {
@@ -66,12 +72,17 @@ const WeeklyCheckInScreen = ({ route }) => {
                 <TextField
                     label="Weight"
                     isOptional
-                    hint="Also added to your measurements"
+                    hint={joinDetails(
+                        latestWeight && `Latest: ${formatMeasurement(latestWeight, units)}`,
+                        'Also added to your measurements',
+                    )}
                     inputMode="decimal"
+                    nextRef={noteRef}
                     suffix={getUnitLabel('mass', units)}
                     {...form.getFieldProps('weightKg')}
                 />
                 <TextField
+                    ref={noteRef}
                     label={`Note for ${coachName}`}
                     isOptional
                     placeholder="Wins, struggles, anything that hurts"

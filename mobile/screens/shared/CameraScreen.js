@@ -5,20 +5,29 @@ import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import ShutterButton from '../../components/picker/ShutterButton';
+import Viewfinder from '../../components/picker/Viewfinder';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import StackHeader from '../../components/StackHeader';
 import { settleCapture } from '../../src/services/captureRequest';
-import { useServices } from '../../src/services/context';
-import { AppThemeContext, radii, sizes, spacing, themes } from '../../src/theme';
+import { AppThemeContext, sizes, spacing, themes } from '../../src/theme';
 
 const TIMER_SECONDS = 10;
 
-const CameraScreen = ({ navigation }) => {
-    const { CameraView } = useServices();
+const describeMode = (hasTimer, hasGuide) => {
+    if (hasTimer) {
+        return `${TIMER_SECONDS}-second timer is on`;
+    }
+    return hasGuide ? 'Line up with your last photo' : 'Use the timer to step back from your phone';
+};
+
+/** Takes an optional `guidePhoto` to line up with. */
+const CameraScreen = ({ navigation, route }) => {
+    const guidePhoto = route.params?.guidePhoto;
     const { bottom } = useSafeAreaInsets();
     const cameraRef = useRef(null);
     const [facing, setFacing] = useState('back');
+    const [hasGuide, setHasGuide] = useState(Boolean(guidePhoto));
     const [hasTimer, setHasTimer] = useState(false);
     const [remainingSeconds, setRemainingSeconds] = useState(0);
     const [status, setStatus] = useState('ready');
@@ -59,23 +68,31 @@ const CameraScreen = ({ navigation }) => {
     return (
         <AppThemeContext value={themes.dark}>
             <Screen hasHeroTop>
-                <StackHeader title="Camera" backIcon="close" backLabel="Close camera" />
-                <View style={styles.viewfinder}>
-                    <CameraView ref={cameraRef} facing={facing} style={styles.camera} />
-                    {isCountingDown && (
-                        <View style={styles.countdown}>
-                            <AppText variant="timer" aria-live="polite">
-                                {remainingSeconds}
-                            </AppText>
-                        </View>
-                    )}
-                </View>
+                <StackHeader
+                    title="Camera"
+                    backIcon="close"
+                    backLabel="Close camera"
+                    trailing={
+                        guidePhoto && (
+                            <IconButton
+                                icon={hasGuide ? 'body' : 'body-outline'}
+                                label={hasGuide ? 'Hide last photo' : 'Show last photo'}
+                                color={hasGuide ? 'primary' : 'onSurface'}
+                                onPress={() => setHasGuide(!hasGuide)}
+                            />
+                        )
+                    }
+                />
+                <Viewfinder
+                    cameraRef={cameraRef}
+                    facing={facing}
+                    guidePhoto={hasGuide && guidePhoto}
+                    remainingSeconds={remainingSeconds}
+                />
                 <View style={[styles.controls, { paddingBottom: bottom + spacing.lg }]}>
                     <Notice message={status === 'failed' && 'We couldn’t take that photo. Try again.'} />
                     <AppText variant="small" color="onSurfaceVariant" align="center">
-                        {hasTimer
-                            ? `${TIMER_SECONDS}-second timer is on`
-                            : 'Use the timer to step back from your phone'}
+                        {describeMode(hasTimer, hasGuide)}
                     </AppText>
                     <Row isSpread>
                         <IconButton
@@ -107,14 +124,6 @@ const CameraScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-    viewfinder: { flex: 1, overflow: 'hidden', borderRadius: radii.sheet },
-    camera: { flex: 1 },
-    countdown: {
-        ...StyleSheet.absoluteFill,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: themes.dark.colors.heroShade,
-    },
     controls: { gap: spacing.lg, paddingTop: spacing.lg, paddingHorizontal: spacing.xxl },
 });
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import ErrorState from '../../components/ErrorState';
 import ZoomableView from '../../components/media/ZoomableView';
@@ -6,40 +7,48 @@ import StackHeader from '../../components/StackHeader';
 import useMediaLinks from '../../src/hooks/useMediaLinks';
 import { AppThemeContext, spacing, themes } from '../../src/theme';
 
+/** Takes `mediaKey` and an optional `title`. */
 const ImageViewerScreen = ({ route }) => {
-    const { links, hasFailed, reportFailure, retry } = useMediaLinks(route.params.mediaKey);
+    const { mediaKey, title = 'Photo' } = route.params;
+    const { links, hasFailed, reportFailure, retry } = useMediaLinks(mediaKey);
+    const [isLoaded, setIsLoaded] = useState(false);
     return (
         <AppThemeContext value={themes.dark}>
             <Screen hasHeroTop>
-                <StackHeader title="Photo" backIcon="close" backLabel="Close" />
-                {links ? (
-                    <ZoomableView>
-                        <Image
-                            accessible
-                            aria-label="Photo"
-                            source={{ uri: links.url }}
-                            resizeMode="contain"
-                            onError={reportFailure}
-                            style={styles.image}
-                        />
-                    </ZoomableView>
-                ) : (
-                    <View style={styles.status}>
-                        {hasFailed ? (
+                <StackHeader title={title} backIcon="close" backLabel="Close" />
+                <View style={styles.fill}>
+                    {hasFailed && (
+                        <View style={styles.status}>
                             <ErrorState onRetry={retry} />
-                        ) : (
-                            <ActivityIndicator aria-label="Loading" color={themes.dark.colors.onSurface} />
-                        )}
-                    </View>
-                )}
+                        </View>
+                    )}
+                    {!hasFailed && !isLoaded && (
+                        <View accessible role="progressbar" aria-label="Loading photo" style={styles.status}>
+                            <ActivityIndicator color={themes.dark.colors.onSurface} />
+                        </View>
+                    )}
+                    {links && (
+                        <ZoomableView>
+                            <Image
+                                accessible
+                                aria-label={title}
+                                source={{ uri: links.url }}
+                                resizeMode="contain"
+                                onLoad={() => setIsLoaded(true)}
+                                onError={reportFailure}
+                                style={styles.fill}
+                            />
+                        </ZoomableView>
+                    )}
+                </View>
             </Screen>
         </AppThemeContext>
     );
 };
 
 const styles = StyleSheet.create({
-    image: { flex: 1 },
-    status: { flex: 1, justifyContent: 'center', padding: spacing.lg },
+    fill: { flex: 1 },
+    status: { ...StyleSheet.absoluteFill, justifyContent: 'center', padding: spacing.lg },
 });
 
 export default ImageViewerScreen;

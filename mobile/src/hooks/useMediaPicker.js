@@ -18,9 +18,10 @@ const DENIAL_EXPLANATIONS = {
 };
 
 /**
- * Returns `pickImage({ aspectRatio, source })` and `pickVideo({ onProgress })`. Each resolves to a compressed
- * `{ uri, name, type }`, or to null when the user cancels or has been told why it failed.
+ * Returns `pickImage({ aspectRatio, source, guidePhoto })` and `pickVideo({ onProgress })`. Each resolves to a
+ * compressed `{ uri, name, type }`, or to null when the user cancels or has been told why it failed.
  * With an `aspectRatio` (width ÷ height), the user crops the image. `source` is `library` or `camera`.
+ * The camera shows `guidePhoto`, a progress photo, over its picture.
  */
 const useMediaPicker = () => {
     const { mediaPicker, permissions } = useServices();
@@ -44,10 +45,10 @@ const useMediaPicker = () => {
         return null;
     };
 
-    const takePhoto = async () => {
+    const takePhoto = async guidePhoto => {
         const result = await permissions.requestCamera();
         if (result === 'granted') {
-            navigation.navigate('Camera');
+            navigation.navigate('Camera', { guidePhoto });
             return waitForCapture();
         }
         if (result === 'denied') {
@@ -58,9 +59,9 @@ const useMediaPicker = () => {
         return null;
     };
 
-    const pickImage = async ({ aspectRatio, source = 'library' } = {}) => {
+    const pickImage = async ({ aspectRatio, source = 'library', guidePhoto } = {}) => {
         try {
-            const uri = await (source === 'camera' ? takePhoto() : mediaPicker.selectImage());
+            const uri = await (source === 'camera' ? takePhoto(guidePhoto) : mediaPicker.selectImage());
             const croppedUri = uri && aspectRatio ? await mediaPicker.cropImage(uri, aspectRatio) : uri;
             return croppedUri && (await mediaPicker.compressImage(croppedUri));
         } catch (error) {

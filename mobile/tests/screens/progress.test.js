@@ -59,6 +59,46 @@ test('denied photo access is explained', async () => {
     expect(await screen.findByText('Photo access is off')).toBeOnTheScreen();
 });
 
+describe('the camera', () => {
+    const photos = [
+        { id: 'first', pose: 'front', date: '2026-01-05', mediaKey: 'first' },
+        { id: 'last', pose: 'front', date: '2026-02-05', mediaKey: 'last' },
+        { id: 'side', pose: 'side', date: '2026-03-05', mediaKey: 'side' },
+    ];
+
+    const openCamera = async () => {
+        await openProgressTab('Photos', { photos });
+        await screen.findByLabelText(/^Front photo, 5 Feb/);
+        await pressButton('Add photo');
+        await pressButton(/^Take a photo/);
+        await screen.findByText('Line up with your last photo');
+    };
+
+    test('shows the latest photo of the pose', async () => {
+        await openCamera();
+
+        expect(screen.getByLabelText(/^\w+ photo, /)).toHaveAccessibleName(/^Front photo, 5 Feb 2026/);
+    });
+
+    test('hides that photo on request', async () => {
+        await openCamera();
+
+        await pressButton('Hide last photo');
+
+        expect(screen.queryByLabelText(/^Front photo/)).toBeNull();
+    });
+});
+
+test('a steps goal links to Devices', async () => {
+    const goals = [{ id: 'goal', type: 'steps', startValue: 0, targetValue: 8000, status: 'active' }];
+    await openProgressTab('Goals', { goals });
+    await pressButton(/^Daily steps/);
+
+    await pressButton(/^Open Devices/);
+
+    expect(await screen.findByRole('heading', { name: 'Devices' })).toBeOnTheScreen();
+});
+
 describe('streak badges', () => {
     const badge = {
         kind: 'streak7',
@@ -68,19 +108,40 @@ describe('streak badges', () => {
         earnedAt: `${today}T00:00:00Z`,
     };
 
-    test('one that arrives with a later snapshot is celebrated', async () => {
-        const { networkMonitor } = await openProgressTab('Badges');
-        await screen.findByText('No badges yet');
+    const receiveBadge = async ({ networkMonitor }) => {
         const snapshot = {
             serverTime: new Date().toISOString(),
             libraryVersion: 'fake',
             badges: { items: [badge] },
+            unreadNotificationCount: 1,
         };
         await api.stubResponse('GET', '/snapshot', { body: snapshot });
         await api.stubResponse('GET', '/badges', { body: snapshot.badges });
 
         await act(() => networkMonitor.setOnline(false));
         await act(() => networkMonitor.setOnline(true));
+        // The count shows that the snapshot has been applied.
+        await screen.findAllByLabelText('Notifications, 1 unread', { includeHiddenElements: true });
+    };
+
+    test('one that arrives with a later snapshot is celebrated', async () => {
+        const services = await openProgressTab('Badges');
+        await screen.findByText('No badges yet');
+
+        await receiveBadge(services);
+
+        expect(await screen.findByText('New badge')).toBeOnTheScreen();
+    });
+
+    test('a celebration waits until the camera closes', async () => {
+        const services = await openProgressTab('Photos');
+        await pressButton('Add photo');
+        await pressButton(/^Take a photo/);
+        await screen.findByRole('button', { name: 'Close camera' });
+        await receiveBadge(services);
+        expect(screen.queryByText('New badge')).toBeNull();
+
+        await pressButton('Close camera');
 
         expect(await screen.findByText('New badge')).toBeOnTheScreen();
     });

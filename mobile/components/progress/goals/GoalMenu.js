@@ -42,6 +42,13 @@ const GoalMenu = ({ goal, onClose }) => {
                 icon: 'add',
                 onPress: () => navigation.navigate('MeasurementForm', { type: measurementType }),
             },
+        !isAbandoned &&
+            goal.type === 'steps' && {
+                label: 'Open Devices',
+                description: 'Your steps come from a linked phone or watch',
+                icon: 'watch-outline',
+                onPress: () => navigation.navigate('Devices'),
+            },
         !isAbandoned && {
             label: 'Edit goal',
             icon: 'create-outline',

@@ -48,7 +48,7 @@ const TrendCard = ({ type, measurements, goals, range, units, today, isLoading, 
     }, [measurements, type, from, units]);
     const goal = goals.find(other => other.status === 'active' && getGoalMeasurementType(other) === type);
 
-    const emptyMessage = from ? 'No entries in this range. Try a longer one.' : 'No entries yet.';
+    const emptyMessage = from ? `No entries since ${formatShortDate(from, today)}.` : 'No entries yet.';
     const describeChart = () => {
         const describePoint = entry =>
             `${formatMeasurement(entry, units)} on ${formatShortDate(entry.date, today)}`;
@@ -58,11 +58,11 @@ const TrendCard = ({ type, measurements, goals, range, units, today, isLoading, 
     return (
         <Card style={styles.card}>
             <Row isSpread isWrapping>
-                <ValueText
-                    variant="display"
-                    unitVariant="body"
-                    {...(latest ? splitMeasurement(latest, units) : { number: '–' })}
-                />
+                {latest ? (
+                    <ValueText variant="display" unitVariant="body" {...splitMeasurement(latest, units)} />
+                ) : (
+                    <AppText variant="heading">{MEASUREMENT_NAMES[type]}</AppText>
+                )}
                 <RangeSelector value={range} isLoading={isLoading} onChange={onRangeChange} />
             </Row>
             {points.length > 1 && (

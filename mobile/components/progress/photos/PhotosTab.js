@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import useMediaPicker from '../../../src/hooks/useMediaPicker';
 import useRecordRange from '../../../src/hooks/useRecordRange';
 import { selectUser } from '../../../src/store/account/selectors';
-import { selectToday } from '../../../src/store/environment';
+import { selectIsOnline, selectToday } from '../../../src/store/environment';
 import { showPose } from '../../../src/store/progress/actions';
 import * as collections from '../../../src/store/progress/collections';
 import { selectMeasurements, selectPhotos, selectShownPose } from '../../../src/store/progress/selectors';
@@ -12,7 +12,7 @@ import ActionSheet from '../../ActionSheet';
 import HistoryEmptyState from '../HistoryEmptyState';
 import HistoryNotice from '../HistoryNotice';
 import TabBody from '../TabBody';
-import { getWeightRangeStart } from './comparison';
+import { getWeightRangeStart, sortPhotos } from './comparison';
 import PhotoCompare from './PhotoCompare';
 import { PHOTO_ASPECT_RATIO } from './PhotoImage';
 
@@ -27,6 +27,7 @@ const PhotosTab = () => {
     const pose = useSelector(selectShownPose);
     const user = useSelector(selectUser);
     const today = useSelector(selectToday);
+    const isOnline = useSelector(selectIsOnline);
     const [isChoosingSource, setIsChoosingSource] = useState(false);
     const [isPicking, setIsPicking] = useState(false);
     const history = useRecordRange(collections.photos, {});
@@ -37,7 +38,10 @@ const PhotosTab = () => {
 
     const pickPhoto = async source => {
         setIsPicking(true);
-        const file = await pickImage({ source, aspectRatio: PHOTO_ASPECT_RATIO });
+        const latestPhoto = sortPhotos(photos.filter(photo => photo.pose === pose)).at(-1);
+        // An uploaded photo needs a connection to load.
+        const guidePhoto = isOnline || !latestPhoto?.mediaKey ? latestPhoto : undefined;
+        const file = await pickImage({ source, aspectRatio: PHOTO_ASPECT_RATIO, guidePhoto });
         setIsPicking(false);
         if (file) {
             navigation.navigate('PhotoForm', { file, pose });

@@ -17,6 +17,9 @@ export const selectLatestMeasurements = createSelector([selectMeasurements], all
     MEASUREMENT_TYPES.map(type => findLatestMeasurement(allMeasurements, type)).filter(Boolean),
 );
 
+export const selectLatestMeasurement = (state, type) =>
+    selectLatestMeasurements(state).find(measurement => measurement.type === type);
+
 export const selectShownMeasurementType = state => selectDeviceValue(state, 'measurementType') ?? 'weight';
 
 export const selectShownPose = state => selectDeviceValue(state, 'photoPose') ?? 'front';
