@@ -31,7 +31,7 @@ test('nutrition states', async ({ server, openPhone, capture }) => {
     const client = await server.createClient();
     const phone = await openNutrition(await openPhone(client));
     await capture(phone, 'nutrition-empty');
-    await phone.tap('Add food');
+    await phone.tap('Add food to breakfast');
     await capture(phone, 'food-add-empty');
     await phone.fill('Search foods', 'zzqqxx');
     await capture(phone, 'food-search-empty');
@@ -70,50 +70,17 @@ test('an earlier week, loading and failing', async ({ server, openPhone, capture
     await capture(phone, 'nutrition-error');
 });
 
-test('habits', async ({ demoUsers, openPhone, capture }) => {
-    const phone = await openPhone(demoUsers.nora);
-    await phone.getByRole('checkbox', /^Stretch/).scrollIntoViewIfNeeded();
-    await capture(phone, 'today-habits');
-    await phone.tap('See all habits');
-    await capture(phone, 'habits');
-    await phone.tap(/^Stretch for 10 minutes/);
-    await capture(phone, 'habit-detail');
-    await phone.tap('Edit');
-    await capture(phone, 'habit-edit');
-});
-
-test('habit states', async ({ server, openPhone, capture }) => {
-    const phone = await openPhone(await server.createClient());
-    await phone.tap('See all habits');
-    await capture(phone, 'habits-empty');
-    await phone.setAirplaneMode(true);
-    await phone.tap('Add a habit');
-    await phone.tap('Save');
-    await capture(phone, 'habit-form-error');
-    await phone.getByRole('radio', 'Drink a glass of water').click();
-    await phone.tap('Save');
-    await phone.getByRole('checkbox', 'Drink a glass of water').click();
-    await capture(phone, 'habits-offline');
-    await phone.tap(/^Drink a glass of water/);
-    await phone.getByRole('checkbox', /: 1 of 8$/).click();
-    await capture(phone, 'habit-count');
-    await phone.tap('Done');
-    await phone.tap('Archive habit');
-    await capture(phone, 'habits-archived');
-});
-
-test('a coach’s view of nutrition and habits', async ({ demoUsers, openPhone, capture }) => {
-    const phone = await openPhone(demoUsers.theo);
-    await phone.tap(/^Priya/);
-    await phone.openTab('Nutrition');
-    await scrollToButton(phone, 'Previous day');
-    await capture(phone, 'client-nutrition');
-    await phone.openTab('Habits');
-    await scrollToButton(phone, /^Eat fruit/);
-    await capture(phone, 'client-habits');
-    await phone.tap(/^Eat fruit/);
-    await capture(phone, 'client-habit-edit');
-    await phone.tap('Back');
-    await phone.tap('Assign habit');
-    await capture(phone, 'habit-assign');
+test('long names and large numbers', async ({ server, openPhone, capture }) => {
+    const client = await server.createClient();
+    await client.put('/nutrition-target', { kcal: 10_000, proteinG: 500 });
+    const name = 'Slow-cooked beef brisket with roasted root vegetables, horseradish cream and gravy';
+    for (const mealType of ['breakfast', 'lunch', 'dinner']) {
+        const nutrients = { kcal: 4850, proteinG: 410, carbsG: 1100, fatG: 290 };
+        await addMeal(client, { date: server.getToday(), mealType, name, ...nutrients });
+    }
+    const phone = await openNutrition(await openPhone(client));
+    await capture(phone, 'nutrition-long');
+    await phone.tap('Add food to snack');
+    await phone.getByRole('checkbox', /^Slow-cooked/).click();
+    await capture(phone, 'food-add-long');
 });

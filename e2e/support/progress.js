@@ -27,3 +27,9 @@ export const openClientTab = async (phone, client, name) => {
     await phone.tap(new RegExp(`^${client.displayName}`));
     await phone.openTab(name);
 };
+
+export const scrollTextToTop = (phone, text) =>
+    phone
+        .getText(text)
+        .last()
+        .evaluate(element => element.scrollIntoView());
