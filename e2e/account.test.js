@@ -3,11 +3,17 @@ import { issueInviteCode } from '../backend/src/services/coachInvites.js';
 import { TEST_PASSWORD } from '../backend/tests/support/testServer.js';
 import { expect, test } from './support/fixtures.js';
 
-const createAccount = async phone => {
+const submitNewAccount = async (phone, email, password = TEST_PASSWORD) => {
     await phone.tap('Create an account');
-    await phone.fill('Email', `${randomUUID()}@example.com`);
-    await phone.fill('Password', TEST_PASSWORD);
+    await phone.fill('Email', email);
+    await phone.fill('Password', password);
     await phone.tap('Create account');
+};
+
+const failNextSignIn = ({ page }) => page.route('**/auth/session', route => route.abort(), { times: 1 });
+
+const createAccount = async phone => {
+    await submitNewAccount(phone, `${randomUUID()}@example.com`);
     await phone.fill('What should we call you?', 'Nora');
 };
 
@@ -57,7 +63,7 @@ test('an invite code leads to the coach’s client list', async ({ server, openP
     await expect(phone.getByRole('heading', 'Clients')).toBeVisible();
 });
 
-test('a forgotten password is replaced with the emailed code', async ({ server, openPhone }) => {
+const enterNewPassword = async (server, openPhone) => {
     const { email } = await server.createClient();
     const phone = await openPhone();
     await phone.fill('Email', email);
@@ -69,9 +75,44 @@ test('a forgotten password is replaced with the emailed code', async ({ server, 
     const message = server.mailer.sentMessages.find(({ to }) => to === email);
     await phone.fill('Code', message.text.match(/is (\w{6})/)[1]);
     await phone.fill('New password', 'a brand new password');
+    return phone;
+};
+
+test('a forgotten password is replaced with the emailed code', async ({ server, openPhone }) => {
+    const phone = await enterNewPassword(server, openPhone);
+
     await phone.tap('Save and sign in');
 
     await expect(phone.getByRole('heading', 'Today')).toBeVisible();
+});
+
+test('a reset whose sign-in fails is retried without its used code', async ({ server, openPhone }) => {
+    const phone = await enterNewPassword(server, openPhone);
+    await failNextSignIn(phone);
+
+    await phone.tap('Save and sign in');
+    await phone.tap('Retry');
+
+    await expect(phone.getByRole('heading', 'Today')).toBeVisible();
+});
+
+test('a sign-up whose sign-in fails is retried with the account that it created', async ({ openPhone }) => {
+    const phone = await openPhone();
+    await failNextSignIn(phone);
+
+    await submitNewAccount(phone, `${randomUUID()}@example.com`);
+    await phone.tap('Retry');
+
+    await expect(phone.getText('Let’s set you up')).toBeVisible();
+});
+
+test('a taken email with another password is refused beside the field', async ({ server, openPhone }) => {
+    const { email } = await server.createClient();
+    const phone = await openPhone();
+
+    await submitNewAccount(phone, email, 'another long password');
+
+    await expect(phone.getText(/^This email already has an account/)).toBeVisible();
 });
 
 test('a wrong password offers no Retry', async ({ server, openPhone }) => {

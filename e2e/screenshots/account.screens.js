@@ -11,6 +11,9 @@ test('signed-out screens', async ({ openPhone, capture }) => {
     await phone.tap('Sign in');
     await capture(phone, 'sign-in-offline');
     await phone.setAirplaneMode(false);
+    await phone.page.route('**/auth/session', () => {});
+    await phone.tap('Sign in');
+    await capture(phone, 'sign-in-loading');
     await phone.tap('Forgot password?');
     await capture(phone, 'password-reset');
     await phone.tap('Send code');
@@ -29,4 +32,15 @@ test('onboarding', async ({ server, openPhone, capture }) => {
     await capture(phone, 'onboarding');
     await phone.tap('Continue');
     await capture(phone, 'onboarding-consent');
+    await phone.tap('Cancel');
+    await phone.tap(/^I’m a coach/);
+    await phone.tap('Continue');
+    await capture(phone, 'onboarding-coach-error');
+});
+
+test('a launch with no stored profile', async ({ server, captureRequestStates }) => {
+    await captureRequestStates(await server.createClient(), 'launch', {
+        urlPattern: '**/snapshot',
+        openScreen: phone => phone.getByRole('button', 'Sign out').waitFor(),
+    });
 });

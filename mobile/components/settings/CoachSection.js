@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { disconnectCoach } from '../../src/api/me';
-import useConfirmation from '../../src/hooks/useConfirmation';
-import useSnackbar from '../../src/hooks/useSnackbar';
+import useRequestAction from '../../src/hooks/useRequestAction';
 import { receiveUser } from '../../src/store/account/actions';
 import { selectUser } from '../../src/store/account/selectors';
 import Button from '../Button';
@@ -18,28 +17,24 @@ import SettingsRow from './SettingsRow';
 const CoachSection = () => {
     const dispatch = useDispatch();
     const navigation = useNavigation();
-    const askConfirmation = useConfirmation();
-    const showSnackbar = useSnackbar();
+    const runAction = useRequestAction();
     const user = useSelector(selectUser);
     const [openSheet, setOpenSheet] = useState(null);
 
-    const handleDisconnect = async () => {
-        const isConfirmed = await askConfirmation({
-            title: `Disconnect from ${user.coachName}?`,
-            message: `${user.coachName} will no longer see your data. Shared photos turn private, you leave their groups, and your chat becomes read-only. Your current plan stays.`,
-            confirmLabel: 'Disconnect now',
-            isDestructive: true,
+    const handleDisconnect = () =>
+        runAction({
+            confirmation: {
+                title: `Disconnect from ${user.coachName}?`,
+                message: `${user.coachName} will no longer see your data. Shared photos turn private, you leave their groups, and your chat becomes read-only. Your current plan stays.`,
+                confirmLabel: 'Disconnect now',
+            },
+            sendRequest: async () => {
+                await disconnectCoach();
+                await dispatch(
+                    receiveUser({ ...user, coachId: null, coachName: null, coachConnectionId: null }),
+                );
+            },
         });
-        if (isConfirmed) {
-            await disconnectCoach().then(
-                () =>
-                    dispatch(
-                        receiveUser({ ...user, coachId: null, coachName: null, coachConnectionId: null }),
-                    ),
-                error => showSnackbar(error.message),
-            );
-        }
-    };
 
     return (
         <>

@@ -30,8 +30,8 @@ const DeleteAccountSheet = ({ onClose }) => {
     return (
         <BottomSheet title="Delete your account?" onClose={onClose}>
             <AppText color="onSurfaceVariant">
-                You’re signed out everywhere and your content is hidden at once. Your records, messages and
-                photos are removed for good within 30 days.
+                You’ll be signed out everywhere and your content will be hidden at once. Your records,
+                messages and photos are removed within 30 days. This can’t be undone.
                 {isCoach && ' Your clients keep the plans they are using, without your videos.'}
             </AppText>
             <TextField

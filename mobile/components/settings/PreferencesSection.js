@@ -35,6 +35,7 @@ const PreferencesSection = () => {
                     <DateTimeField
                         label="Preferred workout time"
                         mode="time"
+                        hint="Planned workouts move to this time."
                         value={user.preferredWorkoutTime}
                         onChange={preferredWorkoutTime => dispatch(changeProfile({ preferredWorkoutTime }))}
                     />

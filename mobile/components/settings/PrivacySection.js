@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Linking } from 'react-native';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { createExport } from '../../src/api/me';
-import useSnackbar from '../../src/hooks/useSnackbar';
+import useOpenUrl from '../../src/hooks/useOpenUrl';
+import useRequestAction from '../../src/hooks/useRequestAction';
 import { useServices } from '../../src/services/context';
 import ListCard from '../ListCard';
 import SectionHeader from '../SectionHeader';
@@ -9,16 +11,16 @@ import SettingsRow from './SettingsRow';
 
 const PrivacySection = () => {
     const navigation = useNavigation();
-    const showSnackbar = useSnackbar();
+    const openUrl = useOpenUrl();
+    const runAction = useRequestAction();
     const { apiUrl, privacyUrl, termsUrl } = useServices();
+    const [isExporting, setIsExporting] = useState(false);
 
-    const openUrl = url => Linking.openURL(url).catch(() => showSnackbar('We couldn’t open your browser.'));
-
-    const handleExport = () =>
-        createExport().then(
-            ({ path }) => openUrl(apiUrl + path),
-            error => showSnackbar(error.message),
-        );
+    const downloadExport = async () => {
+        setIsExporting(true);
+        await runAction({ sendRequest: async () => openUrl(apiUrl + (await createExport()).path) });
+        setIsExporting(false);
+    };
 
     return (
         <>
@@ -33,7 +35,10 @@ const PrivacySection = () => {
                     icon="download-outline"
                     title="Export your data"
                     subtitle="Spreadsheets and photos in one file"
-                    onPress={handleExport}
+                    trailing={isExporting && <ActivityIndicator aria-label="Preparing your export" />}
+                    hasChevron={!isExporting}
+                    disabled={isExporting}
+                    onPress={downloadExport}
                 />
                 {Boolean(privacyUrl) && (
                     <SettingsRow

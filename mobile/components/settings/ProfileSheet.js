@@ -33,7 +33,13 @@ const ProfileSheet = ({ onClose }) => {
 
     return (
         <BottomSheet title="Your profile" isLocked={form.isDirty} onClose={handleClose}>
-            <TextField label="Name" autoComplete="given-name" {...form.getFieldProps('displayName')} />
+            <TextField
+                label="Name"
+                autoComplete="given-name"
+                autoCapitalize="words"
+                enterKeyHint="done"
+                {...form.getFieldProps('displayName')}
+            />
             {role === 'client' && (
                 <>
                     <EquipmentField {...form.getFieldProps('equipment')} />

@@ -5,15 +5,16 @@ import AuthLayout from '../../components/auth/AuthLayout';
 import AuthPrompt from '../../components/auth/AuthPrompt';
 import AuthSubmitButton from '../../components/auth/AuthSubmitButton';
 import EmailField from '../../components/auth/EmailField';
+import LegalLinks from '../../components/auth/LegalLinks';
 import MaskedTextField from '../../components/MaskedTextField';
 import useFormState from '../../src/hooks/useFormState';
 import { signUp } from '../../src/store/sessionActions';
 
-const CreateAccountScreen = ({ navigation }) => {
+const CreateAccountScreen = ({ navigation, route }) => {
     const dispatch = useDispatch();
     const passwordRef = useRef(null);
     const form = useFormState({
-        initialValues: { email: '', password: '' },
+        initialValues: { email: route.params.email, password: '' },
         validate: validateNewCredentials,
         onSubmit: credentials => dispatch(signUp(credentials)),
     });
@@ -34,6 +35,7 @@ const CreateAccountScreen = ({ navigation }) => {
                 label="Sign in"
                 onPress={() => navigation.goBack()}
             />
+            <LegalLinks />
         </AuthLayout>
     );
 };

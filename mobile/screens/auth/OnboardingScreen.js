@@ -5,15 +5,14 @@ import { useDispatch } from 'react-redux';
 import ActionFooter from '../../components/ActionFooter';
 import AppText from '../../components/AppText';
 import InviteCodeField, { checkInviteCode } from '../../components/auth/InviteCodeField';
+import LogoTile from '../../components/auth/LogoTile';
 import UnitsField from '../../components/auth/UnitsField';
 import Button from '../../components/Button';
 import CodeField from '../../components/CodeField';
-import HeroCard from '../../components/HeroCard';
 import IconTile from '../../components/IconTile';
 import LinkButton from '../../components/LinkButton';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
-import Logo from '../../components/Logo';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
@@ -22,7 +21,7 @@ import useCoachConsent from '../../src/hooks/useCoachConsent';
 import useFormState from '../../src/hooks/useFormState';
 import { finishOnboarding } from '../../src/store/account/actions';
 import { signOut } from '../../src/store/sessionActions';
-import { radii, spacing, useAppTheme } from '../../src/theme';
+import { spacing } from '../../src/theme';
 
 const ROLE_SWITCHES = {
     client: {
@@ -41,7 +40,6 @@ const ROLE_SWITCHES = {
 
 const OnboardingScreen = () => {
     const dispatch = useDispatch();
-    const { colors } = useAppTheme();
     const askCoachConsent = useCoachConsent();
     const [role, setRole] = useState('client');
     const { icon, nextRole, ...roleSwitchText } = ROLE_SWITCHES[role];
@@ -68,11 +66,7 @@ const OnboardingScreen = () => {
         <Screen>
             <ScreenScrollView contentStyle={styles.content}>
                 <Row isSpread>
-                    <HeroCard discStyle={styles.hiddenDisc} style={styles.logoTile}>
-                        <View>
-                            <Logo size={28} color={colors.onHero} />
-                        </View>
-                    </HeroCard>
+                    <LogoTile />
                     <LinkButton
                         label="Sign out"
                         color="onSurfaceVariant"
@@ -88,15 +82,18 @@ const OnboardingScreen = () => {
                 <TextField
                     label="What should we call you?"
                     autoComplete="given-name"
+                    autoCapitalize="words"
+                    enterKeyHint="done"
                     {...form.getFieldProps('displayName')}
                 />
                 <UnitsField {...form.getFieldProps('units')} />
                 {role === 'coach' ? (
-                    <InviteCodeField {...form.getFieldProps('inviteCode')} />
+                    <InviteCodeField onSubmitEditing={form.submit} {...form.getFieldProps('inviteCode')} />
                 ) : (
                     <CodeField
                         label="Your coach’s connect code"
                         isOptional
+                        onSubmitEditing={form.submit}
                         hint="No code yet? You can still browse plans."
                         {...form.getFieldProps('connectCode')}
                     />
@@ -118,8 +115,6 @@ const OnboardingScreen = () => {
 
 const styles = StyleSheet.create({
     content: { gap: spacing.xxl, paddingHorizontal: spacing.xxl, paddingTop: spacing.xl },
-    logoTile: { padding: spacing.sm, borderRadius: radii.input },
-    hiddenDisc: { width: 0 },
     titles: { gap: spacing.sm },
 });
 

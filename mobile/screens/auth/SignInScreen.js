@@ -50,7 +50,7 @@ const SignInScreen = ({ navigation }) => {
             <AuthPrompt
                 question="New to Matside?"
                 label="Create an account"
-                onPress={() => navigation.navigate('CreateAccount')}
+                onPress={() => navigation.navigate('CreateAccount', { email: form.values.email })}
             />
         </AuthLayout>
     );

@@ -1,31 +1,29 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import FailedWriteList from '../../components/FailedWriteList';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
+import OfflineBanner from '../../components/OfflineBanner';
 import PendingPill from '../../components/PendingPill';
-import ReminderSettings from '../../components/reminders/ReminderSettings';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SectionHeader from '../../components/SectionHeader';
 import CoachSection from '../../components/settings/CoachSection';
 import DeleteAccountSheet from '../../components/settings/DeleteAccountSheet';
+import NotificationsSection from '../../components/settings/NotificationsSection';
 import PasswordSheet from '../../components/settings/PasswordSheet';
 import PreferencesSection from '../../components/settings/PreferencesSection';
 import PrivacySection from '../../components/settings/PrivacySection';
 import ProfileSheet from '../../components/settings/ProfileSheet';
 import SettingsRow from '../../components/settings/SettingsRow';
 import StackHeader from '../../components/StackHeader';
-import ToggleRow from '../../components/ToggleRow';
 import UserAvatar from '../../components/UserAvatar';
 import useSignOut from '../../src/hooks/useSignOut';
-import { changeProfile } from '../../src/store/account/actions';
 import { selectUser } from '../../src/store/account/selectors';
 
 const SHEETS = { profile: ProfileSheet, password: PasswordSheet, deletion: DeleteAccountSheet };
 
 const SettingsScreen = ({ navigation }) => {
-    const dispatch = useDispatch();
     const confirmSignOut = useSignOut();
     const user = useSelector(selectUser);
     const [sheetName, setSheetName] = useState(null);
@@ -36,6 +34,7 @@ const SettingsScreen = ({ navigation }) => {
         <Screen>
             <StackHeader title="Settings" />
             <ScreenScrollView>
+                <OfflineBanner message="We’ll sync your settings later." />
                 <FailedWriteList types={['patchProfile']} />
                 <ListCard>
                     <ListRow
@@ -62,16 +61,7 @@ const SettingsScreen = ({ navigation }) => {
                     )}
                 </ListCard>
                 <PreferencesSection />
-                <SectionHeader title="Notifications" />
-                {isClient && <ReminderSettings />}
-                <ListCard>
-                    <ToggleRow
-                        title="Email me about unread messages"
-                        subtitle="After 15 minutes, without their content"
-                        value={user.hasMessageEmails}
-                        onChange={hasMessageEmails => dispatch(changeProfile({ hasMessageEmails }))}
-                    />
-                </ListCard>
+                <NotificationsSection />
                 {isClient && <CoachSection />}
                 <PrivacySection />
                 <SectionHeader title="Account" />

@@ -60,9 +60,17 @@ export const signIn =
         await dispatch(openSession(tokens, user));
     };
 
+/** A retry finds the account that an interrupted attempt created, so a taken email with its password signs in. */
 export const signUp = credentials => async dispatch => {
-    await createAccount(credentials);
-    await dispatch(signIn(credentials));
+    const conflict = await createAccount(credentials).then(
+        () => null,
+        error => (error.code === 'email_taken' ? error : Promise.reject(error)),
+    );
+    try {
+        await dispatch(signIn(credentials));
+    } catch (error) {
+        throw conflict && !error.isRetryable ? conflict : error;
+    }
 };
 
 const closeSession =
