@@ -10,7 +10,7 @@ import {
     openExerciseLibrary,
 } from './support/library.js';
 
-const openLibrary = async (openPhone, client, options) => {
+const launchExerciseBrowser = async (openPhone, client, options) => {
     const phone = await openPhone(client, options);
     await openExerciseLibrary(phone);
     await getExerciseCard(phone, 'Bear hold').waitFor();
@@ -19,7 +19,7 @@ const openLibrary = async (openPhone, client, options) => {
 
 test.describe('the exercise library', () => {
     test('search finds an exercise by muscle', async ({ server, openPhone }) => {
-        const phone = await openLibrary(openPhone, await server.createClient());
+        const phone = await launchExerciseBrowser(openPhone, await server.createClient());
 
         await phone.fill('Search exercises', 'obliques');
 
@@ -28,7 +28,7 @@ test.describe('the exercise library', () => {
     });
 
     test('the category and equipment filters combine', async ({ server, openPhone }) => {
-        const phone = await openLibrary(openPhone, await server.createClient());
+        const phone = await launchExerciseBrowser(openPhone, await server.createClient());
 
         await phone.getByRole('radio', 'Cardio').click();
         await phone.tap('Filter by equipment');
@@ -39,7 +39,7 @@ test.describe('the exercise library', () => {
     });
 
     test('a search with no match offers the way back', async ({ server, openPhone }) => {
-        const phone = await openLibrary(openPhone, await server.createClient());
+        const phone = await launchExerciseBrowser(openPhone, await server.createClient());
         await phone.fill('Search exercises', 'trapeze');
 
         await phone.tap('Show all exercises');
@@ -50,14 +50,14 @@ test.describe('the exercise library', () => {
 
 test.describe('a demonstration', () => {
     const openSquat = async (server, openPhone, options) => {
-        const phone = await openLibrary(openPhone, await server.createClient(), options);
+        const phone = await launchExerciseBrowser(openPhone, await server.createClient(), options);
         await openExercise(phone, 'Goblet squat');
         return phone;
     };
     const expectMovement = phone => expect.poll(() => isFigureMoving(phone, 'Goblet squat'));
 
     test('plays after an offline launch', async ({ server, openPhone }) => {
-        const phone = await openLibrary(openPhone, await server.createClient());
+        const phone = await launchExerciseBrowser(openPhone, await server.createClient());
         await phone.setAirplaneMode(true);
         await phone.relaunch();
 
@@ -107,7 +107,7 @@ test.describe('Exercise Detail', () => {
     test('shows the best weight in the client’s units', async ({ server, openPhone }) => {
         const client = await server.createClient({ units: 'imperial' });
         await logGobletSquats(server, client, [16, 20, 18]);
-        const phone = await openLibrary(openPhone, client);
+        const phone = await launchExerciseBrowser(openPhone, client);
 
         await openExercise(phone, 'Goblet squat');
 
@@ -117,7 +117,7 @@ test.describe('Exercise Detail', () => {
     test('charts history that is older than the snapshot', async ({ server, openPhone }) => {
         const client = await server.createClient();
         await logGobletSquats(server, client, [12, 14, 16, 18]);
-        const phone = await openLibrary(openPhone, client);
+        const phone = await launchExerciseBrowser(openPhone, client);
 
         await openExercise(phone, 'Goblet squat');
 
@@ -127,7 +127,7 @@ test.describe('Exercise Detail', () => {
     test('shows the stored last session offline', async ({ server, openPhone }) => {
         const client = await server.createClient();
         await logGobletSquats(server, client, [12, 18]);
-        const phone = await openLibrary(openPhone, client);
+        const phone = await launchExerciseBrowser(openPhone, client);
         await phone.setAirplaneMode(true);
 
         await openExercise(phone, 'Goblet squat');
@@ -139,7 +139,7 @@ test.describe('Exercise Detail', () => {
     test('numbers the steps of a coach’s exercise that has no media', async ({ server, openPhone }) => {
         const coach = await server.createCoach();
         await addExercise(coach, { name: 'Towel row', instructions: '1. Loop the towel.\n2. Pull.' });
-        const phone = await openLibrary(openPhone, await server.createClient({ coach }));
+        const phone = await launchExerciseBrowser(openPhone, await server.createClient({ coach }));
 
         await openExercise(phone, 'Towel row');
 
@@ -149,12 +149,12 @@ test.describe('Exercise Detail', () => {
     test('says so when a coach’s video cannot play offline', async ({ server, openPhone }) => {
         const coach = await server.createCoach();
         await addExercise(coach, { name: 'Towel row', videoKey: await uploadVideo(server, coach) });
-        const phone = await openLibrary(openPhone, await server.createClient({ coach }));
+        const phone = await launchExerciseBrowser(openPhone, await server.createClient({ coach }));
         await phone.setAirplaneMode(true);
 
         await openExercise(phone, 'Towel row');
 
-        await expect(phone.getText('The video isn’t available right now')).toBeVisible();
+        await expect(phone.getText('The video plays when you’re back online')).toBeVisible();
     });
 
     test('offers a coach a copy of a built-in exercise, and no history', async ({ server, openPhone }) => {

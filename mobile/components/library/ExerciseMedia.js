@@ -10,29 +10,30 @@ import DemonstrationPlayer from './DemonstrationPlayer';
 import MediaFallback from './MediaFallback';
 
 /**
- * The coach's video or else the looping figure; without either, the instructions. `children` overlay it.
+ * The coach's video or else the looping figure; without either, the instructions.
  * `hidesSteps` is for a screen that lists the instructions itself.
  */
-const ExerciseMedia = ({ exerciseId, isOffScreen, hidesSteps, style, children }) => {
+const ExerciseMedia = ({ exerciseId, isOffScreen, hidesSteps, style }) => {
     const exercise = useSelector(state => selectExerciseById(state, exerciseId));
-    const fallback = (
-        <MediaFallback
-            hasVideo={Boolean(exercise?.videoKey)}
-            steps={exercise && !hidesSteps ? listInstructionSteps(exercise) : []}
-        />
-    );
+    const steps = exercise && !hidesSteps ? listInstructionSteps(exercise) : [];
 
     const renderContent = () => {
         if (exercise?.videoKey) {
             const { videoKey } = exercise;
             return (
-                <VideoPlayer key={videoKey} mediaKey={videoKey} fallback={fallback} style={styles.content} />
+                <VideoPlayer
+                    key={videoKey}
+                    mediaKey={videoKey}
+                    isOffScreen={isOffScreen}
+                    renderFallback={retry => <MediaFallback hasVideo steps={steps} onRetry={retry} />}
+                    style={styles.content}
+                />
             );
         }
         return hasDemonstration(exercise?.demonstrationKey) ? (
             <DemonstrationPlayer exercise={exercise} isOffScreen={isOffScreen} />
         ) : (
-            fallback
+            <MediaFallback steps={steps} />
         );
     };
 
@@ -40,7 +41,6 @@ const ExerciseMedia = ({ exerciseId, isOffScreen, hidesSteps, style, children })
         <View style={[styles.frame, style]}>
             <CategoryGradient category={exercise?.category} />
             <View style={styles.content}>{renderContent()}</View>
-            {children}
         </View>
     );
 };

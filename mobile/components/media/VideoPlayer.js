@@ -12,10 +12,10 @@ import VideoUnavailable from './VideoUnavailable';
 const OVERLAY_BUTTON_PROPS = { color: 'onHero', iconSize: 20 };
 
 /**
- * Plays a downloaded or streamed video, and renders `fallback` when it can do neither.
+ * Plays a downloaded or streamed video, and renders `renderFallback(retry)` when it can do neither.
  * A demonstration loops without sound. With `isFollowAlong` it waits for Play, has sound and can seek.
  */
-const VideoPlayer = ({ mediaKey, isFollowAlong = false, fallback, style }) => {
+const VideoPlayer = ({ mediaKey, isFollowAlong = false, isOffScreen = false, renderFallback, style }) => {
     const { uri, isUnavailable, reportFailure, retry } = useVideoSource(mediaKey);
     const isFocused = useIsFocused();
     const prefersReducedMotion = useReducedMotion();
@@ -30,7 +30,7 @@ const VideoPlayer = ({ mediaKey, isFollowAlong = false, fallback, style }) => {
     }, [isFollowAlong, isFocused]);
 
     if (isUnavailable) {
-        return fallback ?? <VideoUnavailable onRetry={retry} style={style} />;
+        return renderFallback?.(retry) ?? <VideoUnavailable onRetry={retry} style={style} />;
     }
 
     // The system's controls start a follow-along video, and leaving the screen must then pause it.
@@ -46,7 +46,7 @@ const VideoPlayer = ({ mediaKey, isFollowAlong = false, fallback, style }) => {
                 <Video
                     testID="video"
                     source={{ uri }}
-                    paused={isPaused || !isFocused}
+                    paused={isPaused || isOffScreen || !isFocused}
                     muted={isMuted}
                     repeat={!isFollowAlong}
                     controls={isFollowAlong}

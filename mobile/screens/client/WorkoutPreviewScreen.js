@@ -45,7 +45,7 @@ const WorkoutPreview = ({ workout, scheduledItemId = null }) => {
                     <VideoPlayer
                         mediaKey={workout.videoKey}
                         isFollowAlong
-                        fallback={cover}
+                        renderFallback={() => cover}
                         style={styles.media}
                     />
                 ) : (
