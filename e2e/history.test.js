@@ -2,6 +2,7 @@ import { addDays } from '@matside/domain/dates';
 import { listItems } from '../backend/tests/support/responses.js';
 import { addExercise, addLog } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
+import { logGobletSquats, openExercise, openExerciseLibrary } from './support/library.js';
 
 const openHistory = async (openPhone, client) => {
     const phone = await openPhone(client);
@@ -49,7 +50,7 @@ test('a device log is marked with its source', async ({ server, openPhone }) => 
 
     const phone = await openHistory(openPhone, client);
 
-    await expect(phone.getByRole('button', /Running.*From a device/)).toBeVisible();
+    await expect(phone.getByRole('button', /Running.*From your health app/)).toBeVisible();
 });
 
 test('deleting a mistaken 650 kg log restores the best and removes its badge', async ({
@@ -134,4 +135,44 @@ test('a log that the server rejects can be corrected', async ({ server, openPhon
 
     await expect.poll(() => listItems(client, '/logs')).toMatchObject([{ date }]);
     await expect(phone.getText('Not saved')).toHaveCount(0);
+});
+
+test.describe('a log that is not stored on the phone', () => {
+    const openExerciseWithOldLogs = async (server, openPhone) => {
+        const client = await server.createClient();
+        await logGobletSquats(server, client, [12, 14, 16]);
+        const phone = await openPhone(client);
+        await openExerciseLibrary(phone);
+        await openExercise(phone, 'Goblet squat');
+        await phone.getByRole('button', /12 kg × 10/).waitFor();
+        return { client, phone };
+    };
+
+    test('loads when it is opened', async ({ server, openPhone }) => {
+        const { phone } = await openExerciseWithOldLogs(server, openPhone);
+
+        await phone.tap(/12 kg × 10/);
+
+        await expect(phone.getText('3 sets · top 12 kg × 10')).toBeVisible();
+    });
+
+    test('loads when the connection returns', async ({ server, openPhone }) => {
+        const { phone } = await openExerciseWithOldLogs(server, openPhone);
+        await phone.setAirplaneMode(true);
+        await phone.tap(/12 kg × 10/);
+        await expect(phone.getByRole('button', 'Try again')).toBeVisible();
+
+        await phone.setAirplaneMode(false);
+
+        await expect(phone.getText('3 sets · top 12 kg × 10')).toBeVisible();
+    });
+
+    test('says so when it was deleted elsewhere', async ({ server, openPhone }) => {
+        const { client, phone } = await openExerciseWithOldLogs(server, openPhone);
+        await client.delete(`/logs/${(await listItems(client, '/logs')).at(-1).id}`);
+
+        await phone.tap(/12 kg × 10/);
+
+        await expect(phone.getText('This workout is gone')).toBeVisible();
+    });
 });

@@ -2,6 +2,7 @@ import { addDays, MILLISECONDS_PER_DAY } from '@matside/domain/dates';
 import { listItems } from '../backend/tests/support/responses.js';
 import { addPlan, assignPlan, listSchedule, startPlan } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
+import { createClientInPlan, finishEarly, openActivePlan } from './support/plans.js';
 
 const openRunningPlan = async (server, openPhone, { weeks = 1 } = {}) => {
     const coach = await server.createCoach();
@@ -78,10 +79,10 @@ test('a skip can be undone', async ({ server, openPhone }) => {
 
 test('a paused plan leaves Today until it is resumed', async ({ server, openPhone }) => {
     const { client, phone } = await openRunningPlan(server, openPhone);
-    await phone.openTab('Train');
-    await phone.tap(/Active plan/);
+    await openActivePlan(phone);
 
-    await phone.tap('Pause');
+    await phone.tap('Pause or leave');
+    await phone.tap(/^Pause plan/);
     await expect.poll(async () => (await listItems(client, '/enrollments'))[0].status).toBe('paused');
     await phone.relaunch();
     await expect(phone.getText('Home Strength is paused')).toBeVisible();
@@ -149,4 +150,117 @@ test.describe('after days offline', () => {
 
         await expect(phone.getText('Missed')).toHaveCount(2);
     });
+});
+
+test('a new preferred time moves today’s workout while offline', async ({ server, openPhone }) => {
+    const { phone } = await openRunningPlan(server, openPhone);
+    await phone.setAirplaneMode(true);
+    await phone.tap('Settings');
+
+    await phone.tap(/^Preferred workout time/);
+    await phone.pickValue('07:15');
+    await phone.tap('Back');
+
+    await expect(phone.getText('Today at 07:15')).toBeVisible();
+});
+
+test('a workout done without the player is logged with its planned sets', async ({ server, openPhone }) => {
+    const client = await createClientInPlan(server, { dayCount: 3 });
+    const phone = await openPhone(client);
+    await openActivePlan(phone);
+
+    await phone.tap(/Missed/);
+    await phone.tap(/^I already did it/);
+    await phone.tap('Save workout');
+
+    await expect.poll(async () => (await listSchedule(client))[0].status).toBe('done');
+    expect(await listItems(client, '/logs')).toMatchObject([
+        { date: addDays(server.getToday(), -3), sets: [{ reps: 10 }, { reps: 10 }, { reps: 10 }] },
+    ]);
+});
+
+test('a done day of a plan opens its log, also one older than the snapshot', async ({
+    server,
+    openPhone,
+}) => {
+    const phone = await openPhone(await createClientInPlan(server, { dayCount: 10, doneIndexes: [0] }));
+    const logsResponse = phone.page.waitForResponse(/\/logs\?/);
+    await openActivePlan(phone);
+    await logsResponse;
+
+    await phone.tap(/Done$/);
+
+    await expect(phone.getByRole('button', 'Edit or delete')).toBeVisible();
+});
+
+test('Today names the next workout once today’s is done', async ({ server, openPhone }) => {
+    const { phone } = await openRunningPlan(server, openPhone);
+    await phone.tap('Start workout');
+
+    await finishEarly(phone);
+    await phone.tap('Done');
+
+    await expect(phone.getByRole('button', /^Up next Legs & Core/)).toBeVisible();
+});
+
+test.describe('with two workouts missed', () => {
+    const openWithBacklog = async (server, openPhone) => {
+        const client = await createClientInPlan(server, { dayCount: 6, doneIndexes: [0] });
+        return { client, phone: await openPhone(client) };
+    };
+
+    test('the plan picks up today at the first of them', async ({ server, openPhone }) => {
+        const { client, phone } = await openWithBacklog(server, openPhone);
+
+        await phone.tap('Move my plan');
+
+        await expect(phone.getByRole('button', 'Start workout')).toBeVisible();
+        await expectDayOffsets(server, client, [-6, 0, 2, 5, 7, 9]);
+    });
+
+    test('a declined offer stays away after a relaunch', async ({ server, openPhone }) => {
+        const { phone } = await openWithBacklog(server, openPhone);
+
+        await phone.tap('No thanks');
+        await phone.relaunch();
+
+        await expect(phone.getText('Rest day')).toBeVisible();
+        await expect(phone.getText('Pick up where you left off?')).toBeHidden();
+    });
+});
+
+test.describe('a finished plan', () => {
+    const createFinisher = server =>
+        createClientInPlan(server, { dayCount: 5, weeks: 1, doneIndexes: [0, 1, 2] });
+
+    test('is celebrated on Today', async ({ server, openPhone }) => {
+        const phone = await openPhone(await createFinisher(server));
+
+        await expect(phone.getText('You finished Home Strength')).toBeVisible();
+    });
+
+    test('shows its results and can be started again', async ({ server, openPhone }) => {
+        const client = await createFinisher(server);
+        const phone = await openPhone(client);
+        await phone.openTab('Train');
+        await phone.tap(/3 workouts done/);
+        await expect(phone.getText('3 of 3 workouts done')).toBeVisible();
+
+        await phone.tap('Start again');
+
+        await expect.poll(() => listSchedule(client)).toHaveLength(6);
+    });
+});
+
+test('a plan that was left is not celebrated', async ({ server, openPhone }) => {
+    const phone = await openPhone(await createClientInPlan(server, { dayCount: 1, doneIndexes: [0] }));
+    await openActivePlan(phone);
+
+    await phone.tap('Pause or leave');
+    await phone.tap('Leave plan');
+    await expect(phone.getText('Leave Home Strength?')).toBeVisible();
+    await phone.tap('Leave plan');
+    await phone.openTab('Today');
+
+    await expect(phone.getText('Your mat is ready')).toBeVisible();
 });

@@ -91,3 +91,15 @@ test('closing the profile sheet asks before it discards typed text', async ({ se
 
     await expect(phone.getField('Injuries or limits')).toHaveValue('Sore left knee');
 });
+
+test('a client with no coach connects from Today', async ({ server, openPhone }) => {
+    const { connectCode } = await server.createCoach();
+    const phone = await openPhone(await server.createClient());
+
+    await phone.tap('Add a coach');
+    await phone.fill('Your coach’s connect code', connectCode);
+    await phone.tap('Continue');
+    await phone.tap('Connect');
+
+    await expect(phone.getByRole('button', 'Ask Theo')).toBeVisible();
+});

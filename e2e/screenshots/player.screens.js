@@ -30,21 +30,6 @@ const scheduleLegsAndCore = async server => {
     return client;
 };
 
-test('history', async ({ demoUsers, openPhone, capture }) => {
-    const phone = await openPhone(demoUsers.nora);
-    await phone.openTab('Train');
-    await phone.openTab('History');
-    await phone.tap('Previous month');
-    await capture(phone, 'history');
-    await phone.getByRole('button', /\d+ sets/).scrollIntoViewIfNeeded();
-    await capture(phone, 'history-list');
-    await phone.tap(/\d+ sets/);
-    await capture(phone, 'log-detail');
-    await phone.tap('Edit or delete');
-    await phone.tap(/Edit workout/);
-    await capture(phone, 'log-edit');
-});
-
 test('a whole workout', async ({ server, openPhone, capture }) => {
     const phone = await openPhone(await scheduleLegsAndCore(server));
     await phone.tap(/^Today at/i);
@@ -107,23 +92,14 @@ test('leaving early', async ({ server, openPhone, capture }) => {
     await capture(phone, 'player-leave');
     await phone.tap(/Finish later/);
     await capture(phone, 'today-resume');
+    await phone.tap('Discard');
+    await capture(phone, 'player-discard');
+    await phone.tap('Keep it');
     await phone.tap('Resume');
     await phone.tap('Finish');
     await capture(phone, 'player-finish-early');
     await phone.tap('Finish and save');
     await capture(phone, 'summary-no-best');
-});
-
-test('an empty history', async ({ server, openPhone, capture }) => {
-    const phone = await openPhone(await server.createClient());
-    await phone.openTab('Train');
-    await phone.openTab('History');
-    await capture(phone, 'history-empty');
-    await phone.setAirplaneMode(true);
-    await phone.tap('Previous month');
-    await capture(phone, 'history-offline');
-    await phone.tap('Log a workout');
-    await phone.fill('Duration', '0');
-    await phone.tap('Save workout');
-    await capture(phone, 'log-form-error');
+    await phone.tap('Done');
+    await capture(phone, 'today-done');
 });

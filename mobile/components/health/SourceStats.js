@@ -33,7 +33,11 @@ const selectActivityStats = createSelector(
             sleepMinutes === null
                 ? { label: 'Sleep', value: NO_VALUE }
                 : { label: 'Sleep', value: formatSleepClock(sleepMinutes), unit: 'h' },
-            { label: 'Workouts this week', value: formatNumber(weekLogs.length) },
+            {
+                label: 'This week',
+                value: formatNumber(weekLogs.length),
+                unit: weekLogs.length === 1 ? 'workout' : 'workouts',
+            },
         ];
     },
 );

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { selectIsRecordPending } from '../../src/store/writeQueue';
+import { describeImport } from '../../src/utils/healthFormat';
 import PendingPill from '../PendingPill';
 import Pill from '../Pill';
 import Row from '../Row';
@@ -18,7 +19,7 @@ const LogPills = ({ log, bestCount = 0, style }) => {
             />
         ),
         log.source === 'device' && (
-            <Pill key="device" label="From a device" icon="watch-outline" tone="accent" />
+            <Pill key="device" label={describeImport(log)} icon="watch-outline" tone="accent" />
         ),
         log.shortenedToMinutes && (
             <Pill key="shortened" label={`Shortened to ${log.shortenedToMinutes} min`} icon="timer-outline" />

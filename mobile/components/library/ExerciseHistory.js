@@ -1,4 +1,5 @@
 import { listTrends } from '@matside/domain/exerciseHistory';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import useExerciseHistory from '../../src/hooks/useExerciseHistory';
@@ -16,6 +17,7 @@ import ExerciseTrend from './ExerciseTrend';
 const LISTED_PERFORMANCE_COUNT = 5;
 
 const ExerciseHistory = ({ exerciseId }) => {
+    const navigation = useNavigation();
     const units = useSelector(selectUnits);
     const today = useSelector(selectToday);
     const { performances, query } = useExerciseHistory(exerciseId);
@@ -52,6 +54,7 @@ const ExerciseHistory = ({ exerciseId }) => {
                         key={logId}
                         title={formatDay(date, today)}
                         subtitle={joinDetails(...sets.map(set => formatSet(set, units)))}
+                        onPress={() => navigation.navigate('LogDetail', { logId })}
                     />
                 ))}
             </ListCard>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../src/store/account/selectors';
+import { selectStartedEnrollments } from '../../src/store/training/planSelectors';
 import { selectExercisesById, selectWorkoutsById } from '../../src/store/training/selectors';
 import { sizes, spacing } from '../../src/theme';
 import { capitalizeFirst, formatCount, joinDetails } from '../../src/utils/format';
@@ -11,6 +12,7 @@ import AppText from '../AppText';
 import Card from '../Card';
 import ExerciseThumbnail from '../library/ExerciseThumbnail';
 import { formatEquipment } from '../library/filterOptions';
+import Notice from '../Notice';
 import Pill from '../Pill';
 import Row from '../Row';
 import UserAvatar from '../UserAvatar';
@@ -25,6 +27,7 @@ const PlanHeader = ({ plan, enrollment, assignment, coverHeight }) => {
     const { minutes, equipment } = summarizePlan(plan, workoutsById, useSelector(selectExercisesById));
     const firstWorkout = workoutsById[plan.days[0]?.workoutId];
     const isFromCoach = Boolean(coachId) && plan.ownerCoachId === coachId;
+    const otherEnrollment = useSelector(selectStartedEnrollments).find(({ status }) => status === 'active');
     return (
         <View style={styles.header}>
             <ExerciseThumbnail
@@ -51,6 +54,13 @@ const PlanHeader = ({ plan, enrollment, assignment, coverHeight }) => {
             </Row>
             {Boolean(plan.description) && <AppText color="onSurfaceVariant">{plan.description}</AppText>}
             {assignment && <AssignmentNotice assignment={assignment} />}
+            {!enrollment && otherEnrollment && (
+                <Notice
+                    tone="neutral"
+                    icon="layers-outline"
+                    message={`If you start this now, it runs alongside ${otherEnrollment.planTitle}.`}
+                />
+            )}
             {enrollment && (
                 <Card isFlush>
                     <PlanProgress plan={plan} enrollment={enrollment} />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { getPlanProgress, selectCurrentWeek } from '../../src/store/training/planSelectors';
+import { getPlanProgress, hasEndedEarly, selectCurrentWeek } from '../../src/store/training/planSelectors';
 import { spacing } from '../../src/theme';
 import AppText from '../AppText';
 import LinearProgress from '../LinearProgress';
@@ -13,11 +13,12 @@ const PlanProgress = ({ plan, enrollment }) => {
     const currentWeek = useSelector(state => selectCurrentWeek(state, plan, enrollment));
     const { doneCount, workoutCount, weekFractions } = getPlanProgress(plan, enrollment);
     const fractions = plan.weeks > MAX_SEGMENT_COUNT ? [doneCount / workoutCount] : weekFractions;
+    const endLabel = hasEndedEarly(plan, enrollment) ? 'Ended early' : 'Finished';
     return (
         <View style={styles.progress}>
             <Row isSpread isWrapping>
                 <AppText variant="bodyStrong">
-                    Week {currentWeek} of {plan.weeks}
+                    {enrollment.status === 'completed' ? endLabel : `Week ${currentWeek} of ${plan.weeks}`}
                 </AppText>
                 <AppText variant="small" color="onSurfaceMuted">
                     {doneCount} of {workoutCount} workouts done

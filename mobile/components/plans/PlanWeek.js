@@ -3,6 +3,7 @@ import { getDayIndex, getScheduledItemId } from '@matside/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { selectLogOfItem, selectNextWorkoutItem } from '../../src/store/training/planSelectors';
 import { selectSchedule, selectWorkoutById } from '../../src/store/training/selectors';
 import { spacing } from '../../src/theme';
 import { formatCalendarDate, formatDateRange } from '../../src/utils/format';
@@ -27,6 +28,10 @@ const PlanDayRow = ({ planDay, startDate, enrollment, onOpenOptions }) => {
     const itemId = enrollment && getScheduledItemId(enrollment.id, dayIndex);
     const item = useSelector(state => itemId && selectSchedule(state).find(({ id }) => id === itemId));
     const workout = useSelector(state => selectWorkoutById(state, item?.refId ?? planDay.workoutId));
+    const logId = useSelector(state => itemId && selectLogOfItem(state, itemId)?.id);
+    const isNext = useSelector(
+        state => Boolean(item) && selectNextWorkoutItem(state, { enrollmentId: enrollment.id }) === item,
+    );
     const status = item?.status ?? getDayStatus(enrollment, dayIndex);
     const isActive = enrollment?.status === 'active';
     const date = enrollment ? isActive && item?.date : addDays(startDate, dayIndex);
@@ -34,10 +39,15 @@ const PlanDayRow = ({ planDay, startDate, enrollment, onOpenOptions }) => {
         return null;
     }
 
-    const openDay = () =>
-        isActive && item && status !== 'done'
-            ? onOpenOptions(item)
-            : navigation.navigate('WorkoutPreview', { workoutId: workout.id });
+    const openDay = () => {
+        if (logId) {
+            navigation.navigate('LogDetail', { logId });
+        } else if (item && status !== 'done' && enrollment.status !== 'paused') {
+            onOpenOptions(item);
+        } else {
+            navigation.navigate('WorkoutPreview', { workoutId: workout.id });
+        }
+    };
 
     return (
         <ListRow
@@ -47,8 +57,12 @@ const PlanDayRow = ({ planDay, startDate, enrollment, onOpenOptions }) => {
             trailing={
                 status === 'pending' ? (
                     <View>
-                        <AppText variant="smallStrong" color="onSurfaceVariant" align="right">
-                            Day {planDay.day}
+                        <AppText
+                            variant="smallStrong"
+                            color={isNext ? 'primary' : 'onSurfaceVariant'}
+                            align="right"
+                        >
+                            {isNext ? 'Up next' : `Day ${planDay.day}`}
                         </AppText>
                         {Boolean(date) && (
                             <AppText variant="micro" color="onSurfaceMuted" align="right">

@@ -8,6 +8,7 @@ import {
 } from '../../src/store/training/planSelectors';
 import PlanBrowser from '../library/PlanBrowser';
 import OfflineBanner from '../OfflineBanner';
+import ResumeWorkoutCard from '../player/ResumeWorkoutCard';
 import ScreenScrollView from '../ScreenScrollView';
 import SectionHeader from '../SectionHeader';
 import ActivePlanCard from './ActivePlanCard';
@@ -30,6 +31,7 @@ const PlansTab = () => {
     return (
         <ScreenScrollView refresh={useRefresh()}>
             <OfflineBanner />
+            <ResumeWorkoutCard />
             {startedEnrollments.map(enrollment => (
                 <ActivePlanCard key={enrollment.id} enrollment={enrollment} />
             ))}

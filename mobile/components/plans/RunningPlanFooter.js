@@ -1,45 +1,63 @@
-import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
-import useConfirmation from '../../src/hooks/useConfirmation';
-import { leavePlan, pausePlan, resumePlan } from '../../src/store/training/scheduleActions';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import useLeavePlan from '../../src/hooks/useLeavePlan';
+import useStartWorkout from '../../src/hooks/useStartWorkout';
+import { selectNextWorkoutItem } from '../../src/store/training/planSelectors';
+import { pausePlan, resumePlan } from '../../src/store/training/scheduleActions';
+import { sizes } from '../../src/theme';
 import ActionFooter from '../ActionFooter';
+import ActionSheet from '../ActionSheet';
 import Button from '../Button';
+import IconButton from '../IconButton';
 
 const RunningPlanFooter = ({ enrollment }) => {
     const dispatch = useDispatch();
-    const navigation = useNavigation();
-    const askConfirmation = useConfirmation();
+    const startWorkout = useStartWorkout();
+    const confirmLeaving = useLeavePlan(enrollment);
+    const nextItem = useSelector(state => selectNextWorkoutItem(state, { enrollmentId: enrollment.id }));
+    const [isMenuOpen, setIsMenuOpen] = useState(false);
+    const isPaused = enrollment.status === 'paused';
 
-    const handleLeave = async () => {
-        const isConfirmed = await askConfirmation({
-            title: `Leave ${enrollment.planTitle}?`,
-            message: 'Its remaining workouts leave your schedule. Everything you logged stays.',
-            confirmLabel: 'Leave plan',
-            isDestructive: true,
-        });
-        if (isConfirmed) {
-            await dispatch(leavePlan(enrollment));
-            navigation.goBack();
-        }
-    };
+    const actions = [
+        !isPaused && {
+            label: 'Pause plan',
+            description: 'Nothing counts as missed until you resume',
+            icon: 'pause-outline',
+            onPress: () => dispatch(pausePlan(enrollment)),
+        },
+        { label: 'Leave plan', icon: 'exit-outline', isDestructive: true, onPress: confirmLeaving },
+    ];
 
     return (
         <ActionFooter>
-            <Button label="Leave" variant="neutral" isFlexible onPress={handleLeave} />
-            {enrollment.status === 'paused' ? (
+            <IconButton
+                icon="ellipsis-horizontal"
+                label="Pause or leave"
+                fill="surfaceMuted"
+                size={sizes.control}
+                onPress={() => setIsMenuOpen(true)}
+            />
+            {isPaused ? (
                 <Button
-                    label="Resume"
+                    label="Resume plan"
                     icon="play"
                     isFlexible
                     onPress={() => dispatch(resumePlan(enrollment))}
                 />
             ) : (
                 <Button
-                    label="Pause"
-                    icon="pause"
-                    variant="secondary"
+                    label="Start next workout"
+                    icon="play"
                     isFlexible
-                    onPress={() => dispatch(pausePlan(enrollment))}
+                    disabled={!nextItem}
+                    onPress={() => startWorkout({ workoutId: nextItem.refId, scheduledItemId: nextItem.id })}
+                />
+            )}
+            {isMenuOpen && (
+                <ActionSheet
+                    title={enrollment.planTitle}
+                    actions={actions}
+                    onClose={() => setIsMenuOpen(false)}
                 />
             )}
         </ActionFooter>

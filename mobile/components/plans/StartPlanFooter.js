@@ -16,7 +16,7 @@ import Touchable from '../Touchable';
 const MAX_START_DELAY_DAYS = 365;
 
 /** `form` has the field `startDate`. */
-const StartPlanFooter = ({ form }) => {
+const StartPlanFooter = ({ form, label }) => {
     const today = useSelector(selectToday);
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const dateText = formatDay(form.values.startDate, today);
@@ -37,7 +37,7 @@ const StartPlanFooter = ({ form }) => {
                     <AppIcon name="chevron-down" size={16} color="primary" />
                 </Row>
             </Touchable>
-            <Button label="Start plan" isFlexible onPress={form.submit} />
+            <Button label={label} isFlexible onPress={form.submit} />
             <DateTimePicker
                 isOpen={isPickerOpen}
                 mode="date"

@@ -21,9 +21,9 @@ const selectHeading = state => {
         block.isWarmUp && 'Warm-up',
         selectIsInCircuit(state) && 'Circuit',
         format === 'emom' ? 'Every minute, on the minute' : formatSessionBlock(block),
-        nextName && `Next: ${nextName}`,
     );
-    return { exerciseId, exerciseName, format, target, perSide, notes, subtitle };
+
+    return { exerciseId, exerciseName, format, target, perSide, notes, subtitle, nextName };
 };
 
 const RoundTarget = ({ target: { reps, seconds }, perSide }) => (
@@ -39,7 +39,7 @@ const RoundTarget = ({ target: { reps, seconds }, perSide }) => (
 const BlockHeading = () => {
     const navigation = useNavigation();
     const changeSession = useSessionChange();
-    const { exerciseId, exerciseName, format, target, perSide, notes, subtitle } = useSelector(
+    const { exerciseId, exerciseName, format, target, perSide, notes, subtitle, nextName } = useSelector(
         selectHeading,
         shallowEqual,
     );
@@ -51,9 +51,14 @@ const BlockHeading = () => {
                     <AppText role="heading" aria-live="polite" variant="title">
                         {exerciseName}
                     </AppText>
-                    <AppText variant="small" color="onSurfaceMuted">
-                        {subtitle}
-                    </AppText>
+                    <View style={styles.details}>
+                        <AppText variant="small" color="onSurfaceVariant">
+                            {subtitle}
+                        </AppText>
+                        {Boolean(nextName) && (
+                            <AppText variant="small" color="onSurfaceMuted">{`Next: ${nextName}`}</AppText>
+                        )}
+                    </View>
                 </View>
                 {hasRoundTarget ? (
                     <RoundTarget target={target} perSide={perSide} />
@@ -81,6 +86,7 @@ const BlockHeading = () => {
 
 const styles = StyleSheet.create({
     titles: { flex: 1, gap: spacing.xxs, paddingRight: spacing.sm },
+    details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });
 
 export default BlockHeading;

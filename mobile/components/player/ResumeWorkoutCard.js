@@ -1,11 +1,14 @@
+import { toLocalDate } from '@matside/domain/timezones';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import useDiscardWorkout from '../../src/hooks/useDiscardWorkout';
 import useFocusedSelector from '../../src/hooks/useFocusedSelector';
+import { selectTimezone, selectToday } from '../../src/store/environment';
 import { selectWorkoutSession } from '../../src/store/player/selectors';
 import { countSessionSets } from '../../src/store/player/steps';
 import { spacing } from '../../src/theme';
-import { formatCount } from '../../src/utils/format';
+import { formatCount, formatDay } from '../../src/utils/format';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
@@ -18,10 +21,14 @@ const ResumeWorkoutCard = () => {
     const navigation = useNavigation();
     const discardWorkout = useDiscardWorkout();
     const session = useFocusedSelector(selectWorkoutSession);
+    const today = useSelector(selectToday);
+    const timezone = useSelector(selectTimezone);
     if (!session) {
         return null;
     }
     const { doneCount, totalCount } = countSessionSets(session);
+    const startDate = toLocalDate(session.log.startedAt, timezone);
+    const status = startDate < today ? `Unfinished · ${formatDay(startDate, today)}` : 'In progress';
     return (
         <Card>
             <Row gap={spacing.md}>
@@ -31,7 +38,7 @@ const ResumeWorkoutCard = () => {
                         {session.log.title}
                     </AppText>
                     <AppText variant="small" color="onSurfaceMuted">
-                        {`In progress · ${doneCount} of ${formatCount(totalCount, 'set')}`}
+                        {`${status} · ${doneCount} of ${formatCount(totalCount, 'set')}`}
                     </AppText>
                 </View>
             </Row>

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing, useThemedStyles } from '../../src/theme';
 import { darkColors } from '../../src/theme/colors';
 import { describeBest } from '../../src/utils/logFormat';
+import { formatWorkoutsDone } from '../../src/utils/trainingFormat';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
 import BadgeIcon from '../badges/BadgeIcon';
@@ -25,7 +26,11 @@ const CONFETTI = [
     { left: '90%', top: 134, angle: 15, color: 'confettiViolet' },
 ];
 
-const getTexts = (badges, units) => {
+const getTexts = (badges, units, finishedEnrollment) => {
+    if (finishedEnrollment) {
+        const detail = `${formatWorkoutsDone(finishedEnrollment)} done`;
+        return { overline: 'Plan complete', headline: finishedEnrollment.planTitle, detail };
+    }
     if (badges.length === 0) {
         return { overline: 'Workout complete', headline: 'Nice work', detail: 'Every session counts' };
     }
@@ -33,11 +38,11 @@ const getTexts = (badges, units) => {
     return { overline, ...describeBest(badges[0], units) };
 };
 
-/** Celebrates a finished workout, and the first of the personal best `badges` that it earned. */
-const SummaryHero = ({ badges, units }) => {
+/** Celebrates a workout: the plan that it finished, or else the first of the personal best `badges` that it earned. */
+const SummaryHero = ({ badges, units, finishedEnrollment }) => {
     const styles = useThemedStyles(createStyles);
     const paddingTop = useSafeAreaInsets().top + spacing.xxl;
-    const { overline, headline, detail } = getTexts(badges, units);
+    const { overline, headline, detail } = getTexts(badges, units, finishedEnrollment);
     return (
         <View style={[styles.hero, { paddingTop }]}>
             <HeroBackground discStyle={[styles.disc, { top: paddingTop + (BADGE_SIZE - DISC_WIDTH) / 2 }]} />
@@ -52,11 +57,15 @@ const SummaryHero = ({ badges, units }) => {
                 />
             ))}
             <View style={styles.badge}>
-                {badges.length > 0 ? (
+                {badges.length > 0 && !finishedEnrollment ? (
                     <BadgeIcon kind="personalBest" size={BADGE_SIZE} />
                 ) : (
                     <View style={styles.check}>
-                        <AppIcon name="checkmark" size={56} color="onHeroButton" />
+                        <AppIcon
+                            name={finishedEnrollment ? 'flag' : 'checkmark'}
+                            size={52}
+                            color="onHeroButton"
+                        />
                     </View>
                 )}
             </View>
@@ -84,7 +93,14 @@ const createStyles = ({ colors }) =>
         },
         disc: { width: DISC_WIDTH, alignSelf: 'center' },
         badge: { height: BADGE_SIZE, justifyContent: 'center', marginBottom: spacing.xs },
-        check: { padding: spacing.xl, borderRadius: radii.pill, backgroundColor: colors.onHero },
+        check: {
+            width: 96,
+            height: 96,
+            alignItems: 'center',
+            justifyContent: 'center',
+            borderRadius: radii.pill,
+            backgroundColor: colors.onHero,
+        },
         confetti: { position: 'absolute', width: 10, height: 5, borderRadius: 2 },
         confettiGold: { backgroundColor: colors.onHeroGold },
         confettiWhite: { backgroundColor: colors.onHero },

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDuration } from '../../src/utils/format';
+import { formatDuration, joinDetails } from '../../src/utils/format';
+import { describeImport } from '../../src/utils/healthFormat';
+import { toWholeMinutes } from '../../src/utils/logFormat';
 import AppIcon from '../AppIcon';
 import IconTile from '../IconTile';
 import ExerciseThumbnail from '../library/ExerciseThumbnail';
@@ -12,7 +14,11 @@ const AgendaLogRow = ({ log }) => {
     return (
         <ListRow
             title={log.title}
-            subtitle={`${isImported ? 'From your device ·' : 'Done in'} ${formatDuration(log.durationSec)}`}
+            subtitle={
+                isImported
+                    ? joinDetails(`${toWholeMinutes(log.durationSec)} min`, describeImport(log))
+                    : `Done in ${formatDuration(log.durationSec)}`
+            }
             leading={
                 log.sets.length > 0 ? (
                     <ExerciseThumbnail exerciseId={log.sets.at(-1).exerciseId} />

@@ -4,9 +4,10 @@ import { selectToday } from '../../src/store/environment';
 import { selectWorkoutSession } from '../../src/store/player/selectors';
 import { selectAgenda } from '../../src/store/training/planSelectors';
 import ListCard from '../ListCard';
-import FreeDayCard from './FreeDayCard';
-import ItemRow from './ItemRow';
 import AgendaLogRow from './AgendaLogRow';
+import EmptyPastDay from './EmptyPastDay';
+import ItemRow from './ItemRow';
+import NextStepCard from './NextStepCard';
 import useItemOptions from './useItemOptions';
 import WorkoutHero from './WorkoutHero';
 
@@ -20,7 +21,9 @@ const DayAgenda = ({ date }) => {
     const { openOptions, sheets } = useItemOptions();
 
     const workoutItems = items.filter(item => item.kind === 'workout');
-    const heroItem = workoutItems.find(item => item.status === 'pending' && item.id !== startedItemId);
+    const pendingItems = workoutItems.filter(item => item.status === 'pending');
+    const heroItem = pendingItems.find(item => item.id !== startedItemId);
+    const isRestDay = workoutItems.length + otherLogs.length === 0;
     const rowItems = [...(date === today ? openItemsOfPreviousDay : []), ...items].filter(
         item => item !== heroItem && item.id !== startedItemId,
     );
@@ -43,7 +46,8 @@ const DayAgenda = ({ date }) => {
                     ))}
                 </ListCard>
             )}
-            {workoutItems.length + otherLogs.length === 0 && <FreeDayCard date={date} />}
+            {date < today && items.length + otherLogs.length === 0 && <EmptyPastDay date={date} />}
+            {date >= today && pendingItems.length === 0 && <NextStepCard date={date} isRestDay={isRestDay} />}
             {sheets}
         </>
     );

@@ -1,7 +1,8 @@
 import { addDays, getWeekStart, listDates } from '@matside/domain/dates';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useWeekHistory from '../../src/hooks/useWeekHistory';
 import { selectToday } from '../../src/store/environment';
 import { selectStatusesByDate } from '../../src/store/training/planSelectors';
 import { spacing } from '../../src/theme';
@@ -9,6 +10,7 @@ import DayCell from './DayCell';
 
 const PAST_WEEK_COUNT = 4;
 const FUTURE_WEEK_COUNT = 4;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
 
 const listWeekStarts = today =>
     Array.from({ length: PAST_WEEK_COUNT + 1 + FUTURE_WEEK_COUNT }, (_, index) =>
@@ -20,7 +22,16 @@ const WeekSelector = ({ value, onChange }) => {
     const today = useSelector(selectToday);
     const statusesByDate = useSelector(selectStatusesByDate);
     const [pageWidth, setPageWidth] = useState(useWindowDimensions().width);
+    const [visibleWeekStart, setVisibleWeekStart] = useState(getWeekStart(value));
     const weekStarts = listWeekStarts(today);
+    useWeekHistory(visibleWeekStart);
+
+    // FlatList does not accept a changing handler.
+    const handleViewableChange = useCallback(({ viewableItems: [page] }) => {
+        if (page) {
+            setVisibleWeekStart(page.item);
+        }
+    }, []);
 
     const renderWeek = ({ item: weekStart }) => (
         <View style={[styles.week, { width: pageWidth }]}>
@@ -55,6 +66,8 @@ const WeekSelector = ({ value, onChange }) => {
                 initialScrollIndex={Math.max(0, weekStarts.indexOf(getWeekStart(value)))}
                 initialNumToRender={1}
                 windowSize={3}
+                viewabilityConfig={VIEWABILITY_CONFIG}
+                onViewableItemsChanged={handleViewableChange}
             />
         </View>
     );

@@ -46,10 +46,16 @@ const useItemOptions = () => {
         return [
             { label: 'Start now', icon: 'play-outline', onPress: () => startWorkout(workoutParams) },
             {
-                label: 'Short on time?',
-                description: 'See the exercises, or trim it to fit',
-                icon: 'timer-outline',
+                label: 'See the exercises',
+                description: 'Short on time? Trim it to fit',
+                icon: 'list-outline',
                 onPress: () => navigation.navigate('WorkoutPreview', workoutParams),
+            },
+            {
+                label: 'I already did it',
+                description: 'Log it without the player',
+                icon: 'checkmark-outline',
+                onPress: () => navigation.navigate('LogForm', { scheduledItemId: item.id }),
             },
             {
                 label: 'Move this workout',

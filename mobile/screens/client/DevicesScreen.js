@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import AppIcon from '../../components/AppIcon';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -14,13 +14,17 @@ import ScreenScrollView from '../../components/ScreenScrollView';
 import SectionHeader from '../../components/SectionHeader';
 import SnapshotContent from '../../components/SnapshotContent';
 import StackHeader from '../../components/StackHeader';
+import useRefresh from '../../src/hooks/useRefresh';
 import useSourceActions from '../../src/hooks/useSourceActions';
 import { useServices } from '../../src/services/context';
+import { syncLinkedSources } from '../../src/store/health/actions';
 import { selectDailyMetrics, selectSources } from '../../src/store/health/selectors';
 import { spacing } from '../../src/theme';
 import { PROVIDER_NAMES } from '../../src/utils/healthFormat';
 
 const DevicesScreen = () => {
+    const dispatch = useDispatch();
+    const refresh = useRefresh(() => dispatch(syncLinkedSources()));
     const { provider } = useServices().healthSource;
     const sources = useSelector(state => selectSources(state, provider));
     const hasMetrics = useSelector(state => selectDailyMetrics(state).length > 0);
@@ -38,7 +42,7 @@ const DevicesScreen = () => {
     return (
         <Screen>
             <StackHeader title="Devices" />
-            <ScreenScrollView>
+            <ScreenScrollView refresh={refresh}>
                 <OfflineBanner message="We’ll import later." />
                 <AppText color="onSurfaceVariant">
                     Your watch, scale and nutrition app reach Matside through {PROVIDER_NAMES[provider]}, so

@@ -44,6 +44,7 @@ const ExerciseSwapScreen = ({ navigation }) => {
                         title={exercise.name}
                         leading={<ExerciseThumbnail exerciseId={exercise.id} />}
                         trailing={<Pill label={label} tone={tone} />}
+                        hasChevron={false}
                         onPress={() => handleSelect(exercise)}
                     />
                 ))}

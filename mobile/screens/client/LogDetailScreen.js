@@ -24,6 +24,7 @@ import { selectUnits } from '../../src/store/account/selectors';
 import { selectTimezone, selectToday } from '../../src/store/environment';
 import { removeLog } from '../../src/store/training/logActions';
 import { selectLogBadges } from '../../src/store/training/logSelectors';
+import { selectWorkoutById } from '../../src/store/training/selectors';
 import { spacing } from '../../src/theme';
 import { formatDay, formatTimeOfDay } from '../../src/utils/format';
 import { describeBest, listLogStats } from '../../src/utils/logFormat';
@@ -44,6 +45,7 @@ const BestList = ({ badges, units }) => (
     </ListCard>
 );
 
+/** Shows the log `logId`. `hasCommentsFirst` is for a user who comes from a comment's notification. */
 const LogDetailScreen = ({ navigation, route: { params } }) => {
     const dispatch = useDispatch();
     const askConfirmation = useConfirmation();
@@ -53,6 +55,7 @@ const LogDetailScreen = ({ navigation, route: { params } }) => {
     const timezone = useSelector(selectTimezone);
     const badges = useSelector(state => selectLogBadges(state, params.logId));
     const { log, status, reload } = useStoredLog(params.logId);
+    const workout = useSelector(state => selectWorkoutById(state, log?.workoutId));
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     if (!log) {
         return <MissingLog logId={params.logId} status={status} onRetry={reload} />;
@@ -74,7 +77,14 @@ const LogDetailScreen = ({ navigation, route: { params } }) => {
         }
     };
 
+    const comments = <LogComments logId={log.id} />;
     const actions = [
+        workout && {
+            label: 'Do it again',
+            description: 'As an extra workout, outside your plan',
+            icon: 'repeat',
+            onPress: () => navigation.navigate('WorkoutPreview', { workoutId: workout.id }),
+        },
         {
             label: 'Edit workout',
             description: 'Change its date, sets or notes',
@@ -107,11 +117,12 @@ const LogDetailScreen = ({ navigation, route: { params } }) => {
                 </View>
                 <LogPills log={log} />
                 <StatRow stats={listLogStats(log, units)} />
+                {params.hasCommentsFirst && comments}
                 {badges.length > 0 && <BestList badges={badges} units={units} />}
                 <EffortCard log={log} />
                 {log.sets.length > 0 && <SectionHeader title="Sets" />}
                 <LogSetList log={log} units={units} />
-                <LogComments logId={log.id} />
+                {!params.hasCommentsFirst && comments}
             </ScreenScrollView>
             {isMenuOpen && (
                 <ActionSheet title={log.title} actions={actions} onClose={() => setIsMenuOpen(false)} />

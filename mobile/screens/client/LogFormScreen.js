@@ -19,34 +19,50 @@ import useLeaveGuard from '../../src/hooks/useLeaveGuard';
 import useSnackbar from '../../src/hooks/useSnackbar';
 import { selectUnits } from '../../src/store/account/selectors';
 import { selectTimezone, selectToday } from '../../src/store/environment';
+import { buildPlannedLog } from '../../src/store/player/actions';
 import { getCurrentTime } from '../../src/store/time';
 import { addLog, changeLog, correctLog } from '../../src/store/training/logActions';
 import { selectRejectedLog } from '../../src/store/training/logSelectors';
-import { selectExerciseById, selectLastPerformance, selectLogById } from '../../src/store/training/selectors';
+import {
+    selectExerciseById,
+    selectLastPerformance,
+    selectLogById,
+    selectScheduledItemById,
+} from '../../src/store/training/selectors';
 import { selectWriteById } from '../../src/store/writeQueue';
 import { spacing } from '../../src/theme';
 import {
-    createBlankLog,
+    createLogDraft,
     createExerciseRow,
     parseLogForm,
     toLogFormValues,
     validateLogForm,
 } from '../../src/utils/logForm';
 
-/** Edits the log `logId`, corrects the rejected write `failedWriteId`, or adds a log on `date`. */
+/** Edits the log `logId`, corrects the write `failedWriteId`, or adds a log: of `scheduledItemId` or on `date`. */
 const LogFormScreen = ({ navigation, route }) => {
-    const { logId, failedWriteId, date, pickedExerciseId } = route.params ?? {};
+    const { logId, failedWriteId, scheduledItemId, date, pickedExerciseId } = route.params ?? {};
     const { dispatch, getState } = useStore();
     const showSnackbar = useSnackbar();
     const units = useSelector(selectUnits);
     const today = useSelector(selectToday);
     const timezone = useSelector(selectTimezone);
     const rejectionMessage = useSelector(state => selectWriteById(state, failedWriteId)?.error?.message);
+
+    const createNewLog = () => {
+        const item = selectScheduledItemById(getState(), scheduledItemId);
+        const pastItemDate = item?.date < today ? item.date : null;
+        return createLogDraft(
+            { date: date ?? pastItemDate ?? today, today, timezone, now: dispatch(getCurrentTime()) },
+            item && dispatch(buildPlannedLog(item)),
+        );
+    };
+
     const [log] = useState(
         () =>
             selectRejectedLog(getState(), failedWriteId) ??
             selectLogById(getState(), logId) ??
-            createBlankLog({ date: date ?? today, today, timezone, now: dispatch(getCurrentTime()) }),
+            createNewLog(),
     );
     const [initialValues] = useState(() => toLogFormValues(log, { units, timezone }));
 

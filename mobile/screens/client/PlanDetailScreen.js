@@ -13,13 +13,12 @@ import ScreenList from '../../components/ScreenList';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import StackHeader from '../../components/StackHeader';
 import useFormState from '../../src/hooks/useFormState';
-import useRecordRange from '../../src/hooks/useRecordRange';
+import usePlanHistory from '../../src/hooks/usePlanHistory';
 import useSnackbar from '../../src/hooks/useSnackbar';
 import { selectToday } from '../../src/store/environment';
-import { scheduledItems } from '../../src/store/training/collections';
 import { selectOpenEnrollment } from '../../src/store/training/planSelectors';
 import { startPlan } from '../../src/store/training/scheduleActions';
-import { selectPlanById } from '../../src/store/training/selectors';
+import { selectEnrollmentById, selectPlanById } from '../../src/store/training/selectors';
 import { sizes } from '../../src/theme';
 
 const COVER_HEIGHT_FRACTION = 0.25;
@@ -30,18 +29,23 @@ const listWeeks = plan =>
         days: plan.days.filter(day => day.week === index + 1),
     }));
 
+/** Shows the plan `planId`: as the user follows it, as it went in `finishedEnrollmentId`, or before its start. */
 const PlanDetailScreen = ({ navigation, route }) => {
     const dispatch = useDispatch();
     const showSnackbar = useSnackbar();
     const today = useSelector(selectToday);
     const plan = useSelector(state => selectPlanById(state, route.params.planId));
     const openEnrollment = useSelector(state => selectOpenEnrollment(state, route.params.planId));
-    const enrollment = openEnrollment?.startDate ? openEnrollment : undefined;
-    const assignment = enrollment ? undefined : openEnrollment;
+    const finishedEnrollment = useSelector(state =>
+        selectEnrollmentById(state, route.params.finishedEnrollmentId),
+    );
+    const isRunning = Boolean(openEnrollment?.startDate);
+    const enrollment = isRunning ? openEnrollment : finishedEnrollment;
+    const assignment = isRunning ? undefined : openEnrollment;
     const coverHeight = useWindowDimensions().height * COVER_HEIGHT_FRACTION;
     const [isPastCover, setIsPastCover] = useState(false);
     const { openOptions, sheets } = useItemOptions();
-    useRecordRange(scheduledItems, { from: enrollment?.startDate, isSkipped: !enrollment });
+    usePlanHistory(enrollment);
 
     const form = useFormState({
         initialValues: { startDate: today },
@@ -55,7 +59,7 @@ const PlanDetailScreen = ({ navigation, route }) => {
     if (!plan) {
         return (
             <Screen>
-                <StackHeader />
+                <StackHeader title="Plan" />
                 <ScreenScrollView>
                     <EmptyState
                         icon="barbell-outline"
@@ -97,7 +101,11 @@ const PlanDetailScreen = ({ navigation, route }) => {
                     />
                 )}
             />
-            {enrollment ? <RunningPlanFooter enrollment={enrollment} /> : <StartPlanFooter form={form} />}
+            {isRunning ? (
+                <RunningPlanFooter enrollment={enrollment} />
+            ) : (
+                <StartPlanFooter form={form} label={enrollment ? 'Start again' : 'Start plan'} />
+            )}
             {sheets}
         </Screen>
     );

@@ -1,5 +1,4 @@
-import { addDays, getWeekStart } from '@matside/domain/dates';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import CheckInPrompt from '../../components/checkIns/CheckInPrompt';
@@ -10,32 +9,25 @@ import OfflineBanner from '../../components/OfflineBanner';
 import ResumeWorkoutCard from '../../components/player/ResumeWorkoutCard';
 import ReminderPermissionBanner from '../../components/reminders/ReminderPermissionBanner';
 import Row from '../../components/Row';
+import CatchUpCard from '../../components/schedule/CatchUpCard';
 import DayAgenda from '../../components/schedule/DayAgenda';
 import WeekSelector from '../../components/schedule/WeekSelector';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
+import SectionHeader from '../../components/SectionHeader';
 import SnapshotContent from '../../components/SnapshotContent';
 import TopBar from '../../components/TopBar';
-import useRecordRange from '../../src/hooks/useRecordRange';
 import useRefresh from '../../src/hooks/useRefresh';
 import { selectToday } from '../../src/store/environment';
-import { logs, scheduledItems } from '../../src/store/training/collections';
-import { formatDay } from '../../src/utils/format';
-
-/** Loads an earlier week, which the snapshot does not cover. */
-const usePastWeek = (date, today) => {
-    const from = getWeekStart(date);
-    const range = { from, to: addDays(from, 6), isSkipped: from >= getWeekStart(today) };
-    useRecordRange(scheduledItems, range);
-    useRecordRange(logs, range);
-};
+import { formatCalendarDate, formatDay } from '../../src/utils/format';
 
 const TodayScreen = ({ navigation }) => {
     const today = useSelector(selectToday);
     // A selection lasts until midnight; the screen then moves to the new date.
     const [selection, setSelection] = useState(null);
     const date = selection?.today === today ? selection.date : today;
-    usePastWeek(date, today);
+
+    useEffect(() => navigation.addListener('tabPress', () => setSelection(null)), [navigation]);
 
     return (
         <Screen>
@@ -47,7 +39,14 @@ const TodayScreen = ({ navigation }) => {
                     onChange={selectedDate => setSelection({ date: selectedDate, today })}
                 />
                 <SnapshotContent>
+                    {date !== today && (
+                        <SectionHeader
+                            title={formatCalendarDate(date, 'D MMMM')}
+                            action={{ label: 'Back to today', onPress: () => setSelection(null) }}
+                        />
+                    )}
                     <ResumeWorkoutCard />
+                    {date === today && <CatchUpCard />}
                     <DayAgenda date={date} />
                     <FailedWriteList />
                     <ReminderPermissionBanner />
@@ -76,14 +75,6 @@ const TodayScreen = ({ navigation }) => {
                             />
                         )}
                     </Row>
-                    {date !== today && (
-                        <Button
-                            label="Back to today"
-                            variant="text"
-                            isCompact
-                            onPress={() => setSelection(null)}
-                        />
-                    )}
                 </SnapshotContent>
             </ScreenScrollView>
         </Screen>

@@ -16,13 +16,8 @@ import { selectUnits } from '../../src/store/account/selectors';
 import { selectLogBadges, selectLogEnrollment } from '../../src/store/training/logSelectors';
 import { selectLogById } from '../../src/store/training/selectors';
 import { spacing } from '../../src/theme';
-import { formatCount } from '../../src/utils/format';
 import { listLogStats } from '../../src/utils/logFormat';
-
-const formatPlanProgress = ({ doneDayIndexes, missedDayIndexes, pendingDayIndexes }) => {
-    const totalCount = doneDayIndexes.length + missedDayIndexes.length + pendingDayIndexes.length;
-    return `${doneDayIndexes.length} of ${formatCount(totalCount, 'workout')}`;
-};
+import { formatWorkoutsDone } from '../../src/utils/trainingFormat';
 
 const WorkoutSummaryScreen = ({ navigation, route: { params } }) => {
     const units = useSelector(selectUnits);
@@ -35,12 +30,16 @@ const WorkoutSummaryScreen = ({ navigation, route: { params } }) => {
     return (
         <Screen isFullBleed hasHeroTop>
             <ScreenScrollView contentStyle={styles.content}>
-                <SummaryHero badges={badges} units={units} />
+                <SummaryHero
+                    badges={badges}
+                    units={units}
+                    finishedEnrollment={enrollment?.status === 'completed' ? enrollment : null}
+                />
                 <StatRow stats={listLogStats(log, units)} style={styles.stats} />
                 <EffortCard log={log} />
                 <SectionHeader
                     title={`${log.title} complete`}
-                    aside={enrollment && formatPlanProgress(enrollment)}
+                    aside={enrollment && formatWorkoutsDone(enrollment)}
                 />
                 <LogPills log={log} />
                 {log.sets.length > 0 && <SummaryExerciseList log={log} badges={badges} units={units} />}

@@ -38,7 +38,13 @@ const useFinishWorkout = () => {
         }
         isSavingRef.current = true;
         try {
-            navigation.replace('WorkoutSummary', { logId: await store.dispatch(finishWorkoutSession()) });
+            const logId = await store.dispatch(finishWorkoutSession());
+            // Going back from the summary must not reach a preview that offers the same workout again.
+            const [tabsRoute] = navigation.getState().routes;
+            navigation.reset({
+                index: 1,
+                routes: [tabsRoute, { name: 'WorkoutSummary', params: { logId } }],
+            });
         } catch {
             isSavingRef.current = false;
             showSnackbar('We couldn’t save your workout. Try again.');

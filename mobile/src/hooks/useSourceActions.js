@@ -15,7 +15,7 @@ const describeRefusal = (outcome, storeName) =>
             actionLabel: 'Allow',
         },
         empty: {
-            message: `Nothing is linked: access is off, or ${storeName} has nothing from the last 30 days. In Health, check your profile › Apps › Matside.`,
+            message: `We found nothing from the last 30 days. If ${storeName} has data, allow Matside there: your profile › Apps.`,
             actionLabel: 'Open',
         },
         updateRequired: { message: `Install or update ${storeName} first.`, actionLabel: 'Install' },

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { selectIsOnline } from '../store/environment';
 import { loadLog } from '../store/training/logActions';
 import { selectLogById } from '../store/training/selectors';
 
@@ -10,6 +11,7 @@ import { selectLogById } from '../store/training/selectors';
 const useStoredLog = logId => {
     const dispatch = useDispatch();
     const log = useSelector(state => selectLogById(state, logId));
+    const isOnline = useSelector(selectIsOnline);
     const [wasStored] = useState(Boolean(log));
     const [status, setStatus] = useState(wasStored ? 'missing' : 'loading');
 
@@ -23,11 +25,12 @@ const useStoredLog = logId => {
         }
     }, [dispatch, logId]);
 
+    // It runs again when the connection returns.
     useEffect(() => {
         if (!wasStored) {
             reload();
         }
-    }, [wasStored, reload]);
+    }, [wasStored, reload, isOnline]);
 
     return { log, status, reload };
 };

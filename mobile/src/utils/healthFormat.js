@@ -3,7 +3,7 @@ import { formatShortDate } from './format';
 
 export const PROVIDER_NAMES = { appleHealth: 'Apple Health', healthConnect: 'Health Connect' };
 
-/** "From Apple Health" for an imported meal or measurement, and null for a manual one. */
+/** "From Apple Health" for an imported record, and null for a manual one. */
 export const describeImport = ({ source, provider }) =>
     source === 'device' ? `From ${PROVIDER_NAMES[provider] ?? 'your health app'}` : null;
 

@@ -10,18 +10,20 @@ import { parseSetTexts, toSetTexts } from './setInput';
 const DURATION_MINUTES_RANGE = { min: 1, max: DURATION_SECONDS_RANGE.max / 60 };
 const DEFAULT_DURATION_SECONDS = 30 * 60;
 
-/** A log on `date` that ends now if that is today, and starts at noon otherwise. */
-export const createBlankLog = ({ date, today, timezone, now }) => {
+/** A log with `fields` on `date`. It ends now if that is today, and starts at noon otherwise. */
+export const createLogDraft = ({ date, today, timezone, now }, fields) => {
+    const durationSec = fields?.durationSec ?? DEFAULT_DURATION_SECONDS;
     const startOfDay = toTimestamp({ date, time: '00:00' }, timezone);
     const startTime =
         date === today
-            ? Math.max(startOfDay, now - DEFAULT_DURATION_SECONDS * 1000)
+            ? Math.max(startOfDay, now - durationSec * 1000)
             : toTimestamp({ date, time: '12:00' }, timezone);
     return {
         title: 'Workout',
         startedAt: new Date(startTime).toISOString(),
-        durationSec: DEFAULT_DURATION_SECONDS,
+        durationSec,
         sets: [],
+        ...fields,
     };
 };
 

@@ -43,6 +43,12 @@ export const formatPlanSummary = plan =>
         `${formatCount(Math.max(1, Math.round(plan.days.length / plan.weeks)), 'day')} a week`,
     );
 
+/** "5 of 6 workouts". */
+export const formatWorkoutsDone = ({ doneDayIndexes, missedDayIndexes, pendingDayIndexes }) => {
+    const totalCount = doneDayIndexes.length + missedDayIndexes.length + pendingDayIndexes.length;
+    return `${doneDayIndexes.length} of ${formatCount(totalCount, 'workout')}`;
+};
+
 /** The exercise whose picture stands for the workout: its first one after the warm-up. */
 export const getCoverExerciseId = workout =>
     (workout?.blocks.find(block => !block.isWarmUp) ?? workout?.blocks[0])?.exerciseId;

@@ -136,6 +136,16 @@ describe('the log', () => {
         expect(toLog(resumed, 720_000).durationSec).toBe(120);
     });
 
+    test('starts anew when a workout with no set done is resumed the next day', () => {
+        const suspended = applyChange(buildSession([SQUAT]), suspendSession, { second: 100 });
+        const resumed = applyChange(suspended, resumeSession, { second: 86_400 });
+
+        expect(toLog(resumed, 86_420_000)).toMatchObject({
+            startedAt: '1970-01-02T00:00:00.000Z',
+            durationSec: 20,
+        });
+    });
+
     test('leaves out a night during which the app was terminated', () => {
         const session = applyChange(buildSession([SQUAT]), completeSet, { step: FIRST_STEP, second: 100 });
 

@@ -9,7 +9,7 @@ export const PLANK = { exerciseId: 'plank', format: 'timed', sets: 2, seconds: 4
 /** Starts a session at time 0. Exercises are named by their id. */
 export const buildSession = (blocks, previousSetsByExerciseId = {}) =>
     createWorkoutSession({
-        log: { id: 'log', title: 'Legs & Core' },
+        log: { id: 'log', title: 'Legs & Core', startedAt: new Date(0).toISOString() },
         blocks,
         getExerciseName: exerciseId => exerciseId,
         getPreviousSets: exerciseId => previousSetsByExerciseId[exerciseId] ?? [],
@@ -19,5 +19,5 @@ export const buildSession = (blocks, previousSetsByExerciseId = {}) =>
 /** Applies `change` as the store does, at `options.second` from the start. */
 export const applyChange = (session, change, { second = 0, ...options } = {}) => {
     const now = second * 1000;
-    return change(advanceTime(session, { now }), { ...options, now });
+    return change(advanceTime(session, { now }), { ...options, now, serverNow: now });
 };

@@ -6,7 +6,24 @@ import { addLog } from '../training/logActions';
 import { selectExerciseById, selectLastPerformance, selectWorkoutById } from '../training/selectors';
 import { MUTE_KEY, selectWorkoutSession, SESSION_KEY } from './selectors';
 import { advanceTime } from './sessionChanges';
-import { createWorkoutSession, toLog } from './workoutSession';
+import { createWorkoutSession, listPlannedSets, toLog } from './workoutSession';
+
+const getExerciseLookups = state => ({
+    getExerciseName: exerciseId => selectExerciseById(state, exerciseId)?.name ?? 'Exercise',
+    getPreviousSets: exerciseId => selectLastPerformance(state, exerciseId)?.sets ?? [],
+});
+
+/** Returns the fields of a log of the scheduled workout `item`, with the sets that the player would prefill. */
+export const buildPlannedLog = item => (_dispatch, getState) => {
+    const { blocks = [], estMinutes } = selectWorkoutById(getState(), item.refId) ?? {};
+    return {
+        workoutId: item.refId,
+        scheduledItemId: item.id,
+        title: item.title,
+        sets: listPlannedSets(createWorkoutSession({ blocks, ...getExerciseLookups(getState()) })),
+        ...(estMinutes && { durationSec: estMinutes * 60 }),
+    };
+};
 
 /** Replaces any workout in progress. With `shortenedToMinutes`, the blocks are trimmed to fit. */
 export const startWorkoutSession =
@@ -21,8 +38,7 @@ export const startWorkoutSession =
             log: { id: generateUuid(), workoutId, scheduledItemId, title, shortenedToMinutes, startedAt },
             videoKey,
             blocks: shortenedToMinutes ? shortenBlocks(blocks, shortenedToMinutes, getCategory) : blocks,
-            getExerciseName: exerciseId => selectExerciseById(state, exerciseId)?.name ?? 'Exercise',
-            getPreviousSets: exerciseId => selectLastPerformance(state, exerciseId)?.sets ?? [],
+            ...getExerciseLookups(state),
             now: services.clock.now(),
         });
         return dispatch(setDeviceValue(SESSION_KEY, session));
@@ -35,8 +51,12 @@ export const changeWorkoutSession =
         const session = selectWorkoutSession(getState());
         if (session) {
             const now = services.clock.now();
+            const serverNow = dispatch(getCurrentTime());
             await dispatch(
-                setDeviceValue(SESSION_KEY, change(advanceTime(session, { now }), { ...options, now })),
+                setDeviceValue(
+                    SESSION_KEY,
+                    change(advanceTime(session, { now }), { ...options, now, serverNow }),
+                ),
             );
         }
     };

@@ -1,7 +1,8 @@
-// Each export is a pure function `(session, options) => session`; `options.now` is in epoch milliseconds.
+// Each export is a pure function `(session, options) => session`; `options.now` is the phone's clock and
+// `options.serverNow` the corrected one, both in epoch milliseconds.
 // Parts that a change leaves alone keep their identity, so their components do not render again.
 import { createNextState } from '@reduxjs/toolkit';
-import { getSet, listUpcomingSteps } from './steps';
+import { countSessionSets, getSet, listUpcomingSteps } from './steps';
 import { createTimer, getPhaseMillisecondsLeft, isRestTimer, isRunning, listIntervalPhases } from './timer';
 import { createSet, readStopwatch } from './workoutSession';
 
@@ -9,6 +10,8 @@ const DEFAULT_TARGETS = {
     sets: { reps: 10, weightKg: null, seconds: null },
     timed: { reps: null, weightKg: null, seconds: 30 },
 };
+
+const MAX_UNUSED_SESSION_MILLISECONDS = 3 * 60 * 60_000;
 
 const showNextBlock = session => {
     const [nextStep] = listUpcomingSteps(session);
@@ -83,7 +86,13 @@ export const suspendSession = createNextState((session, { now }) => {
     }
 });
 
-export const resumeSession = createNextState((session, { now }) => {
+/** An old session with no set done starts anew, so that its log is not dated to when it was first opened. */
+export const resumeSession = createNextState((session, { now, serverNow }) => {
+    const isOld = serverNow - Date.parse(session.log.startedAt) > MAX_UNUSED_SESSION_MILLISECONDS;
+    if (isOld && countSessionSets(session).doneCount === 0) {
+        session.log.startedAt = new Date(serverNow).toISOString();
+        session.stopwatch = { elapsedMilliseconds: 0, runningSince: now };
+    }
     session.stopwatch.runningSince ??= now;
 });
 

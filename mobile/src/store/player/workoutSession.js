@@ -86,15 +86,10 @@ export const readStopwatch = ({ elapsedMilliseconds, runningSince }, now) => {
     return elapsedMilliseconds + (runningMilliseconds > MAX_IDLE_MILLISECONDS ? 0 : runningMilliseconds);
 };
 
-export const toLog = (session, now) => ({
-    ...session.log,
-    durationSec: Math.min(
-        DURATION_SECONDS_RANGE.max,
-        Math.floor(readStopwatch(session.stopwatch, now) / 1000),
-    ),
-    sets: session.blocks.flatMap((block, blockIndex) =>
+const listLogSets = (blocks, isIncluded) =>
+    blocks.flatMap((block, blockIndex) =>
         block.sets
-            .filter(set => set.isDone)
+            .filter(isIncluded)
             .map(({ exerciseId, exerciseName, reps, weightKg, seconds, target }) => ({
                 exerciseId,
                 exerciseName,
@@ -104,5 +99,16 @@ export const toLog = (session, now) => ({
                 seconds,
                 target,
             })),
+    );
+
+/** Every set, done or not, in the shape that a log stores. */
+export const listPlannedSets = session => listLogSets(session.blocks, () => true);
+
+export const toLog = (session, now) => ({
+    ...session.log,
+    durationSec: Math.min(
+        DURATION_SECONDS_RANGE.max,
+        Math.floor(readStopwatch(session.stopwatch, now) / 1000),
     ),
+    sets: listLogSets(session.blocks, set => set.isDone),
 });

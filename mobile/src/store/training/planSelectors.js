@@ -1,7 +1,12 @@
 import { addDays } from '@matside/domain/dates';
 import { getDayIndex, getWeekNumber } from '@matside/domain/schedule';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectEnrollments, selectLogs, selectSchedule } from './selectors';
+import { selectToday } from '../environment';
+import { selectEnrollments, selectLogs, selectPlanById, selectSchedule } from './selectors';
+
+// One missed workout needs no decision: the plan simply goes on.
+const MIN_BACKLOG_LENGTH = 2;
+const RECENT_FINISH_DAY_COUNT = 7;
 
 const isStarted = enrollment => enrollment.status === 'active' || enrollment.status === 'paused';
 
@@ -20,6 +25,47 @@ export const selectAssignments = createSelector(
 
 export const selectCompletedEnrollments = createSelector([selectEnrollments], enrollments =>
     enrollments.filter(enrollment => enrollment.status === 'completed'),
+);
+
+const countScheduledWorkouts = ({ doneDayIndexes, missedDayIndexes, pendingDayIndexes }) =>
+    doneDayIndexes.length + missedDayIndexes.length + pendingDayIndexes.length;
+
+/** Leaving a plan removes its remaining workouts, which also completes the enrollment. */
+export const hasEndedEarly = (plan, enrollment) =>
+    enrollment.status === 'completed' && countScheduledWorkouts(enrollment) < plan.days.length;
+
+/** The enrollment that the user followed to its last workout within the past week. */
+export const selectRecentlyFinishedEnrollment = state => {
+    const from = addDays(selectToday(state), -RECENT_FINISH_DAY_COUNT);
+    return selectCompletedEnrollments(state).find(enrollment => {
+        const plan = selectPlanById(state, enrollment.planId);
+        return (
+            plan &&
+            !hasEndedEarly(plan, enrollment) &&
+            enrollment.doneDayIndexes.length > 0 &&
+            selectSchedule(state).some(item => item.enrollmentId === enrollment.id && item.date >= from)
+        );
+    });
+};
+
+/** Returns `{ enrollment, items }` for each active plan with several workouts missed since the last done one. */
+export const selectBacklogs = createSelector(
+    [selectStartedEnrollments, selectSchedule],
+    (enrollments, schedule) =>
+        enrollments
+            .filter(enrollment => enrollment.status === 'active')
+            .map(enrollment => {
+                const lastDoneDayIndex = Math.max(-1, ...enrollment.doneDayIndexes);
+                const items = schedule.filter(
+                    item =>
+                        item.enrollmentId === enrollment.id &&
+                        item.status === 'missed' &&
+                        !item.isSkipped &&
+                        item.dayIndex > lastDoneDayIndex,
+                );
+                return { enrollment, items };
+            })
+            .filter(({ items }) => items.length >= MIN_BACKLOG_LENGTH),
 );
 
 /** The user's running or assigned enrollment in a plan. */
@@ -82,13 +128,14 @@ export const selectCurrentWeek = (state, plan, { id, pendingDayIndexes }) => {
 };
 
 /** The counts of workouts, and the fraction of each week's workouts that is done. */
-export const getPlanProgress = (plan, { doneDayIndexes, missedDayIndexes, pendingDayIndexes }) => {
+export const getPlanProgress = (plan, enrollment) => {
+    const { doneDayIndexes } = enrollment;
     const countInWeek = (dayIndexes, week) =>
         dayIndexes.filter(dayIndex => getWeekNumber(dayIndex) === week).length;
     const planDayIndexes = plan.days.map(getDayIndex);
     return {
         doneCount: doneDayIndexes.length,
-        workoutCount: doneDayIndexes.length + missedDayIndexes.length + pendingDayIndexes.length,
+        workoutCount: hasEndedEarly(plan, enrollment) ? plan.days.length : countScheduledWorkouts(enrollment),
         weekFractions: Array.from(
             { length: plan.weeks },
             (_, index) =>
