@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing, useAppTheme, useThemedStyles } from '../../src/theme';
 import AppText from '../AppText';
 import Figure from '../figure/Figure';
 import HeroBackground from '../HeroBackground';
+import HeroScrollView from '../HeroScrollView';
 import Logo from '../Logo';
 import Row from '../Row';
 import Screen from '../Screen';
@@ -19,11 +20,7 @@ const AuthLayout = ({ title, children }) => {
     const isCompact = useWindowDimensions().height < MIN_FULL_HEADER_HEIGHT;
     return (
         <Screen isFullBleed hasHeroTop style={styles.screen}>
-            <ScrollView
-                bounces={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-            >
+            <HeroScrollView contentStyle={styles.content}>
                 <View
                     style={[
                         styles.hero,
@@ -55,7 +52,7 @@ const AuthLayout = ({ title, children }) => {
                     </AppText>
                     {children}
                 </View>
-            </ScrollView>
+            </HeroScrollView>
         </Screen>
     );
 };
@@ -63,7 +60,7 @@ const AuthLayout = ({ title, children }) => {
 const createStyles = ({ colors }) =>
     StyleSheet.create({
         screen: { backgroundColor: colors.surface },
-        content: { flexGrow: 1 },
+        content: { flexGrow: 1, gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
         hero: { flexGrow: 1, gap: 28, paddingHorizontal: spacing.xxl, paddingBottom: 48 },
         fullHero: { minHeight: 280 },
         disc: { width: '76%', right: '-14%', bottom: -20 },

@@ -61,7 +61,9 @@ const VideoPlayer = ({ mediaKey, isFollowAlong = false, isOffScreen = false, ren
                 />
             )}
             {(!uri || loadedUri !== uri) && (
-                <ActivityIndicator aria-label="Loading video" color={themes.dark.colors.onSurface} />
+                <View accessible aria-label="Loading video">
+                    <ActivityIndicator color={themes.dark.colors.onSurface} />
+                </View>
             )}
             {!isFollowAlong && (
                 <Row style={styles.controls}>

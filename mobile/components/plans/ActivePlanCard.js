@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import useIsLargeText from '../../src/hooks/useIsLargeText';
 import useStartWorkout from '../../src/hooks/useStartWorkout';
 import { selectToday } from '../../src/store/environment';
 import { selectNextWorkoutItem } from '../../src/store/training/planSelectors';
@@ -26,6 +27,7 @@ const ActivePlanCard = ({ enrollment }) => {
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const startWorkout = useStartWorkout();
+    const isLargeText = useIsLargeText();
     const today = useSelector(selectToday);
     const plan = useSelector(state => selectPlanById(state, enrollment.planId));
     const nextItem = useSelector(state => selectNextWorkoutItem(state, { enrollmentId: enrollment.id }));
@@ -42,12 +44,12 @@ const ActivePlanCard = ({ enrollment }) => {
                 style={styles.hero}
             >
                 <HeroBackground discStyle={styles.disc} />
-                <WorkoutFigure workout={nextWorkout} style={styles.figure} />
+                {!isLargeText && <WorkoutFigure workout={nextWorkout} style={styles.figure} />}
                 <Row>
                     <Pill tone="hero" label={isPaused ? 'Paused' : 'Active plan'} />
                     <PendingPill recordId={enrollment.id} />
                 </Row>
-                <View style={styles.titles}>
+                <View style={!isLargeText && styles.titles}>
                     <AppText variant="title" color="onHero" numberOfLines={3}>
                         {plan.title}
                     </AppText>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useIsLargeText from '../../src/hooks/useIsLargeText';
 import { selectWorkoutById } from '../../src/store/training/selectors';
 import { radii, spacing } from '../../src/theme';
 import { formatPlanSummary, getCoverExerciseId } from '../../src/utils/trainingFormat';
@@ -13,11 +14,15 @@ import Row from '../Row';
 /** `pill` holds the props of a Pill. */
 const PlanCard = ({ plan, pill, onPress }) => {
     const firstWorkout = useSelector(state => selectWorkoutById(state, plan.days[0]?.workoutId));
+    const isLargeText = useIsLargeText();
     return (
         <Card isFlush onPress={onPress} style={styles.card}>
-            <ExerciseThumbnail exerciseId={getCoverExerciseId(firstWorkout)} style={styles.thumbnail} />
+            <ExerciseThumbnail
+                exerciseId={getCoverExerciseId(firstWorkout)}
+                style={!isLargeText && styles.thumbnail}
+            />
             <View style={styles.text}>
-                <AppText variant="heading" numberOfLines={2}>
+                <AppText variant="heading" numberOfLines={isLargeText ? 4 : 2}>
                     {plan.title}
                 </AppText>
                 <AppText variant="small" color="onSurfaceMuted">

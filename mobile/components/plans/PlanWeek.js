@@ -1,84 +1,11 @@
 import { addDays } from '@matside/domain/dates';
-import { getDayIndex, getScheduledItemId } from '@matside/domain/schedule';
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { selectLogOfItem, selectNextWorkoutItem } from '../../src/store/training/planSelectors';
-import { selectSchedule, selectWorkoutById } from '../../src/store/training/selectors';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../src/theme';
-import { formatCalendarDate, formatDateRange } from '../../src/utils/format';
-import { formatWorkoutSummary, getCoverExerciseId } from '../../src/utils/trainingFormat';
-import AppText from '../AppText';
-import ExerciseThumbnail from '../library/ExerciseThumbnail';
+import { formatDateRange } from '../../src/utils/format';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
-import ItemStatusPill from '../schedule/ItemStatusPill';
 import SectionHeader from '../SectionHeader';
-
-// On a narrower screen, the title needs the chevron's space.
-const MIN_CHEVRON_WIDTH = 360;
-
-const getDayStatus = (enrollment, dayIndex) =>
-    ['done', 'missed'].find(status => enrollment?.[`${status}DayIndexes`].includes(dayIndex)) ?? 'pending';
-
-const PlanDayRow = ({ planDay, startDate, enrollment, onOpenOptions }) => {
-    const navigation = useNavigation();
-    const { width } = useWindowDimensions();
-    const dayIndex = getDayIndex(planDay);
-    const itemId = enrollment && getScheduledItemId(enrollment.id, dayIndex);
-    const item = useSelector(state => itemId && selectSchedule(state).find(({ id }) => id === itemId));
-    const workout = useSelector(state => selectWorkoutById(state, item?.refId ?? planDay.workoutId));
-    const logId = useSelector(state => itemId && selectLogOfItem(state, itemId)?.id);
-    const isNext = useSelector(
-        state => Boolean(item) && selectNextWorkoutItem(state, { enrollmentId: enrollment.id }) === item,
-    );
-    const status = item?.status ?? getDayStatus(enrollment, dayIndex);
-    const isActive = enrollment?.status === 'active';
-    const date = enrollment ? isActive && item?.date : addDays(startDate, dayIndex);
-    if (!workout) {
-        return null;
-    }
-
-    const openDay = () => {
-        if (logId) {
-            navigation.navigate('LogDetail', { logId });
-        } else if (item && status !== 'done' && enrollment.status !== 'paused') {
-            onOpenOptions(item);
-        } else {
-            navigation.navigate('WorkoutPreview', { workoutId: workout.id });
-        }
-    };
-
-    return (
-        <ListRow
-            title={workout.title}
-            subtitle={formatWorkoutSummary(workout)}
-            leading={<ExerciseThumbnail exerciseId={getCoverExerciseId(workout)} style={styles.thumbnail} />}
-            trailing={
-                status === 'pending' ? (
-                    <View>
-                        <AppText
-                            variant="smallStrong"
-                            color={isNext ? 'primary' : 'onSurfaceVariant'}
-                            align="right"
-                        >
-                            {isNext ? 'Up next' : `Day ${planDay.day}`}
-                        </AppText>
-                        {Boolean(date) && (
-                            <AppText variant="micro" color="onSurfaceMuted" align="right">
-                                {formatCalendarDate(date, 'ddd D MMM')}
-                            </AppText>
-                        )}
-                    </View>
-                ) : (
-                    <ItemStatusPill status={status} isSkipped={item?.isSkipped} />
-                )
-            }
-            hasChevron={width >= MIN_CHEVRON_WIDTH}
-            onPress={openDay}
-        />
-    );
-};
+import PlanDayRow from './PlanDayRow';
 
 /** One week of a plan: with the dates that `startDate` would give, or the state of a started `enrollment`. */
 const PlanWeek = ({ week, days, ...rowProps }) => {
@@ -102,7 +29,6 @@ const PlanWeek = ({ week, days, ...rowProps }) => {
 
 const styles = StyleSheet.create({
     week: { gap: spacing.md },
-    thumbnail: { width: 60, height: 46, marginLeft: -spacing.sm },
 });
 
 export default PlanWeek;

@@ -2,6 +2,7 @@ import { getWeekNumber } from '@matside/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useIsLargeText from '../../src/hooks/useIsLargeText';
 import useStartWorkout from '../../src/hooks/useStartWorkout';
 import { selectToday } from '../../src/store/environment';
 import { selectEnrollmentById, selectWorkoutById } from '../../src/store/training/selectors';
@@ -25,6 +26,7 @@ const WorkoutHero = ({ item, onOpenOptions }) => {
     const styles = useThemedStyles(createStyles);
     const navigation = useNavigation();
     const startWorkout = useStartWorkout();
+    const isLargeText = useIsLargeText();
     const today = useSelector(selectToday);
     const workout = useSelector(state => selectWorkoutById(state, item.refId));
     const planTitle = useSelector(state => selectEnrollmentById(state, item.enrollmentId)?.planTitle);
@@ -34,8 +36,8 @@ const WorkoutHero = ({ item, onOpenOptions }) => {
     return (
         <HeroCard style={styles.card}>
             <View style={styles.body}>
-                <WorkoutFigure workout={workout} style={styles.figure} />
-                <Touchable onPress={openPreview} style={styles.details}>
+                {!isLargeText && <WorkoutFigure workout={workout} style={styles.figure} />}
+                <Touchable onPress={openPreview} style={[styles.details, isLargeText && styles.wideDetails]}>
                     <AppText variant="overline" color="onHeroMuted">
                         {formatDay(item.date, today)} at {item.time}
                     </AppText>
@@ -89,6 +91,7 @@ const createStyles = ({ colors }) =>
         card: { padding: 0 },
         body: { minHeight: 204, justifyContent: 'space-between', gap: spacing.lg, padding: spacing.lg },
         details: { width: '58%', gap: spacing.sm, paddingTop: spacing.xs },
+        wideDetails: { width: '90%' },
         figure: { position: 'absolute', right: spacing.md, bottom: spacing.lg, width: '37%', height: 156 },
         start: { alignSelf: 'flex-start' },
         options: { position: 'absolute', top: spacing.xs, right: spacing.xs },
@@ -98,6 +101,7 @@ const createStyles = ({ colors }) =>
             alignItems: 'center',
             gap: spacing.sm,
             paddingHorizontal: spacing.lg,
+            paddingVertical: spacing.sm,
             backgroundColor: colors.heroShade,
         },
         shortcutLabel: { flex: 1 },

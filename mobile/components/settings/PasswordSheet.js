@@ -25,7 +25,7 @@ const PasswordSheet = ({ onClose }) => {
     });
 
     return (
-        <BottomSheet title="Change password" onClose={onClose}>
+        <BottomSheet title="Change password" hasUnsavedChanges={form.isDirty} onClose={onClose}>
             <MaskedTextField
                 label="Current password"
                 nextRef={newPasswordRef}

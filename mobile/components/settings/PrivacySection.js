@@ -35,8 +35,9 @@ const PrivacySection = () => {
                     icon="download-outline"
                     title="Export your data"
                     subtitle="Spreadsheets and photos in one file"
-                    trailing={isExporting && <ActivityIndicator aria-label="Preparing your export" />}
+                    trailing={isExporting && <ActivityIndicator />}
                     hasChevron={!isExporting}
+                    aria-busy={isExporting}
                     disabled={isExporting}
                     onPress={downloadExport}
                 />

@@ -1,8 +1,6 @@
 import { validateProfile } from '@matside/domain/accounts';
 import { useDispatch, useSelector } from 'react-redux';
-import useConfirmation from '../../src/hooks/useConfirmation';
 import useFormState from '../../src/hooks/useFormState';
-import { DISCARD_QUESTION } from '../../src/hooks/useLeaveGuard';
 import { changeProfile } from '../../src/store/account/actions';
 import { selectUser } from '../../src/store/account/selectors';
 import BottomSheet from '../BottomSheet';
@@ -13,7 +11,6 @@ import EquipmentField from './EquipmentField';
 
 const ProfileSheet = ({ onClose }) => {
     const dispatch = useDispatch();
-    const askConfirmation = useConfirmation();
     const { role, displayName, injuries, equipment } = useSelector(selectUser);
     const form = useFormState({
         initialValues: { displayName, injuries, equipment },
@@ -25,14 +22,8 @@ const ProfileSheet = ({ onClose }) => {
         },
     });
 
-    const handleClose = async () => {
-        if (!form.isDirty || (await askConfirmation(DISCARD_QUESTION))) {
-            onClose();
-        }
-    };
-
     return (
-        <BottomSheet title="Your profile" isLocked={form.isDirty} onClose={handleClose}>
+        <BottomSheet title="Your profile" hasUnsavedChanges={form.isDirty} onClose={onClose}>
             <TextField
                 label="Name"
                 autoComplete="given-name"

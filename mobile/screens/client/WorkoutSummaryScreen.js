@@ -3,13 +3,13 @@ import { useSelector } from 'react-redux';
 import ActionFooter from '../../components/ActionFooter';
 import Button from '../../components/Button';
 import ShareWorkoutButton from '../../components/chat/ShareWorkoutButton';
+import HeroScrollView from '../../components/HeroScrollView';
 import EffortCard from '../../components/history/EffortCard';
 import LogPills from '../../components/history/LogPills';
 import MissingLog from '../../components/history/MissingLog';
 import SummaryExerciseList from '../../components/player/SummaryExerciseList';
 import SummaryHero, { HERO_OVERLAP } from '../../components/player/SummaryHero';
 import Screen from '../../components/Screen';
-import ScreenScrollView from '../../components/ScreenScrollView';
 import SectionHeader from '../../components/SectionHeader';
 import StatRow from '../../components/StatRow';
 import { selectUnits } from '../../src/store/account/selectors';
@@ -29,7 +29,7 @@ const WorkoutSummaryScreen = ({ navigation, route: { params } }) => {
     }
     return (
         <Screen isFullBleed hasHeroTop>
-            <ScreenScrollView contentStyle={styles.content}>
+            <HeroScrollView contentStyle={styles.content}>
                 <SummaryHero
                     badges={badges}
                     units={units}
@@ -43,7 +43,7 @@ const WorkoutSummaryScreen = ({ navigation, route: { params } }) => {
                 />
                 <LogPills log={log} />
                 {log.sets.length > 0 && <SummaryExerciseList log={log} badges={badges} units={units} />}
-            </ScreenScrollView>
+            </HeroScrollView>
             <ActionFooter>
                 <ShareWorkoutButton log={log} />
                 <Button label="Done" isFlexible onPress={() => navigation.popToTop()} />
