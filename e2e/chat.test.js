@@ -12,7 +12,7 @@ import { listItems } from '../backend/tests/support/responses.js';
 import { addPlan, assignPlan } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
 import { logSets, openPlayer, scheduleWorkout, SQUAT } from './support/player.js';
-import { attachPhoto, getBubbles, openThread, submitMessage } from './support/social.js';
+import { attachCameraPhoto, attachPhoto, getBubbles, openThread, submitMessage } from './support/social.js';
 
 const openClientThread = async (openPhone, client, options) => {
     const phone = await openPhone(client, options);
@@ -86,6 +86,34 @@ test('a photo is sent and opens full screen', async ({ server, openPhone }) => {
     await expect(phone.getByRole('button', 'Close')).toBeVisible();
 });
 
+test('a photo from the camera is sent with the text typed before it', async ({ server, openPhone }) => {
+    const { client, threadId } = await createConversation(server);
+    const phone = await openClientThread(openPhone, client);
+    await phone.fill('Message Theo', 'My setup');
+
+    await phone.tap('Add a photo');
+    await attachCameraPhoto(phone);
+    await phone.tap('Send');
+
+    await pollMessages(client, threadId).toMatchObject([{ text: 'My setup', imageKey: expect.any(String) }]);
+});
+
+test('a thread that is scrolled back counts a new message and returns to it', async ({
+    server,
+    openPhone,
+}) => {
+    const { coach, client, threadId } = await createConversation(server);
+    await insertMessageHistory(server, threadId, 40);
+    const phone = await openClientThread(openPhone, client);
+    await getBubbles(phone, 'Message 10').scrollIntoViewIfNeeded();
+    await phone.getByRole('button', 'Go to the latest message').waitFor();
+    await sendText(await connectUser(server, coach), threadId, 'Still there?');
+
+    await phone.tap('Go to the latest message, 1 unread');
+
+    await expect(getBubbles(phone, 'Still there?')).toBeInViewport();
+});
+
 test('a workout that is finished and shared offline reaches the coach, who opens it', async ({
     server,
     openPhone,
@@ -116,7 +144,7 @@ test('a draft stays after leaving the thread', async ({ server, openPhone }) => 
 
     await phone.tap('Back');
     await expect(phone.getField('Message Theo')).toHaveCount(0);
-    await phone.tap(/^Theo,/);
+    await phone.tap('Theo, Draft: Half a thought');
 
     await expect(phone.getField('Message Theo')).toHaveValue('Half a thought');
 });
@@ -183,6 +211,21 @@ test.describe('a thread that the snapshot leaves out', () => {
 
         await expect(phone.getByRole('button', 'Messages, 1 unread')).toBeVisible();
     });
+});
+
+test('the unread count includes the threads that the snapshot leaves out', async ({ server, openPhone }) => {
+    const coach = await server.createCoach();
+    const threadCount = MAX_SNAPSHOT_THREAD_COUNT + 2;
+    for (const client of await createClients(server, coach, threadCount)) {
+        const [thread] = await listItems(client, '/threads');
+        const socket = await connectUser(server, client);
+        await sendText(socket, thread.id, 'Hello');
+        socket.close();
+    }
+
+    const phone = await openPhone(coach);
+
+    await expect(phone.getByRole('button', `Messages, ${threadCount} unread`)).toBeVisible();
 });
 
 test('disconnecting closes the open thread', async ({ server, openPhone }) => {

@@ -2,7 +2,7 @@ import { createImage } from '../backend/tests/support/media.js';
 import { addPost, addPostComment, createClients, createGroup } from '../backend/tests/support/social.js';
 import { getBody, listItems } from '../backend/tests/support/responses.js';
 import { expect, test } from './support/fixtures.js';
-import { attachPhoto, openCommunity } from './support/social.js';
+import { attachCameraPhoto, attachPhoto, openCommunity } from './support/social.js';
 
 /** Priya has posted "Hello" in a group that Nora belongs to. */
 const createFeed = async server => {
@@ -24,6 +24,29 @@ test('a member posts a photo with a note', async ({ server, openPhone }) => {
 
     await expect(phone.getByRole('button', 'Photo from Nora')).toBeVisible();
     await pollPosts().toMatchObject([{ text: 'Lunch', imageKey: expect.any(String) }, { text: 'Hello' }]);
+});
+
+test('a member posts a photo from the camera', async ({ server, openPhone }) => {
+    const { nora, pollPosts } = await createFeed(server);
+    const phone = await openCommunity(openPhone, nora);
+
+    await phone.tap('Share a photo');
+    await attachCameraPhoto(phone);
+    await phone.tap('Post');
+
+    await pollPosts().toMatchObject([{ text: '', imageKey: expect.any(String) }, { text: 'Hello' }]);
+});
+
+test('a client with no coach connects from the Community tab', async ({ server, openPhone }) => {
+    const { coach } = await createGroup(server, [], { isOpen: true });
+    const phone = await openCommunity(openPhone, await server.createClient());
+
+    await phone.tap('Enter a connect code');
+    await phone.fill('Your coach’s connect code', coach.connectCode);
+    await phone.tap('Continue');
+    await phone.tap('Connect');
+
+    await expect(phone.getByRole('button', 'Join Morning Movers')).toBeVisible();
 });
 
 test('a client who changes coach sees the groups of the new coach only', async ({ server, openPhone }) => {
@@ -125,7 +148,7 @@ test('blocking a member hides their posts', async ({ server, openPhone }) => {
     const phone = await openCommunity(openPhone, nora);
 
     await phone.tap('Options for Priya’s post');
-    await phone.tap('Block Priya');
+    await phone.tap(/^Block Priya/);
     await phone.tap('Block');
 
     await expect(phone.getText('No posts yet')).toBeVisible();
@@ -180,6 +203,38 @@ test('the focused field stays in view when the keyboard opens', async ({ server,
     await phone.page.setViewportSize({ width: 320, height: 568 - 253 });
 
     await expect(phone.getField('What it’s for')).toBeInViewport({ ratio: 1 });
+});
+
+test('the coach opens the post of a reported comment', async ({ server, openPhone }) => {
+    const { coach, nora, priya, post } = await createFeed(server);
+    const comment = await addPostComment(nora, post);
+    await getBody(priya.post(`/post-comments/${comment.id}/reports`));
+    const phone = await openCommunity(openPhone, coach);
+    await phone.tap('Review');
+
+    await phone.tap('View Nora’s comment');
+
+    await expect(phone.getField('Write a comment')).toBeVisible();
+    await expect(phone.getByRole('button', 'Options for Priya’s post')).toBeVisible();
+});
+
+test('a comment that the server rejects shows under its own post only', async ({ server, openPhone }) => {
+    const { nora, priya, community, post } = await createFeed(server);
+    await addPost(priya, community, { text: 'Second post' });
+    const phone = await openCommunity(openPhone, nora);
+    await phone.tap('Hello');
+    await phone.setAirplaneMode(true);
+    await phone.fill('Write a comment', 'Too late');
+    await phone.tap('Send');
+    await phone.tap('Back');
+    await priya.delete(`/posts/${post.id}`);
+    await phone.setAirplaneMode(false);
+    await phone.getText('Not saved').waitFor();
+
+    await phone.tap('Second post');
+
+    await phone.getText('Be the first to reply.').waitFor();
+    await expect(phone.page.getByRole('button', { name: 'Discard' })).toHaveCount(0);
 });
 
 test('the coach restores a hidden post from the review list', async ({ server, openPhone }) => {

@@ -29,3 +29,10 @@ export const openCommunity = async (openPhone, user) => {
     await phone.openTab('Community');
     return phone;
 };
+
+/** Takes a photo from the open "Add a photo" sheet. */
+export const attachCameraPhoto = async phone => {
+    await phone.tap('Take a photo');
+    await phone.tap('Take photo');
+    await expect(phone.getField('Attached photo')).toBeVisible();
+};

@@ -13,8 +13,8 @@ import ListRow from './ListRow';
 import Pill from './Pill';
 import Row from './Row';
 
-/** A write that the server rejected, with the server's reason. */
-const FailedWriteCard = ({ write }) => {
+/** A write that the server rejected, with the server's reason. `isFinal` offers Discard only. */
+const FailedWriteCard = ({ write, isFinal }) => {
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const askConfirmation = useConfirmation();
@@ -51,12 +51,14 @@ const FailedWriteCard = ({ write }) => {
             </ListRow>
             <Row style={styles.actions}>
                 <Button label="Discard" variant="neutral" isCompact isFlexible onPress={handleDiscard} />
-                <Button
-                    label={correctionScreen ? 'Fix' : 'Try again'}
-                    isCompact
-                    isFlexible
-                    onPress={handleCorrection}
-                />
+                {!isFinal && (
+                    <Button
+                        label={correctionScreen ? 'Fix' : 'Try again'}
+                        isCompact
+                        isFlexible
+                        onPress={handleCorrection}
+                    />
+                )}
             </Row>
         </Card>
     );

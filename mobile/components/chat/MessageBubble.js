@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useThemedStyles } from '../../src/theme';
 import AppText from '../AppText';
+import LinkedText from '../LinkedText';
 import AttachedImage from './AttachedImage';
 import MessageStatus from './MessageStatus';
 import SharedLogCard from './SharedLogCard';
@@ -34,13 +35,12 @@ const MessageBubble = ({ message, isOwn, dayLabel, isGroupEnd, showsReadState, p
             )}
             {text !== '' && (
                 <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.partnerBubble]}>
-                    <AppText
+                    <LinkedText
+                        text={text}
                         selectable
                         accessibilityHint={isOwn ? 'From you' : `From ${partnerName}`}
                         color={isOwn ? 'onPrimary' : 'onSurface'}
-                    >
-                        {text}
-                    </AppText>
+                    />
                 </View>
             )}
             {(isGroupEnd || showsReadState) && (

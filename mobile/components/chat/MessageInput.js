@@ -1,8 +1,9 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useDraft from '../../src/hooks/useDraft';
-import { sizes, spacing, typography, useAppTheme, useThemedStyles } from '../../src/theme';
+import { sizes, spacing, typography, useThemedStyles } from '../../src/theme';
+import AppTextInput from '../AppTextInput';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
 import Row from '../Row';
@@ -20,7 +21,6 @@ const getInputHeight = lineCount => lineCount * LINE_HEIGHT + 2 * (VERTICAL_PADD
  */
 const MessageInput = ({ draftId, label, validate, onSend, onChange, attachment, leading, autoFocus }) => {
     const styles = useThemedStyles(createStyles);
-    const { colors } = useAppTheme();
     const { bottom } = useSafeAreaInsets();
     const [text, setText] = useDraft(draftId);
     const [error, setError] = useState(null);
@@ -58,14 +58,12 @@ const MessageInput = ({ draftId, label, validate, onSend, onChange, attachment, 
             <Notice message={error} />
             <Row style={styles.controls}>
                 {leading}
-                <TextInput
+                <AppTextInput
                     multiline
                     autoFocus={autoFocus}
                     aria-label={label}
                     placeholder={label}
-                    placeholderTextColor={colors.onSurfaceMuted}
-                    selectionColor={colors.primary}
-                    maxFontSizeMultiplier={2}
+                    maxFontSizeMultiplier={1.5}
                     value={text}
                     onChangeText={changeText}
                     style={[

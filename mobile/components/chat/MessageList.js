@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import useThreadHistory from '../../src/hooks/useThreadHistory';
@@ -8,34 +8,19 @@ import { selectMessageWrites, selectThreadMessages } from '../../src/store/chat/
 import { selectTimezone, selectToday } from '../../src/store/environment';
 import { spacing } from '../../src/theme';
 import { buildMessageRows } from '../../src/utils/chatFormat';
-import EmptyState from '../EmptyState';
-import ErrorState from '../ErrorState';
 import FailedWriteCard from '../FailedWriteCard';
 import PageLoader from '../PageLoader';
-import ScreenScrollView from '../ScreenScrollView';
+import EmptyThread from './EmptyThread';
+import LatestMessageButton from './LatestMessageButton';
 import MessageBubble from './MessageBubble';
-import ThreadSkeleton from './ThreadSkeleton';
 import TypingIndicator from './TypingIndicator';
 
+const END_THRESHOLD = 120;
+
 // A new message moves the list only when the user is already at its end.
-const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: END_THRESHOLD };
 
 const getRowKey = ({ message }) => `${message.senderId}:${message.clientId}`;
-
-const EmptyThread = ({ history, partnerName }) => {
-    if (history.hasFailed) {
-        return <ErrorState onRetry={history.refetch} />;
-    }
-    return history.isIncomplete ? (
-        <ThreadSkeleton />
-    ) : (
-        <EmptyState
-            icon="chatbubbles-outline"
-            title="No messages yet"
-            message={`Say hello to ${partnerName}. Only the two of you can read this conversation.`}
-        />
-    );
-};
 
 /** The list is inverted, so it opens at the newest message and its header is at the bottom. */
 const MessageList = ({ thread, isPartnerTyping, listRef }) => {
@@ -48,6 +33,8 @@ const MessageList = ({ thread, isPartnerTyping, listRef }) => {
         write => write.status === 'failed' && write.payload.threadId === thread.id,
     );
     const history = useThreadHistory(thread);
+    // The thread's last sequence number when the user scrolled back, or null at the end of the list.
+    const [lastSeenNumber, setLastSeenNumber] = useState(null);
     const userId = user?.id;
     const rows = useMemo(
         () => buildMessageRows(messages, { userId, today, timezone }),
@@ -63,58 +50,72 @@ const MessageList = ({ thread, isPartnerTyping, listRef }) => {
         [navigation, isCoach, thread.partnerName],
     );
 
+    const handleScroll = ({ nativeEvent }) => {
+        const isAtEnd = nativeEvent.contentOffset.y <= END_THRESHOLD;
+        setLastSeenNumber(isAtEnd ? null : (lastSeenNumber ?? thread.lastMessage?.sequenceNumber ?? 0));
+    };
+
     if (rows.length === 0 && failedWrites.length === 0) {
-        return (
-            <ScreenScrollView contentStyle={styles.emptyContent}>
-                <EmptyThread history={history} partnerName={thread.partnerName} />
-            </ScreenScrollView>
-        );
+        return <EmptyThread history={history} partnerName={thread.partnerName} />;
     }
     return (
-        <FlatList
-            ref={listRef}
-            inverted
-            aria-label="Conversation"
-            data={rows}
-            keyExtractor={getRowKey}
-            renderItem={({ item }) => (
-                <MessageBubble
-                    {...item}
-                    partnerName={thread.partnerName}
-                    onOpenLog={isCoach && thread.isReadOnly ? undefined : openLog}
+        <View style={styles.frame}>
+            <FlatList
+                ref={listRef}
+                inverted
+                aria-label="Conversation"
+                data={rows}
+                keyExtractor={getRowKey}
+                renderItem={({ item }) => (
+                    <MessageBubble
+                        {...item}
+                        partnerName={thread.partnerName}
+                        onOpenLog={isCoach && thread.isReadOnly ? undefined : openLog}
+                    />
+                )}
+                initialNumToRender={15}
+                onScroll={handleScroll}
+                onEndReached={history.loadOlder}
+                maintainVisibleContentPosition={SCROLL_ANCHORING}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+                ListHeaderComponent={
+                    <View style={styles.latest}>
+                        <PageLoader
+                            errorMessage={history.hasFailed && 'Some new messages haven’t loaded.'}
+                            onRetry={history.refetch}
+                        />
+                        {failedWrites.map(write => (
+                            <FailedWriteCard key={write.id} write={write} isFinal={thread.isReadOnly} />
+                        ))}
+                        {isPartnerTyping && <TypingIndicator />}
+                    </View>
+                }
+                ListFooterComponent={
+                    <PageLoader
+                        isLoading={history.olderStatus === 'loading'}
+                        errorMessage={
+                            history.olderStatus === 'failed' && 'We couldn’t load earlier messages.'
+                        }
+                        onRetry={history.loadOlder}
+                    />
+                }
+            />
+            {lastSeenNumber !== null && (
+                <LatestMessageButton
+                    count={
+                        rows.filter(row => !row.isOwn && row.message.sequenceNumber > lastSeenNumber).length
+                    }
+                    onPress={() => listRef.current.scrollToOffset({ offset: 0 })}
                 />
             )}
-            initialNumToRender={15}
-            onEndReached={history.loadOlder}
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-            ListHeaderComponent={
-                <View style={styles.latest}>
-                    <PageLoader
-                        errorMessage={history.hasFailed && 'Some new messages haven’t loaded.'}
-                        onRetry={history.refetch}
-                    />
-                    {failedWrites.map(write => (
-                        <FailedWriteCard key={write.id} write={write} />
-                    ))}
-                    {isPartnerTyping && <TypingIndicator />}
-                </View>
-            }
-            ListFooterComponent={
-                <PageLoader
-                    isLoading={history.olderStatus === 'loading'}
-                    errorMessage={history.olderStatus === 'failed' && 'We couldn’t load earlier messages.'}
-                    onRetry={history.loadOlder}
-                />
-            }
-        />
+        </View>
     );
 };
 
 const styles = StyleSheet.create({
+    frame: { flex: 1 },
     content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-    emptyContent: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.lg },
     latest: { gap: spacing.sm },
 });
 

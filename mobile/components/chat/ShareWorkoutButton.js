@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../src/store/account/selectors';
+import { getFirstName } from '../../src/utils/clientFormat';
 import Button from '../Button';
 
 /** Opens the thread with the user's coach, with `log` attached to the next message. */
@@ -18,7 +19,7 @@ const ShareWorkoutButton = ({ log }) => {
     };
     return (
         <Button
-            label={`Tell ${user.coachName}`}
+            label={`Tell ${getFirstName(user.coachName)}`}
             icon="chatbubble-outline"
             variant="secondary"
             isFlexible

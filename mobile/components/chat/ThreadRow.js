@@ -2,50 +2,67 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectMessageWrites } from '../../src/store/chat/selectors';
+import { selectDraft } from '../../src/hooks/useDraft';
+import useIsLargeText from '../../src/hooks/useIsLargeText';
+import { selectLastMessageWrite } from '../../src/store/chat/selectors';
 import { selectTimezone, selectToday } from '../../src/store/environment';
 import { selectUserId } from '../../src/store/session';
 import { spacing } from '../../src/theme';
 import { formatPreview, formatThreadTime } from '../../src/utils/chatFormat';
+import { joinDetails } from '../../src/utils/format';
 import AppText from '../AppText';
-import Card from '../Card';
 import CountBadge from '../CountBadge';
 import Pill from '../Pill';
 import Row from '../Row';
+import Touchable from '../Touchable';
 import UserAvatar from '../UserAvatar';
 
-const selectHasWrite = (state, threadId, status) =>
-    selectMessageWrites(state).some(write => write.status === status && write.payload.threadId === threadId);
+/** Returns the Pill props of the most urgent state, if there is one. */
+const getStatus = ({ failedWrite, pendingWrite, isReadOnly }) => {
+    if (failedWrite) {
+        return { label: 'Not sent', tone: 'danger' };
+    }
+    if (pendingWrite) {
+        return { label: 'Pending', tone: 'warning' };
+    }
+    return isReadOnly ? { label: 'Closed' } : null;
+};
 
 const ThreadRow = ({ thread }) => {
     const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
     const userId = useSelector(selectUserId);
     const today = useSelector(selectToday);
     const timezone = useSelector(selectTimezone);
-    const hasPendingWrite = useSelector(state => selectHasWrite(state, thread.id, 'pending'));
-    const hasFailedWrite = useSelector(state => selectHasWrite(state, thread.id, 'failed'));
-    const { partnerId, partnerName, lastMessage, unreadCount, isReadOnly } = thread;
+    const { id, partnerId, partnerName, lastMessage, unreadCount, isReadOnly } = thread;
+    const draft = useSelector(state => (isReadOnly ? '' : selectDraft(state, id)));
+    const pendingWrite = useSelector(state => selectLastMessageWrite(state, id, 'pending'));
+    const failedWrite = useSelector(state => selectLastMessageWrite(state, id, 'failed'));
     const isUnread = unreadCount > 0;
-    const preview = lastMessage ? formatPreview(lastMessage, userId) : 'No messages yet. Say hello.';
+    const preview = formatPreview(thread, { userId, draft, queuedMessage: pendingWrite?.payload });
+    const time = lastMessage && formatThreadTime(lastMessage.sentAt, today, timezone);
+    const status = getStatus({ failedWrite, pendingWrite, isReadOnly });
 
     return (
-        <Card
+        <Touchable
             aria-label={`${partnerName}, ${isUnread ? `${unreadCount} unread, ` : ''}${preview}`}
+            accessibilityHint={joinDetails(status?.label, time)}
             onPress={() => navigation.navigate('Thread', { userId: partnerId })}
-            style={styles.card}
+            style={styles.row}
         >
-            <UserAvatar name={partnerName} size={48} />
+            {!isLargeText && <UserAvatar name={partnerName} size={48} />}
             <View style={styles.lines}>
                 <Row isSpread>
                     <AppText variant="heading" numberOfLines={1} style={styles.text}>
                         {partnerName}
                     </AppText>
-                    {lastMessage && (
+                    {time && (
                         <AppText
                             variant={isUnread ? 'smallStrong' : 'small'}
                             color={isUnread ? 'primary' : 'onSurfaceMuted'}
+                            maxFontSizeMultiplier={1.4}
                         >
-                            {formatThreadTime(lastMessage.sentAt, today, timezone)}
+                            {time}
                         </AppText>
                     )}
                 </Row>
@@ -53,23 +70,27 @@ const ThreadRow = ({ thread }) => {
                     <AppText
                         variant={isUnread ? 'smallStrong' : 'small'}
                         color={isUnread ? 'onSurface' : 'onSurfaceMuted'}
-                        numberOfLines={1}
+                        numberOfLines={2}
                         style={styles.text}
                     >
                         {preview}
                     </AppText>
-                    {hasPendingWrite && <Pill label="Pending" tone="warning" />}
-                    {hasFailedWrite && <Pill label="Not sent" tone="danger" />}
-                    {isReadOnly && <Pill label="Closed" />}
+                    {status && <Pill {...status} />}
                     <CountBadge count={unreadCount} />
                 </Row>
             </View>
-        </Card>
+        </Touchable>
     );
 };
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.md,
+    },
     lines: { flex: 1, gap: spacing.xxs },
     text: { flex: 1 },
 });

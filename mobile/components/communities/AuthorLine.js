@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { getCurrentTime } from '../../src/store/time';
-import { formatTimeAgo } from '../../src/utils/format';
+import { useSelector } from 'react-redux';
+import useMinuteClock from '../../src/hooks/useMinuteClock';
+import { selectTimezone, selectToday } from '../../src/store/environment';
+import { formatPostTime } from '../../src/utils/communityFormat';
 import AppText from '../AppText';
 import PendingPill from '../PendingPill';
 import Pill from '../Pill';
@@ -11,7 +12,9 @@ import ContentMenuButton from './ContentMenuButton';
 
 /** The head of a post or comment: who wrote it and when, then its menu. */
 const AuthorLine = ({ content, avatarSize = 36, hasMenu = true, onGone }) => {
-    const now = useDispatch()(getCurrentTime());
+    const now = useMinuteClock();
+    const today = useSelector(selectToday);
+    const timezone = useSelector(selectTimezone);
     return (
         <Row gap={10}>
             <UserAvatar name={content.authorName} size={avatarSize} />
@@ -25,7 +28,7 @@ const AuthorLine = ({ content, avatarSize = 36, hasMenu = true, onGone }) => {
                     {content.isReported && <Pill label="Reported" icon="flag-outline" />}
                 </Row>
                 <AppText variant="small" color="onSurfaceMuted">
-                    {formatTimeAgo(content.createdAt, now)}
+                    {formatPostTime(content.createdAt, { now, today, timezone })}
                 </AppText>
             </View>
             {content.isQueued ? (

@@ -2,13 +2,17 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import useModerationActions from '../../src/hooks/useModerationActions';
 import { spacing } from '../../src/theme';
+import { getContentNoun } from '../../src/utils/communityFormat';
 import ActionSheet from '../ActionSheet';
 import IconButton from '../IconButton';
 
 const ContentMenuButton = ({ content, onGone }) => {
     const [isOpen, setIsOpen] = useState(false);
-    const actions = useModerationActions(content, onGone);
-    const title = `${content.authorName}’s ${content.postId ? 'comment' : 'post'}`;
+    const actions = Object.values(useModerationActions(content, onGone)).filter(Boolean);
+    const title = `${content.authorName}’s ${getContentNoun(content)}`;
+    if (actions.length === 0) {
+        return null;
+    }
     return (
         <>
             <IconButton
@@ -19,13 +23,7 @@ const ContentMenuButton = ({ content, onGone }) => {
                 onPress={() => setIsOpen(true)}
                 style={styles.button}
             />
-            {isOpen && (
-                <ActionSheet
-                    title={title}
-                    actions={Object.values(actions)}
-                    onClose={() => setIsOpen(false)}
-                />
-            )}
+            {isOpen && <ActionSheet title={title} actions={actions} onClose={() => setIsOpen(false)} />}
         </>
     );
 };

@@ -8,6 +8,7 @@ import EmptyState from '../EmptyState';
 import PageLoader from '../PageLoader';
 import QueryContent from '../QueryContent';
 import ScreenList from '../ScreenList';
+import FeedSkeleton from './FeedSkeleton';
 import PostCard from './PostCard';
 import PostPrompt from './PostPrompt';
 
@@ -55,7 +56,11 @@ const GroupFeed = ({ community, notices, refresh }) => {
                     <PostPrompt communityId={community.id} />
                 </View>
             }
-            ListFooterComponent={<QueryContent query={query}>{renderFeedEnd}</QueryContent>}
+            ListFooterComponent={
+                <QueryContent query={query} skeleton={<FeedSkeleton />}>
+                    {renderFeedEnd}
+                </QueryContent>
+            }
         />
     );
 };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { joinCommunity, leaveCommunity } from '../../src/api/communities';
 import useCommunityAction from '../../src/hooks/useCommunityAction';
@@ -16,6 +17,7 @@ const GroupRow = ({ community }) => {
     const navigation = useNavigation();
     const runAction = useCommunityAction();
     const isCoach = useSelector(selectUser)?.role === 'coach';
+    const [isJoining, setIsJoining] = useState(false);
     const { id, name, description, isOpen, isMember, memberCount } = community;
 
     const openFeed = () => {
@@ -24,7 +26,13 @@ const GroupRow = ({ community }) => {
     };
 
     const joinGroup = async () => {
-        if (await runAction({ sendRequest: () => joinCommunity(id), successMessage: `You joined ${name}` })) {
+        setIsJoining(true);
+        const hasJoined = await runAction({
+            sendRequest: () => joinCommunity(id),
+            successMessage: `You joined ${name}`,
+        });
+        setIsJoining(false);
+        if (hasJoined) {
             dispatch(showCommunity(id));
         }
     };
@@ -47,7 +55,7 @@ const GroupRow = ({ community }) => {
         }
         return isMember
             ? { label: 'Leave', variant: 'neutral', onPress: leaveGroup }
-            : { label: 'Join', onPress: joinGroup };
+            : { label: 'Join', isLoading: isJoining, onPress: joinGroup };
     };
     const action = getAction();
 

@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../src/store/account/selectors';
+import { getFirstName } from '../../src/utils/clientFormat';
 import EmptyState from '../EmptyState';
+import ConnectCoachSheet from '../settings/ConnectCoachSheet';
 
 const NoGroupsState = ({ hasOpenGroups }) => {
     const navigation = useNavigation();
     const user = useSelector(selectUser);
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
 
     const getNextStep = () => {
         if (user?.role === 'coach') {
@@ -20,8 +24,12 @@ const NoGroupsState = ({ hasOpenGroups }) => {
         }
         if (!user?.coachId) {
             return {
-                message: 'Coaches run groups for their clients. Enter a connect code to take part.',
-                action: { label: 'Open Settings', onPress: () => navigation.navigate('Settings') },
+                message: 'Coaches run groups for their clients. Connect with yours to take part.',
+                action: {
+                    label: 'Enter a connect code',
+                    icon: 'key-outline',
+                    onPress: () => setIsSheetOpen(true),
+                },
             };
         }
         if (hasOpenGroups) {
@@ -30,14 +38,19 @@ const NoGroupsState = ({ hasOpenGroups }) => {
         return {
             message: `When ${user.coachName} adds you to a group or opens one, it shows up here.`,
             action: {
-                label: `Message ${user.coachName}`,
+                label: `Message ${getFirstName(user.coachName)}`,
                 variant: 'secondary',
                 onPress: () => navigation.navigate('Thread', { userId: user.coachId }),
             },
         };
     };
 
-    return <EmptyState icon="people-outline" title="No groups yet" {...getNextStep()} />;
+    return (
+        <>
+            <EmptyState icon="people-outline" title="No groups yet" {...getNextStep()} />
+            {isSheetOpen && <ConnectCoachSheet onClose={() => setIsSheetOpen(false)} />}
+        </>
+    );
 };
 
 export default NoGroupsState;

@@ -13,7 +13,7 @@ const Counter = ({ icon, iconColor = 'onSurfaceVariant', text, onPress, ...touch
     const content = (
         <Row gap={6} style={styles.counter}>
             <AppIcon name={icon} size={20} color={iconColor} />
-            <AppText variant="smallStrong" color="onSurfaceVariant">
+            <AppText variant="smallStrong" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
                 {text}
             </AppText>
         </Row>
@@ -27,8 +27,8 @@ const Counter = ({ icon, iconColor = 'onSurfaceVariant', text, onPress, ...touch
     );
 };
 
-/** Without `onOpen({ isReplying })`, the comments are on this screen and only their count shows. */
-const PostActions = ({ post, onOpen }) => {
+/** Without `onOpen` and `onReply`, the comments are on this screen and only their count shows. */
+const PostActions = ({ post, onOpen, onReply }) => {
     const runAction = useRequestAction();
     const [setPostLike] = useSetPostLikeMutation();
     const { isLiked, likeCount, commentCount } = post;
@@ -49,10 +49,10 @@ const PostActions = ({ post, onOpen }) => {
                 <Counter
                     icon="chatbubble-outline"
                     text={commentCount > 0 ? formatCount(commentCount, 'comment') : 'No comments'}
-                    onPress={onOpen && (() => onOpen({ isReplying: false }))}
+                    onPress={onOpen}
                 />
             </Row>
-            {onOpen && <LinkButton label="Reply" onPress={() => onOpen({ isReplying: true })} />}
+            {onReply && <LinkButton label="Reply" onPress={onReply} />}
         </Row>
     );
 };

@@ -15,14 +15,16 @@ const PostCard = ({ post, isExpanded, onGone }) => {
     const styles = useThemedStyles(createStyles);
     const navigation = useNavigation();
     const { latestComment } = post;
-    const openPost = ({ isReplying }) => navigation.navigate('Post', { post, isReplying });
+    const canOpen = !isExpanded && !post.isQueued;
+    const openPost = () => navigation.navigate('Post', { post });
+    const startReply = () => navigation.navigate('Post', { post, isReplying: true });
 
     return (
         <Card role="article" style={styles.card}>
             <AuthorLine content={post} onGone={onGone} />
-            <PostContent content={post} />
-            {latestComment && !isExpanded && (
-                <Touchable onPress={() => openPost({ isReplying: false })} style={styles.comment}>
+            <PostContent content={post} onOpen={canOpen ? openPost : undefined} />
+            {latestComment && canOpen && (
+                <Touchable onPress={openPost} style={styles.comment}>
                     <UserAvatar name={latestComment.authorName} size={24} />
                     <AppText
                         variant="small"
@@ -35,7 +37,9 @@ const PostCard = ({ post, isExpanded, onGone }) => {
                     </AppText>
                 </Touchable>
             )}
-            {!post.isQueued && <PostActions post={post} onOpen={isExpanded ? undefined : openPost} />}
+            {!post.isQueued && (
+                <PostActions post={post} {...(canOpen && { onOpen: openPost, onReply: startReply })} />
+            )}
         </Card>
     );
 };

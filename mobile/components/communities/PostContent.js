@@ -2,11 +2,24 @@ import { StyleSheet } from 'react-native';
 import { radii } from '../../src/theme';
 import AppText from '../AppText';
 import AttachedImage from '../chat/AttachedImage';
+import LinkedText from '../LinkedText';
+import Touchable from '../Touchable';
 
-/** The text and the image of a post or comment. */
-const PostContent = ({ content }) => (
+const PREVIEW_LINE_COUNT = 6;
+
+const renderText = (text, onOpen) =>
+    onOpen ? (
+        <Touchable accessibilityHint="Opens the post" onPress={onOpen}>
+            <AppText numberOfLines={PREVIEW_LINE_COUNT}>{text}</AppText>
+        </Touchable>
+    ) : (
+        <LinkedText selectable text={text} />
+    );
+
+/** The text and the image of a post or comment. With `onOpen`, the text is a preview that opens the post. */
+const PostContent = ({ content, onOpen }) => (
     <>
-        {content.text !== '' && <AppText selectable>{content.text}</AppText>}
+        {content.text !== '' && renderText(content.text, onOpen)}
         <AttachedImage
             imageKey={content.imageKey}
             file={content.file}

@@ -3,7 +3,6 @@ import { useDispatch } from 'react-redux';
 import ActionFooter from '../../components/ActionFooter';
 import Button from '../../components/Button';
 import ClientPicker from '../../components/coaching/ClientPicker';
-import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
@@ -48,10 +47,9 @@ const BroadcastScreen = ({ route }) => {
                     multiline
                     {...form.getFieldProps('text')}
                 />
-                <Notice message={form.errors.clientIds} />
                 <ClientPicker selectedIds={clientIds} onChange={ids => form.setValue('clientIds', ids)} />
             </ScreenScrollView>
-            <ActionFooter error={form.formError}>
+            <ActionFooter error={form.formError ?? form.errors.clientIds}>
                 <Button
                     label={
                         clientIds.length > 0 ? `Send to ${formatCount(clientIds.length, 'client')}` : 'Send'

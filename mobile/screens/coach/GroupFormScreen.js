@@ -1,5 +1,5 @@
 import { validateCommunity } from '@matside/domain/communities';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { v4 as generateUuid } from 'uuid';
 import ActionFooter from '../../components/ActionFooter';
@@ -34,8 +34,10 @@ const GroupFormScreen = ({ route }) => {
     const runAction = useCommunityAction();
     const community = route.params?.community;
     const [id] = useState(() => community?.id ?? generateUuid());
+    const descriptionRef = useRef(null);
     const form = useFormState({
         initialValues: getInitialValues(community),
+        parse: values => ({ ...values, name: values.name.trim(), description: values.description.trim() }),
         validate: validateCommunity,
         onSubmit: async ({ memberIds, ...fields }) => {
             // An untouched list is left out, so that it does not undo a join or a leave made meanwhile.
@@ -79,8 +81,14 @@ const GroupFormScreen = ({ route }) => {
             />
             <ScreenScrollView>
                 <OfflineBanner message="Saving a group needs a connection." />
-                <TextField label="Name" autoCapitalize="words" {...form.getFieldProps('name')} />
                 <TextField
+                    label="Name"
+                    autoCapitalize="words"
+                    nextRef={descriptionRef}
+                    {...form.getFieldProps('name')}
+                />
+                <TextField
+                    ref={descriptionRef}
                     label="What it’s for"
                     isOptional
                     multiline

@@ -1,57 +1,51 @@
 import { HIDING_REPORT_COUNT } from '@matside/domain/communities';
+import FeedSkeleton from '../../components/communities/FeedSkeleton';
 import ReportedContentCard from '../../components/communities/ReportedContentCard';
 import EmptyState from '../../components/EmptyState';
 import OfflineBanner from '../../components/OfflineBanner';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
-import ScreenScrollView from '../../components/ScreenScrollView';
-import SectionHeader from '../../components/SectionHeader';
+import ScreenList from '../../components/ScreenList';
 import StackHeader from '../../components/StackHeader';
 import useRefresh from '../../src/hooks/useRefresh';
 import { useListCommunitiesQuery, useListReportedContentQuery } from '../../src/store/communities/queries';
 
-const ReportSection = ({ title, contents }) => {
-    const { data: communities = [] } = useListCommunitiesQuery();
-    return (
-        contents.length > 0 && (
-            <>
-                <SectionHeader title={title} />
-                {contents.map(content => (
-                    <ReportedContentCard
-                        key={content.id}
-                        content={content}
-                        communityName={communities.find(({ id }) => id === content.communityId)?.name}
-                    />
-                ))}
-            </>
-        )
-    );
-};
-
-const renderReports = ({ posts, comments }) =>
-    posts.length + comments.length === 0 ? (
-        <EmptyState
-            icon="shield-checkmark-outline"
-            tone="success"
-            title="Nothing to review"
-            message={`What members report shows up here. After ${HIDING_REPORT_COUNT} reports it’s hidden until you decide.`}
-        />
-    ) : (
-        <>
-            <ReportSection title="Posts" contents={posts} />
-            <ReportSection title="Comments" contents={comments} />
-        </>
-    );
+const renderEmptyState = () => (
+    <EmptyState
+        icon="shield-checkmark-outline"
+        tone="success"
+        title="Nothing to review"
+        message={`What members report shows up here. After ${HIDING_REPORT_COUNT} reports it’s hidden until you decide.`}
+    />
+);
 
 const ReportReviewScreen = () => {
     const query = useListReportedContentQuery();
+    const refresh = useRefresh(query.refetch);
+    const { data: communities = [] } = useListCommunitiesQuery();
+    const { posts = [], comments = [] } = query.currentData ?? {};
+
+    const renderReport = ({ item }) => (
+        <ReportedContentCard
+            content={item}
+            communityName={communities.find(({ id }) => id === item.communityId)?.name}
+        />
+    );
+
     return (
         <Screen>
             <StackHeader title="Reports" />
-            <ScreenScrollView refresh={useRefresh(query.refetch)}>
-                <OfflineBanner message="Reviewing needs a connection." />
-                <QueryContent query={query}>{renderReports}</QueryContent>
-            </ScreenScrollView>
+            <ScreenList
+                refresh={refresh}
+                data={[...posts, ...comments]}
+                renderItem={renderReport}
+                ListHeaderComponent={<OfflineBanner message="Reviewing needs a connection." />}
+                ListEmptyComponent={
+                    <QueryContent query={query} skeleton={<FeedSkeleton />}>
+                        {renderEmptyState}
+                    </QueryContent>
+                }
+            />
         </Screen>
     );
 };

@@ -3,6 +3,7 @@ import EmptyState from '../../components/EmptyState';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
+import OfflineBanner from '../../components/OfflineBanner';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
@@ -10,6 +11,7 @@ import StackHeader from '../../components/StackHeader';
 import UserAvatar from '../../components/UserAvatar';
 import { unblockMember } from '../../src/api/communities';
 import useCommunityAction from '../../src/hooks/useCommunityAction';
+import useRefresh from '../../src/hooks/useRefresh';
 import { useListBlockedMembersQuery } from '../../src/store/communities/queries';
 
 const BlockedMemberRow = ({ id, displayName }) => {
@@ -55,13 +57,18 @@ const renderMembers = members =>
         </>
     );
 
-const BlockedMembersScreen = () => (
-    <Screen>
-        <StackHeader title="Blocked members" />
-        <ScreenScrollView>
-            <QueryContent query={useListBlockedMembersQuery()}>{renderMembers}</QueryContent>
-        </ScreenScrollView>
-    </Screen>
-);
+const BlockedMembersScreen = () => {
+    const query = useListBlockedMembersQuery();
+    const refresh = useRefresh(query.refetch);
+    return (
+        <Screen>
+            <StackHeader title="Blocked members" />
+            <ScreenScrollView refresh={refresh}>
+                <OfflineBanner message="Unblocking needs a connection." />
+                <QueryContent query={query}>{renderMembers}</QueryContent>
+            </ScreenScrollView>
+        </Screen>
+    );
+};
 
 export default BlockedMembersScreen;

@@ -1,11 +1,12 @@
 import { validatePost } from '@matside/domain/communities';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import ActionFooter from '../../components/ActionFooter';
 import Button from '../../components/Button';
 import AttachedImage from '../../components/chat/AttachedImage';
 import PhotoSourceSheet from '../../components/chat/PhotoSourceSheet';
+import IconButton from '../../components/IconButton';
 import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
@@ -17,17 +18,20 @@ import useMediaPicker from '../../src/hooks/useMediaPicker';
 import { queuePost } from '../../src/store/communities/actions';
 import { useListCommunitiesQuery } from '../../src/store/communities/queries';
 import { selectWriteById } from '../../src/store/writeQueue';
-import { radii } from '../../src/theme';
+import { radii, spacing } from '../../src/theme';
 
-/** Takes the `communityId` of a new post, or the `failedWriteId` of one that the server rejected. */
+/**
+ * Takes the `communityId` of a new post, or the `failedWriteId` of one that the server rejected.
+ * `startsWithPhoto` asks for a photo first.
+ */
 const PostFormScreen = ({ route }) => {
     const dispatch = useDispatch();
     const { pickImage } = useMediaPicker();
-    const { failedWriteId } = route.params;
+    const { failedWriteId, startsWithPhoto = false } = route.params;
     const failedPost = useSelector(state => selectWriteById(state, failedWriteId))?.payload;
     const communityId = route.params.communityId ?? failedPost?.communityId;
     const community = useListCommunitiesQuery().data?.find(({ id }) => id === communityId);
-    const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
+    const [isChoosingPhoto, setIsChoosingPhoto] = useState(startsWithPhoto);
     const form = useFormState({
         initialValues: { text: failedPost?.text ?? '', file: null },
         parse: values => ({ ...values, text: values.text.trim() }),
@@ -57,17 +61,29 @@ const PostFormScreen = ({ route }) => {
                     placeholder="Share a win, a question or a tip"
                     hint={community && `Everyone in ${community.name} can see it.`}
                     multiline
-                    autoFocus
+                    autoFocus={!startsWithPhoto}
                     {...form.getFieldProps('text')}
                 />
-                <AttachedImage file={file} label="Attached photo" style={styles.image} />
-                <Button
-                    label={file ? 'Remove photo' : 'Add a photo'}
-                    icon={file ? 'close' : 'image-outline'}
-                    variant={file ? 'neutral' : 'secondary'}
-                    isCompact
-                    onPress={() => (file ? form.setValue('file', null) : setIsChoosingPhoto(true))}
-                />
+                {file ? (
+                    <View>
+                        <AttachedImage file={file} label="Attached photo" style={styles.image} />
+                        <IconButton
+                            icon="close"
+                            label="Remove photo"
+                            fill="surface"
+                            onPress={() => form.setValue('file', null)}
+                            style={styles.removeButton}
+                        />
+                    </View>
+                ) : (
+                    <Button
+                        label="Add a photo"
+                        icon="image-outline"
+                        variant="secondary"
+                        isCompact
+                        onPress={() => setIsChoosingPhoto(true)}
+                    />
+                )}
             </ScreenScrollView>
             <ActionFooter error={form.formError}>
                 <Button label="Post" isFlexible isLoading={form.isSubmitting} onPress={form.submit} />
@@ -81,6 +97,7 @@ const PostFormScreen = ({ route }) => {
 
 const styles = StyleSheet.create({
     image: { width: '100%', aspectRatio: 1.6, borderRadius: radii.card },
+    removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });
 
 export default PostFormScreen;

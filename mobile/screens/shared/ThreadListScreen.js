@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import Button from '../../components/Button';
 import NoThreadsState from '../../components/chat/NoThreadsState';
 import ThreadRow from '../../components/chat/ThreadRow';
+import ThreadToolbar from '../../components/chat/ThreadToolbar';
+import CardSegment from '../../components/coaching/CardSegment';
 import EmptyState from '../../components/EmptyState';
 import OfflineBanner from '../../components/OfflineBanner';
 import PageLoader from '../../components/PageLoader';
 import Screen from '../../components/Screen';
 import ScreenList from '../../components/ScreenList';
-import SearchField from '../../components/SearchField';
 import SnapshotContent from '../../components/SnapshotContent';
 import StackHeader from '../../components/StackHeader';
 import TopBar from '../../components/TopBar';
@@ -17,64 +17,79 @@ import useOlderThreads from '../../src/hooks/useOlderThreads';
 import useRefresh from '../../src/hooks/useRefresh';
 import { selectUser } from '../../src/store/account/selectors';
 import { selectThreads } from '../../src/store/chat/selectors';
+import { selectIsOnline } from '../../src/store/environment';
 import { spacing } from '../../src/theme';
 import { matchesSearch } from '../../src/utils/clientFormat';
 
-const MIN_SEARCHABLE_THREAD_COUNT = 7;
+const NO_FILTER = { search: '', isUnreadOnly: false };
 
-const renderThread = ({ item }) => <ThreadRow thread={item} />;
+const NO_SEARCH_RESULT = {
+    icon: 'search-outline',
+    title: 'No one by that name',
+    message: 'Check the spelling.',
+};
+
+const NO_UNREAD_THREAD = {
+    icon: 'checkmark-done-outline',
+    tone: 'success',
+    title: 'You’re all caught up',
+    message: 'You’ve read every message.',
+};
+
+const matchesFilter = (thread, { search, isUnreadOnly }) =>
+    matchesSearch(thread.partnerName, search) && (!isUnreadOnly || thread.unreadCount > 0);
 
 /** A tab for a coach, and a pushed screen for a client. */
-const ThreadListScreen = ({ navigation }) => {
-    const role = useSelector(selectUser)?.role;
+const ThreadListScreen = () => {
+    const isCoach = useSelector(selectUser)?.role === 'coach';
+    const isOnline = useSelector(selectIsOnline);
     const threads = useSelector(selectThreads, shallowEqual);
     const olderThreads = useOlderThreads();
     const refresh = useRefresh();
-    const [search, setSearch] = useState('');
-    const canBroadcast = role === 'coach' && threads.filter(thread => !thread.isReadOnly).length > 1;
+    const [filter, setFilter] = useState(NO_FILTER);
+    const shownThreads = threads.filter(thread => matchesFilter(thread, filter));
+    const hasToolbar = isCoach && threads.length > 1;
+
+    const renderThread = ({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === shownThreads.length - 1}>
+            <ThreadRow thread={item} />
+        </CardSegment>
+    );
 
     return (
         <Screen>
-            {role === 'coach' ? <TopBar title="Messages" /> : <StackHeader title="Messages" />}
+            {isCoach ? <TopBar title="Messages" /> : <StackHeader title="Messages" />}
             <ScreenList
                 refresh={refresh}
-                data={threads.filter(thread => matchesSearch(thread.partnerName, search))}
+                data={shownThreads}
                 renderItem={renderThread}
-                contentStyle={styles.stack}
+                contentStyle={styles.content}
+                ListHeaderComponentStyle={(hasToolbar || !isOnline) && styles.header}
                 ListHeaderComponent={
-                    <View style={styles.stack}>
+                    <>
                         <OfflineBanner message="Messages send when you’re back." />
-                        {threads.length >= MIN_SEARCHABLE_THREAD_COUNT && (
-                            <SearchField
-                                placeholder="Search conversations"
-                                value={search}
-                                onChange={setSearch}
-                            />
+                        {hasToolbar && (
+                            <ThreadToolbar threads={threads} filter={filter} onChange={setFilter} />
                         )}
-                        {canBroadcast && (
-                            <Button
-                                label="Message several clients"
-                                icon="megaphone-outline"
-                                variant="secondary"
-                                isCompact
-                                onPress={() => navigation.navigate('Broadcast')}
-                            />
-                        )}
-                    </View>
+                    </>
                 }
                 ListEmptyComponent={
                     <SnapshotContent>
                         {threads.length > 0 ? (
                             <EmptyState
-                                icon="search-outline"
-                                title="No one by that name"
-                                message="Check the spelling."
+                                {...(filter.search ? NO_SEARCH_RESULT : NO_UNREAD_THREAD)}
+                                action={{
+                                    label: 'Show all',
+                                    variant: 'secondary',
+                                    onPress: () => setFilter(NO_FILTER),
+                                }}
                             />
                         ) : (
-                            <NoThreadsState isCoach={role === 'coach'} />
+                            <NoThreadsState isCoach={isCoach} />
                         )}
                     </SnapshotContent>
                 }
+                ListFooterComponentStyle={styles.footer}
                 ListFooterComponent={
                     <PageLoader
                         isLoading={olderThreads.isLoading}
@@ -88,7 +103,9 @@ const ThreadListScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-    stack: { gap: spacing.sm },
+    content: { gap: 0 },
+    header: { gap: spacing.sm, marginBottom: spacing.md },
+    footer: { marginTop: spacing.md },
 });
 
 export default ThreadListScreen;

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 import { blockMember } from '../api/communities';
 import { deleteContent, reportContent, restoreContent } from '../api/posts';
 import { selectUser } from '../store/account/selectors';
+import { getContentNoun } from '../utils/communityFormat';
 import { capitalizeFirst } from '../utils/format';
 import useCommunityAction from './useCommunityAction';
 
@@ -12,7 +13,7 @@ import useCommunityAction from './useCommunityAction';
 const useModerationActions = (content, onGone) => {
     const user = useSelector(selectUser);
     const runAction = useCommunityAction();
-    const noun = content.postId ? 'comment' : 'post';
+    const noun = getContentNoun(content);
     const isOwn = content.authorId === user?.id;
     const isCoach = user?.role === 'coach';
     const removeVerb = isOwn ? 'Delete' : 'Remove';
@@ -31,7 +32,7 @@ const useModerationActions = (content, onGone) => {
     };
     const report = {
         label: `Report ${noun}`,
-        description: content.isReported ? 'Your coach already has your report' : 'Your coach will review it',
+        description: 'Your coach will review it',
         icon: 'flag-outline',
         onPress: () =>
             runAction({
@@ -46,6 +47,7 @@ const useModerationActions = (content, onGone) => {
     };
     const block = {
         label: `Block ${content.authorName}`,
+        description: 'Hides their posts and comments',
         icon: 'ban-outline',
         isDestructive: true,
         onPress: () =>
@@ -77,7 +79,7 @@ const useModerationActions = (content, onGone) => {
 
     return {
         restore: isCoach && (content.hidden || content.reportCount > 0) && restore,
-        report: !isCoach && !isOwn && report,
+        report: !isCoach && !isOwn && !content.isReported && report,
         block: !isCoach && !isOwn && !content.isByCoach && block,
         remove: (isCoach || isOwn) && remove,
     };

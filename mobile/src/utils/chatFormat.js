@@ -15,9 +15,21 @@ export const formatThreadTime = (timestamp, today, timezone) => {
     return dayCount < 7 ? formatCalendarDate(date, 'ddd') : formatShortDate(date, today);
 };
 
-export const formatPreview = (message, userId) => {
-    const content = message.text || (message.imageKey ? 'Photo' : 'Shared a workout');
-    return `${message.senderId === userId ? 'You: ' : ''}${content.replace(/\s+/g, ' ')}`;
+const summarizeMessage = ({ text, imageKey, file }) =>
+    text.replace(/\s+/g, ' ') || (imageKey || file ? 'Photo' : 'Shared a workout');
+
+/** The second line of a thread's row. An unread message comes before a draft, and a draft before the rest. */
+export const formatPreview = ({ lastMessage, unreadCount }, { userId, draft, queuedMessage }) => {
+    if (unreadCount === 0 && draft.trim() !== '') {
+        return `Draft: ${summarizeMessage({ text: draft.trim() })}`;
+    }
+    if (queuedMessage) {
+        return `You: ${summarizeMessage(queuedMessage)}`;
+    }
+    if (!lastMessage) {
+        return 'No messages yet. Say hello.';
+    }
+    return `${lastMessage.senderId === userId ? 'You: ' : ''}${summarizeMessage(lastMessage)}`;
 };
 
 /** "Read 18:39", or "Read Tue" when that was on a later day than the message. */

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildMessage, buildThread, emitFromServer, THREAD_ID, waitForAppEvent } from '../support/chat';
 import { setUpFakeApi } from '../support/fakeApi';
-import { createSignedInServices, launchApp } from '../support/phone';
+import { buildUser, createSignedInServices, launchApp } from '../support/phone';
 
 const api = setUpFakeApi();
 
@@ -36,6 +36,21 @@ test('the top bar shows the unread count of the snapshot', async () => {
     launchApp(await createServices({ unreadCount: 2, lastMessage: buildMessage(2) }));
 
     expect(await screen.findByRole('button', { name: 'Messages, 2 unread' })).toBeOnTheScreen();
+});
+
+test('the Unread filter leaves a coach’s read threads out', async () => {
+    const user = buildUser({ role: 'coach' });
+    const threads = [
+        buildThread({ partnerName: 'Priya', unreadCount: 1, lastMessage: buildMessage(1) }),
+        buildThread({ id: 'read-thread', partnerName: 'Suki' }),
+    ];
+    launchApp(await createSignedInServices(api, { user, collections: { threads } }));
+    await userEvent.press(await screen.findByRole('tab', { name: /^Messages/ }));
+
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Unread 1' }));
+
+    expect(screen.getByText('Priya')).toBeOnTheScreen();
+    expect(screen.queryByText('Suki')).toBeNull();
 });
 
 test('a message that arrives in the open thread is shown and marked read', async () => {

@@ -8,7 +8,7 @@ export const threads = defineCollection({ name: 'threads' });
 export const collections = [threads];
 
 // A payload is `{ id, threadId, text, sharedLog?, file? }`, and its `id` is the message's clientId.
-const send = ({ id, threadId, text, sharedLog, imageKey }) =>
+const emitQueuedMessage = ({ id, threadId, text, sharedLog, imageKey }) =>
     emitMessage({ threadId, clientId: id, text, logId: sharedLog?.id, imageKey });
 
 // The server assigns a message its position, so a thread shows queued ones straight from the queue.
@@ -17,7 +17,7 @@ const leaveRecordsUnchanged = () => {};
 export const writeTypes = {
     sendTextMessage: {
         sender: 'message',
-        send,
+        send: emitQueuedMessage,
         apply: leaveRecordsUnchanged,
         getDependencyIds: ({ sharedLog }) => (sharedLog ? [sharedLog.id] : []),
         describe: ({ text, sharedLog }) => text || sharedLog.title,
@@ -27,7 +27,7 @@ export const writeTypes = {
         send: async (message, { fileStore }) => {
             assertSocketConnected();
             const { key } = await uploadMedia(message.file, fileStore);
-            await send({ ...message, imageKey: key });
+            await emitQueuedMessage({ ...message, imageKey: key });
         },
         apply: leaveRecordsUnchanged,
         describe: ({ text }) => text || 'Photo message',

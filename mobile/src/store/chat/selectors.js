@@ -19,7 +19,11 @@ export const selectMessageWrites = createSelector([selectWrites], writes =>
 
 export const selectHasMoreThreads = state => Boolean(state.records.hasMoreThreads);
 
-/** The threads of the snapshot, then the older ones that useOlderThreads has loaded. */
+/** The snapshot lists unread threads first, so it can have left one out only if all that it lists are unread. */
+export const selectMayLackUnreadThreads = state =>
+    selectHasMoreThreads(state) && threadSelectors.selectAll(state).every(thread => thread.unreadCount > 0);
+
+/** The threads of the snapshot, then the older ones that the allThreads query has loaded. */
 const selectStoredThreads = createSelector(
     [
         threadSelectors.selectAll,
@@ -72,6 +76,11 @@ const toQueuedMessage = ({ payload, createdAt }, senderId) => ({
     sentAt: new Date(createdAt).toISOString(),
     isQueued: true,
 });
+
+export const selectLastMessageWrite = (state, threadId, status) =>
+    selectMessageWrites(state)
+        .filter(write => write.status === status && write.payload.threadId === threadId)
+        .at(-1);
 
 /** The stored messages of a thread, then those that wait in the write queue. */
 export const selectThreadMessages = createSelector(
