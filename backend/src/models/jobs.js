@@ -1,17 +1,17 @@
 import sql from 'sql-template-tag';
 import { queryRow } from './database.js';
 
-/**
- * Queues the job that jobs/ defines under `name`. Inside a transaction, it is queued on commit.
- * While a job with the same `key` is waiting, that job keeps its `runAt` and takes the new payload.
- */
-export const enqueueJob = (database, name, payload, { runAt = null, key = null } = {}) =>
-    queryRow(
+/** Queues the job that jobs/ defines under `name` once per payload. In a transaction, it is queued on commit. */
+export const enqueueJobs = (database, name, payloads) => {
+    const specs = JSON.stringify(payloads.map(payload => ({ identifier: name, payload })));
+    return queryRow(
         database,
-        sql`SELECT id FROM graphile_worker.add_job(
-                ${name}, ${JSON.stringify(payload)},
-                run_at => ${runAt}, job_key => ${key}, job_key_mode => 'preserve_run_at')`,
+        sql`SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+                SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${specs})))`,
     );
+};
+
+export const enqueueJob = (database, name, payload) => enqueueJobs(database, name, [payload]);
 
 /** Releases the jobs that a worker pool still holds. Call it only after that pool has ended. */
 export const unlockJobs = (database, poolId) =>

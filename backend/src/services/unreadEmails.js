@@ -1,6 +1,6 @@
 import { MILLISECONDS_PER_MINUTE } from '@matside/domain/dates';
 import { withTransaction } from '../models/database.js';
-import { enqueueJob } from '../models/jobs.js';
+import { enqueueJobs } from '../models/jobs.js';
 import { markMessagesOverdue } from '../models/messages.js';
 import { findThread } from '../models/threads.js';
 import { findUser } from '../models/users.js';
@@ -11,9 +11,7 @@ const EMAIL_DELAY_MILLISECONDS = 15 * MILLISECONDS_PER_MINUTE;
 export const queueUnreadEmails = ({ pool, clock }) =>
     withTransaction(pool, async database => {
         const cutoff = new Date(clock.now() - EMAIL_DELAY_MILLISECONDS);
-        for (const payload of await markMessagesOverdue(database, cutoff)) {
-            await enqueueJob(database, 'sendUnreadEmail', payload);
-        }
+        await enqueueJobs(database, 'sendUnreadEmail', await markMessagesOverdue(database, cutoff));
     });
 
 /** The email holds none of the message's content. */
