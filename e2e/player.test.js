@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { getBuiltInExerciseId } from '../backend/database/starterLibrary/buildLibrary.js';
-import { storeMediaFile } from '../backend/src/services/media.js';
+import { storeMediaFile } from '../backend/dev/demo/storeMediaFile.js';
 import { listItems } from '../backend/tests/support/responses.js';
 import { addExercise } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';

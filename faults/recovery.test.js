@@ -11,9 +11,9 @@ import { createPool, lockUsers } from '../backend/src/models/database.js';
 import { enqueueJob } from '../backend/src/models/jobs.js';
 import { generateToken } from '../backend/src/services/secrets.js';
 import { openSession } from '../backend/src/services/sessions.js';
+import { startProductionServer } from '../backend/tests/support/productionServer.js';
 import { createApiCaller } from '../backend/tests/support/testServer.js';
 import { buildLog } from '../backend/tests/support/training.js';
-import { startProductionServer } from '../backend/tests/support/productionServer.js';
 import { findFreePort, startPostgresCluster } from './support/postgresCluster.js';
 
 const WRITER_COUNT = 8;

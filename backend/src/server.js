@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 import { createApp } from './app.js';
-import { createRateLimits } from './services/rateLimits.js';
 import { createRealtime } from './realtime/index.js';
+import { createRateLimits } from './services/rateLimits.js';
 
 // Node's default of 5 minutes would cut off a 200 MB upload on a slow uplink.
 const REQUEST_TIMEOUT_MILLISECONDS = 30 * 60_000;

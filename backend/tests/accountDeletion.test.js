@@ -2,9 +2,9 @@ import { readdir } from 'node:fs/promises';
 import { describe, expect, test } from 'vitest';
 import { loadDemoData } from '../dev/demo/index.js';
 import { listUploads } from '../src/models/media.js';
+import { listItems } from './support/responses.js';
 import { setUpServer } from './support/setUpServer.js';
 import { TEST_PASSWORD } from './support/testServer.js';
-import { listItems } from './support/responses.js';
 import { addPlan, listSchedule, startPlan } from './support/training.js';
 
 const server = await setUpServer();

@@ -4,6 +4,7 @@ import { endConnection } from '../src/services/coachConnections.js';
 import { MAX_SNAPSHOT_THREAD_COUNT } from '../src/services/snapshotSections/chat.js';
 import { queueUnreadEmails } from '../src/services/unreadEmails.js';
 import { uploadImage } from './support/media.js';
+import { getBody, listItems } from './support/responses.js';
 import { setUpServer } from './support/setUpServer.js';
 import {
     connectUser,
@@ -12,7 +13,6 @@ import {
     insertMessageHistory,
     sendText,
 } from './support/social.js';
-import { getBody, listItems } from './support/responses.js';
 import { addLog } from './support/training.js';
 
 const POLL_OPTIONS = { timeout: 15_000 };

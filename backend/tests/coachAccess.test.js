@@ -7,8 +7,8 @@ import {
     replyToCheckIn,
     switchCoach,
 } from './support/coaching.js';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody, listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 import { addExercise, addLog, addPlan, startPlan } from './support/training.js';
 
 const server = await setUpServer();

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { endConnection } from '../src/services/coachConnections.js';
+import { getBody, listItems } from './support/responses.js';
 import { setUpServer } from './support/setUpServer.js';
 import { addPost, addPostComment, createGroup } from './support/social.js';
-import { getBody, listItems } from './support/responses.js';
 
 const server = await setUpServer();
 

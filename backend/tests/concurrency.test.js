@@ -3,9 +3,9 @@ import { describe, expect, test } from 'vitest';
 import { issueInviteCode } from '../src/services/coachInvites.js';
 import { createCoachAndClient } from './support/coaching.js';
 import { addHabit } from './support/nutrition.js';
+import { getBody, listItems } from './support/responses.js';
 import { setUpServer } from './support/setUpServer.js';
 import { addPost, createGroup } from './support/social.js';
-import { getBody, listItems } from './support/responses.js';
 import { addExercise, addLog, addPlan, assignPlan, buildLog } from './support/training.js';
 
 // More than the pool has connections, so that a request which needs two at once would block.

@@ -6,8 +6,8 @@ import { markOverdueItemsMissed } from '../src/services/schedule.js';
 import { addCheckIn, createCoachAndClient, getClientSummary, replyToCheckIn } from './support/coaching.js';
 import { addHabit, addMeal, checkHabit } from './support/nutrition.js';
 import { addGoal, addMeasurement, addPhoto } from './support/progress.js';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody, listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 import { addLog, addPlan, assignPlan, listSchedule, startPlan } from './support/training.js';
 
 const server = await setUpServer();

@@ -3,8 +3,8 @@ import { unzipSync } from 'fflate';
 import { beforeEach, expect, test } from 'vitest';
 import { uploadImage } from './support/media.js';
 import { insertDailyWeights } from './support/progress.js';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 import { addExercise, addLog } from './support/training.js';
 
 const server = await setUpServer();

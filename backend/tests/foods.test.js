@@ -2,8 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { COMMON_FOODS } from '../database/foods/commonFoods.js';
 import { loadContent } from '../database/loaders/foods.js';
 import { withTransaction } from '../src/models/database.js';
-import { setUpServer } from './support/setUpServer.js';
 import { listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 
 const server = await setUpServer();
 const client = await server.createClient();

@@ -3,8 +3,8 @@ import { MILLISECONDS_PER_DAY } from '@matside/domain/dates';
 import { MAX_GOAL_COUNT } from '@matside/domain/goals';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { addGoal, addMeasurement, WEIGHT_GOAL } from './support/progress.js';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody, listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 import { addLog } from './support/training.js';
 
 const server = await setUpServer();

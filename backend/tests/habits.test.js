@@ -3,8 +3,8 @@ import { addDays } from '@matside/domain/dates';
 import { MAX_HABIT_COUNT } from '@matside/domain/habits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { addHabit, checkHabit, checkHabitDays } from './support/nutrition.js';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody, listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 
 const TODAY = '2026-06-10';
 

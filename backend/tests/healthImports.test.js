@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { importHealth, listRowVersions } from './support/health.js';
 import { addGoal, addMeasurement } from './support/progress.js';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody, listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 import { addLog } from './support/training.js';
 
 const server = await setUpServer();

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody, listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 import { addExercise, addPlan, addCoachWorkout, listSchedule, startPlan } from './support/training.js';
 
 const server = await setUpServer();

@@ -4,14 +4,14 @@ import { readFile, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MAX_IMAGE_BYTES, MAX_VIDEO_BYTES } from '@matside/domain/media';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
-import { startProductionServer } from './support/productionServer.js';
 import { SAMPLE_VIDEO_PATH } from '../dev/demo/sampleVideo.js';
 import { signIn } from '../src/services/accounts.js';
 import { createImage, postFile } from './support/media.js';
+import { startProductionServer } from './support/productionServer.js';
+import { listItems } from './support/responses.js';
 import { setUpServer } from './support/setUpServer.js';
 import { connectSocket, createConversation, createGroup, sendText } from './support/social.js';
 import { createApiCaller, TEST_PASSWORD } from './support/testServer.js';
-import { listItems } from './support/responses.js';
 import { addExercise, buildLog } from './support/training.js';
 
 const MEGABYTE = 1024 * 1024;

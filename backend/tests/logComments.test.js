@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { addLogComment, createCoachAndClient } from './support/coaching.js';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody, listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 import { addLog } from './support/training.js';
 
 const server = await setUpServer();

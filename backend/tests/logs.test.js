@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody, listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 import { addExercise, addLog, buildLog } from './support/training.js';
 
 const server = await setUpServer();

@@ -6,8 +6,8 @@ import { describe, expect, test } from 'vitest';
 import { SAMPLE_VIDEO_PATH } from '../dev/demo/sampleVideo.js';
 import { runJob } from '../src/jobs/removeUnreferencedUploads.js';
 import { uploadImage, uploadVideo } from './support/media.js';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 import { addExercise, addCoachWorkout } from './support/training.js';
 
 const server = await setUpServer();

@@ -5,8 +5,8 @@ import { MAX_IMAGE_BYTES, MAX_VIDEO_BYTES } from '@matside/domain/media';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createImage, postFile } from './support/media.js';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 
 const server = await setUpServer();
 const user = await server.createClient();

@@ -3,8 +3,8 @@ import { MILLISECONDS_PER_DAY } from '@matside/domain/dates';
 import { describe, expect, test } from 'vitest';
 import { runJob as removeOldNotifications } from '../src/jobs/removeOldNotifications.js';
 import { addCheckIn, addLogComment, createCoachAndClient, replyToCheckIn } from './support/coaching.js';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody, listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 import { addExercise, addLog, addPlan, assignPlan } from './support/training.js';
 
 const server = await setUpServer();

@@ -2,8 +2,8 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { connectToCoach, endConnection } from '../src/services/coachConnections.js';
 import { uploadImage } from './support/media.js';
 import { addPhoto, buildPhoto } from './support/progress.js';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody, listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 
 const server = await setUpServer();
 const coach = await server.createCoach();

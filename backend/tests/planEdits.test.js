@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody, listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 import { addLog, addPlan, addCoachWorkout, assignPlan, listSchedule, startPlan } from './support/training.js';
 
 const server = await setUpServer();

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { markOverdueItemsMissed } from '../src/services/schedule.js';
-import { setUpServer } from './support/setUpServer.js';
 import { getBody, listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 import { addLog, addPlan, assignPlan, listSchedule, startPlan } from './support/training.js';
 
 const server = await setUpServer();

@@ -1,10 +1,10 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { startProductionServer } from './support/productionServer.js';
 import { ACCESS_TOKEN_LIFETIME_MILLISECONDS } from '../src/services/sessions.js';
+import { startProductionServer } from './support/productionServer.js';
+import { getBody } from './support/responses.js';
 import { setUpServer } from './support/setUpServer.js';
 import { connectSocket, connectUser, createConversation, sendText } from './support/social.js';
 import { createApiCaller } from './support/testServer.js';
-import { getBody } from './support/responses.js';
 import { addPlan, assignPlan } from './support/training.js';
 
 const POLL_OPTIONS = { timeout: 15_000 };

@@ -2,8 +2,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { loadContent } from '../database/loaders/starterLibrary.js';
 import { getBuiltInExerciseId } from '../database/starterLibrary/buildLibrary.js';
 import { starterLibrary } from '../database/starterLibrary/index.js';
-import { setUpServer } from './support/setUpServer.js';
 import { listItems } from './support/responses.js';
+import { setUpServer } from './support/setUpServer.js';
 import { addExercise, addLog } from './support/training.js';
 
 const server = await setUpServer();

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
-import { storeMediaFile } from '../../src/services/media.js';
+import { storeMediaFile } from './storeMediaFile.js';
 
 export const TRAINING_CORNER_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 280 200">
     <rect width="280" height="200" fill="#F3E7D9"/>

@@ -20,3 +20,11 @@ export const listConnections = (database, coachId, clientIds) =>
         sql`SELECT id, client_id, coach_id FROM coach_connections
             WHERE coach_id = ${coachId} AND client_id = ANY (${clientIds})`,
     );
+
+export const listAllClientIds = async (database, coachId) => {
+    const rows = await queryRows(
+        database,
+        sql`SELECT client_id FROM coach_connections WHERE coach_id = ${coachId}`,
+    );
+    return rows.map(row => row.clientId);
+};

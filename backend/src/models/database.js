@@ -1,5 +1,6 @@
 import pg from 'pg';
-import sql, { join, raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
+import { toCamelCase } from './columns.js';
 
 const { builtins } = pg.types;
 const types = new pg.TypeOverrides();
@@ -15,13 +16,6 @@ export const createPool = (connectionString, logger) => {
     pool.on('connect', client => client.on('error', logError));
     return pool;
 };
-
-const toCamelCase = name => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
-
-export const toSnakeCase = name => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
-
-export const toSnakeCaseKeys = record =>
-    Object.fromEntries(Object.entries(record).map(([key, value]) => [toSnakeCase(key), value]));
 
 // `{ name, keys }`: the name under which a statement is prepared, and the keys of its rows.
 const statementsByText = new Map();
@@ -50,25 +44,6 @@ export const queryRows = async (database, { text, values }) => {
 };
 
 export const queryRow = async (database, statement) => (await queryRows(database, statement))[0] ?? null;
-
-/** Builds a column list from camelCase field names, which must be constants. */
-export const toColumnList = (fields, tableAlias) =>
-    raw(fields.map(field => (tableAlias ? `${tableAlias}.` : '') + toSnakeCase(field)).join(', '));
-
-/** Picks those of `fields` that `record` defines, and serializes the jsonb ones. */
-export const toColumnValues = (record, fields, jsonFields) =>
-    Object.fromEntries(
-        fields
-            .filter(field => record[field] !== undefined)
-            .map(field => [
-                field,
-                jsonFields.includes(field) ? JSON.stringify(record[field]) : record[field],
-            ]),
-    );
-
-/** Builds `column = value, …` from `values`, whose keys must be constants. */
-export const toAssignments = values =>
-    join(Object.entries(values).map(([field, value]) => sql`${raw(toSnakeCase(field))} = ${value}`));
 
 export const withTransaction = async (pool, runStatements) => {
     const client = await pool.connect();

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { queryRow, queryRows, toColumnList } from './database.js';
+import { toColumnList } from './columns.js';
+import { queryRow, queryRows } from './database.js';
 
 const COLUMNS = toColumnList(['userId', 'provider', 'dataGroup', 'status', 'lastSyncAt']);
 

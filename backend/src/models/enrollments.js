@@ -44,3 +44,29 @@ export const refreshEnrollmentStatuses = (database, enrollmentIds) =>
                 ELSE 'active' END
             WHERE id = ANY (${enrollmentIds}) AND status <> 'assigned'`,
     );
+
+/** Returns every enrollment in a plan that `coachId` owns. `isFormerClient` is false for the coach's own. */
+export const listEnrollmentsInOwnedPlans = (database, coachId) =>
+    queryRows(
+        database,
+        sql`SELECT enrollments.id, user_id, plan_id, status, start_date, paused_on,
+                user_id <> ${coachId} AND NOT EXISTS (
+                    SELECT FROM coach_connections WHERE client_id = user_id AND coach_id = ${coachId}
+                ) AS is_former_client
+            FROM plans JOIN enrollments ON plan_id = plans.id
+            WHERE owner_coach_id = ${coachId}`,
+    );
+
+/** Assigns the plan to those of `clientIds` who have neither it nor a copy open. Returns the new enrollments. */
+export const insertAssignments = (database, { planId, coachId, clientIds }) =>
+    queryRows(
+        database,
+        sql`INSERT INTO enrollments (id, user_id, plan_id, assigned_by)
+            SELECT gen_random_uuid(), client_id, ${planId}, coach_id FROM coach_connections
+            WHERE coach_id = ${coachId} AND client_id = ANY (${clientIds})
+                AND NOT EXISTS (
+                    SELECT FROM enrollments JOIN plans ON plans.id = plan_id
+                    WHERE user_id = client_id AND ${planId} IN (plan_id, source_plan_id)
+                        AND status <> 'completed')
+            RETURNING id, user_id`,
+    );

@@ -1,5 +1,6 @@
 import sql, { raw } from 'sql-template-tag';
-import { queryRows, toColumnList, toSnakeCaseKeys } from './database.js';
+import { toColumnList, toSnakeCaseKeys } from './columns.js';
+import { queryRows } from './database.js';
 
 /** Stores each `{ id, fingerprint }`. Returns the ids that are new or changed, except deleted records. */
 export const saveFingerprints = async (database, userId, fingerprints) => {

@@ -1,5 +1,6 @@
 import sql, { empty, join, raw } from 'sql-template-tag';
-import { queryRow, queryRows, toAssignments, toColumnList, toColumnValues } from './database.js';
+import { toAssignments, toColumnList, toColumnValues } from './columns.js';
+import { queryRow, queryRows } from './database.js';
 import { decodeCursor, toPage } from './paging.js';
 
 /**

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { queryRows, toColumnList } from './database.js';
+import { toColumnList } from './columns.js';
+import { queryRows } from './database.js';
 import { EXERCISE_FIELDS, isExerciseShared } from './library.js';
 
 const COLUMNS = toColumnList(['id', ...EXERCISE_FIELDS, 'isArchived']);

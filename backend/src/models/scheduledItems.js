@@ -87,3 +87,24 @@ export const markItemsMissed = (database, userId, dueBefore) =>
             WHERE user_id = ${userId} AND ${isOverdue(dueBefore)}
             RETURNING enrollment_id`,
     );
+
+/** Leaves no tombstone, because a later edit may put a workout on the same day again. */
+export const deleteItems = (database, itemIds) =>
+    queryRows(database, sql`DELETE FROM scheduled_items WHERE id = ANY (${itemIds})`);
+
+export const renameFutureItems = (database, enrollmentIds, workout, now) =>
+    queryRows(
+        database,
+        sql`UPDATE scheduled_items SET title = ${workout.title}
+            FROM enrollments
+            WHERE enrollments.id = enrollment_id AND enrollment_id = ANY (${enrollmentIds})
+                AND ref_id = ${workout.id} AND title <> ${workout.title} AND scheduled_items.status = 'pending'
+                AND (due_at > ${now} OR paused_on IS NOT NULL)`,
+    );
+
+export const replaceItemWorkout = (database, enrollmentId, workoutId, newWorkoutId) =>
+    queryRows(
+        database,
+        sql`UPDATE scheduled_items SET ref_id = ${newWorkoutId}
+            WHERE enrollment_id = ${enrollmentId} AND ref_id = ${workoutId}`,
+    );

@@ -52,3 +52,6 @@ export const deleteAccountSessions = async (database, accountId, keptSessionId =
 
 export const deleteExpiredSessions = (database, now) =>
     queryRows(database, sql`DELETE FROM sessions WHERE refresh_expires_at < ${now}`);
+
+export const hasSession = async (database, id) =>
+    Boolean(await queryRow(database, sql`SELECT id FROM sessions WHERE id = ${id}`));

@@ -1,5 +1,6 @@
 import sql, { empty, join, raw } from 'sql-template-tag';
-import { queryRow, queryRows, toAssignments, toColumnList, toColumnValues, toSnakeCase } from './database.js';
+import { toAssignments, toColumnList, toColumnValues, toSnakeCase } from './columns.js';
+import { queryRow, queryRows } from './database.js';
 import { decodeCursor, toPage } from './paging.js';
 
 /**

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { queryRow, toAssignments, toColumnList } from './database.js';
+import { toAssignments, toColumnList } from './columns.js';
+import { queryRow } from './database.js';
 
 const UPDATABLE_FIELDS = [
     'role',

@@ -1,5 +1,5 @@
 import { ApiError, createInternalError, createNotFoundError, createUnauthorizedError } from '../errors.js';
-import { hasSession } from '../models/socketSessions.js';
+import { hasSession } from '../models/sessions.js';
 import { ACCESS_TOKEN_LIFETIME_MILLISECONDS, authenticateToken } from '../services/sessions.js';
 import { CHAT_EVENTS } from './chatEvents.js';
 import { getSessionRoom, getUserRoom } from './rooms.js';

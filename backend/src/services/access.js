@@ -3,7 +3,7 @@ import { assertFound, createNotFoundError } from '../errors.js';
 import { listConnections } from '../models/coachConnections.js';
 import { findUser } from '../models/users.js';
 
-export const canAccessUser = async (database, caller, userId) =>
+const canAccessUser = async (database, caller, userId) =>
     userId === caller.id || (await listConnections(database, caller.id, [userId])).length > 0;
 
 /** Returns the user whose records the request concerns: the caller, or one of the caller's clients. */

@@ -8,18 +8,19 @@ import {
 import { assertFound, assertValid, createConflictError } from '../errors.js';
 import { withUserTransaction } from '../models/database.js';
 import { enrollmentTable, listOpenEnrollments, refreshEnrollmentStatuses } from '../models/enrollments.js';
-import { planTable, workoutTable } from '../models/library.js';
+import { planTable } from '../models/library.js';
 import { deletePendingItems, listEnrollmentItems } from '../models/scheduledItems.js';
 import { getAccessibleRecord, getSubject } from './access.js';
-import { getVisibleContent } from './library.js';
+import { getVisibleLibraryRecord } from './library.js';
 import { notifyOfAssignments } from './planAssignments.js';
+import { listPlanWorkouts } from './planSchedules.js';
 import { getToday, insertOnce, notifyParticipants } from './records.js';
 import { storeItems } from './schedule.js';
 
 /** Enrolls the caller, or assigns the plan to a client. A client who has the plan open keeps that enrollment. */
 export const enrollInPlan = async (context, caller, { id, planId, userId }) => {
     const user = await getSubject(context.pool, caller, userId);
-    const plan = await getVisibleContent(context.pool, caller, planTable, planId);
+    const plan = await getVisibleLibraryRecord(context.pool, caller, planTable, planId);
     const assignedBy = user.id === caller.id ? null : caller.id;
     const enrollment = await withUserTransaction(context.pool, user.id, async database => {
         const [openEnrollment] = await listOpenEnrollments(database, user.id, planId);
@@ -67,11 +68,8 @@ const removeOtherAssignments = async (database, enrollment) => {
     }
 };
 
-export const buildEnrollmentItems = async (database, user, enrollment, plan) => {
-    const workouts = await workoutTable.listByIds(
-        database,
-        plan.days.map(day => day.workoutId),
-    );
+const buildEnrollmentItems = async (database, user, enrollment, plan) => {
+    const workouts = await listPlanWorkouts(database, plan);
     return buildPlanItems({
         enrollmentId: enrollment.id,
         days: plan.days,

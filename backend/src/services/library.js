@@ -2,11 +2,11 @@ import { validateExercise, validatePlan, validateWorkout } from '@matside/domain
 import { sortPlanDays } from '@matside/domain/planEditing';
 import { estimateMinutes } from '@matside/domain/workouts';
 import { assertFound, assertValid, createIdTakenError } from '../errors.js';
+import { listAllClientIds } from '../models/coachConnections.js';
 import { exerciseTable, planTable, workoutTable } from '../models/library.js';
-import { listAllClientIds } from '../models/planUsage.js';
 import { assertAttachable } from './media.js';
 
-export const getVisibleContent = async (database, user, table, id) => {
+export const getVisibleLibraryRecord = async (database, user, table, id) => {
     const [record] = await table.listVisibleByIds(database, user, [id]);
     return assertFound(record, `${table.name} record`, id);
 };

@@ -1,8 +1,10 @@
 // Changes a coach's stored content, and the schedules of the clients who follow it.
 import { assertFound } from '../errors.js';
+import { listAllClientIds } from '../models/coachConnections.js';
 import { lockUsers, withTransaction } from '../models/database.js';
+import { listEnrollmentsInOwnedPlans } from '../models/enrollments.js';
 import { planTable } from '../models/library.js';
-import { listAllClientIds, listEnrollmentsInOwnedPlans, renameFutureItems } from '../models/planUsage.js';
+import { renameFutureItems } from '../models/scheduledItems.js';
 import { EXERCISES, PLANS, WORKOUTS } from './library.js';
 import { detachEnrollment } from './planCopies.js';
 import { applyPlanToEnrollment } from './planSchedules.js';

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { copyFile, rename, rm, stat, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { rename, rm, stat, writeFile } from 'node:fs/promises';
 import { MILLISECONDS_PER_DAY } from '@matside/domain/dates';
 import { fileTypeFromFile } from 'file-type';
 import { ApiError, createFieldError } from '../errors.js';
@@ -65,13 +64,6 @@ export const storeUpload = async (context, uploaderId, filePath) => {
     } finally {
         await rm(filePath, { force: true });
     }
-};
-
-/** Stores a copy of any local file. */
-export const storeMediaFile = async (context, uploaderId, filePath) => {
-    const copyPath = path.join(context.mediaStore.incomingDirectory, randomUUID());
-    await copyFile(filePath, copyPath);
-    return storeUpload(context, uploaderId, copyPath);
 };
 
 /** Throws a 400 unless `key` is absent or is an upload of `user` of this `kind` ('image' or 'video'). */

@@ -1,9 +1,9 @@
 import { createConflictError } from '../errors.js';
 import { lockUsers, withTransaction } from '../models/database.js';
+import { insertAssignments } from '../models/enrollments.js';
 import { planTable } from '../models/library.js';
-import { insertAssignments } from '../models/planAssignments.js';
 import { getClientConnections } from './access.js';
-import { getVisibleContent } from './library.js';
+import { getVisibleLibraryRecord } from './library.js';
 import { createNotifications } from './notifications.js';
 
 export const notifyOfAssignments = (database, plan, enrollments) =>
@@ -20,7 +20,7 @@ export const notifyOfAssignments = (database, plan, enrollments) =>
 
 /** Assigns a plan to all of `clientIds` or to none. A client who has it open is skipped, so a retry is safe. */
 export const assignPlanToClients = async ({ pool, realtime }, coach, { planId, clientIds }) => {
-    const plan = await getVisibleContent(pool, coach, planTable, planId);
+    const plan = await getVisibleLibraryRecord(pool, coach, planTable, planId);
     if (plan.isArchived) {
         const detail = `planId=${planId} is archived`;
         throw createConflictError('plan_archived', detail, 'This plan is archived. Choose another one.');

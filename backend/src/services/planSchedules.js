@@ -1,8 +1,7 @@
 import { diffPlanItems } from '@matside/domain/rescheduling';
 import { refreshEnrollmentStatuses } from '../models/enrollments.js';
 import { workoutTable } from '../models/library.js';
-import { deleteItems } from '../models/planUsage.js';
-import { listEnrollmentItems } from '../models/scheduledItems.js';
+import { deleteItems, listEnrollmentItems } from '../models/scheduledItems.js';
 import { findUser } from '../models/users.js';
 import { storeItems } from './schedule.js';
 

@@ -9,7 +9,7 @@ import {
 import { generateToken, hashSecret } from './secrets.js';
 
 export const ACCESS_TOKEN_LIFETIME_MILLISECONDS = 15 * MILLISECONDS_PER_MINUTE;
-export const REFRESH_TOKEN_LIFETIME_MILLISECONDS = 90 * MILLISECONDS_PER_DAY;
+const REFRESH_TOKEN_LIFETIME_MILLISECONDS = 90 * MILLISECONDS_PER_DAY;
 
 const generateTokenPair = now => {
     const tokens = { accessToken: generateToken(), refreshToken: generateToken() };

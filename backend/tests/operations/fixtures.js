@@ -12,8 +12,8 @@ import { addCheckIn, addLogComment } from '../support/coaching.js';
 import { uploadImage, uploadVideo } from '../support/media.js';
 import { addHabit, addMeal, checkHabit } from '../support/nutrition.js';
 import { addGoal, addMeasurement, buildPhoto } from '../support/progress.js';
-import { addPost, addPostComment } from '../support/social.js';
 import { getBody, listItems } from '../support/responses.js';
+import { addPost, addPostComment } from '../support/social.js';
 import { addExercise, addLog, addPlan, addCoachWorkout, assignPlan, startPlan } from '../support/training.js';
 
 /** Every text of a scenario's records, so that a leak shows in a response. */

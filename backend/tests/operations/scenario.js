@@ -1,6 +1,6 @@
 import { FIXTURES, PRIVATE_TEXT } from './fixtures.js';
 
-export const createUsers = async server => {
+const createUsers = async server => {
     const [ownCoach, otherCoach] = await Promise.all([server.createCoach(), server.createCoach()]);
     const [owner, otherClient] = await Promise.all([
         server.createClient({ coach: ownCoach, displayName: PRIVATE_TEXT, injuries: PRIVATE_TEXT }),

@@ -1,8 +1,8 @@
 // Poses that several demonstrations share, each with the root joint that it assumes.
 import { aimArm, aimLeg, aimTorso, plantFoot, plantHand } from './poses.js';
 
-export const UPRIGHT = aimTorso(-89, -91, -90, -82);
-export const RELAXED_ARM = aimArm(94, 82, 84);
+const UPRIGHT = aimTorso(-89, -91, -90, -82);
+const RELAXED_ARM = aimArm(94, 82, 84);
 export const HANGING_ARM = aimArm(91, 89);
 // The head leans ahead of the arms, which would otherwise hide the face.
 export const OVERHEAD_REACH = { torso: aimTorso(-89, -86, -86, -66), nearArm: aimArm(-93, -94) };

@@ -1,7 +1,7 @@
 // The figure faces right when it stands, and the top of the mat is y = 0.
 import { offsetPoint, solveTwoBones, subtractPoints } from './geometry.js';
 
-export const LENGTHS = { lumbar: 23, waistToShoulder: 28, waistToNeck: 30, neck: 13 };
+const LENGTHS = { lumbar: 23, waistToShoulder: 28, waistToNeck: 30, neck: 13 };
 
 // A limb's contact is the joint that rests on a surface: the wrist, or the ball of the foot.
 const ARM = { base: 'shoulder', boneLengths: [31, 26], bendDirection: -1, contactOffset: [0, 0] };

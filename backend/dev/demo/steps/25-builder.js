@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { getBuiltInExerciseId } from '../../../database/starterLibrary/buildLibrary.js';
 import { addContent, EXERCISES, PLANS, WORKOUTS } from '../../../src/services/library.js';
 import { archiveContent } from '../../../src/services/libraryEdits.js';
-import { storeMediaFile } from '../../../src/services/media.js';
 import { SAMPLE_VIDEO_PATH } from '../sampleVideo.js';
+import { storeMediaFile } from '../storeMediaFile.js';
 
 const SWING_STEPS = [
     'Stand a step behind the kettlebell and hike it back between your legs.',

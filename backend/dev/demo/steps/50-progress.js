@@ -6,9 +6,9 @@ import { addDays } from '@matside/domain/dates';
 import { roundTo } from '@matside/domain/numbers';
 import { measurementTable } from '../../../src/models/measurements.js';
 import { addGoal } from '../../../src/services/goals.js';
-import { storeMediaFile } from '../../../src/services/media.js';
 import { recordPhoto } from '../../../src/services/photos.js';
 import { drawPhoto } from '../drawPhoto.js';
+import { storeMediaFile } from '../storeMediaFile.js';
 
 // Each series has one value every `interval` days, and its last one is `endAge` days old.
 const SERIES = [
