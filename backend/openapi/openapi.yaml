@@ -5,7 +5,8 @@ info:
   title: Matside API
   version: 1.0.0
   description: |
-    A JSON body is limited to 1 MB. Input past any limit gets a 400, 413 or 429 and stores nothing.
+    A JSON body is limited to 1 MB and 16 levels of nesting.
+    Input past any limit gets a 400, 413 or 429 and stores nothing.
     A record that the caller may not see is a 404. An operation with `x-role` answers 403 to the other role.
     A create carries a client-generated `id`: a replay returns the stored record and changes nothing,
     or answers 410 if the record has since been deleted.

@@ -86,6 +86,21 @@ describe('missed items', () => {
         expect((await listStatuses()).slice(0, 2)).toEqual(['missed', 'pending']);
     });
 
+    test('one run reaches the items of 250 users', async () => {
+        await server.pool.query(
+            `WITH clients AS (INSERT INTO users (display_name) SELECT 'Nora' FROM generate_series(1, 250) RETURNING id)
+             INSERT INTO scheduled_items (id, user_id, kind, ref_id, title, date, time, due_at, reminder_minutes)
+             SELECT id, id, 'activity', id, 'Swim', '2026-03-01', '00:00', '2026-03-01', 0 FROM clients`,
+        );
+
+        await runJobAt('2026-03-04T12:00:00Z');
+
+        const { rowCount } = await server.pool.query(
+            `SELECT FROM scheduled_items WHERE title = 'Swim' AND status = 'missed'`,
+        );
+        expect(rowCount).toBe(250);
+    });
+
     test('a late log changes missed to done, and deleting it reverts that', async () => {
         await runJobAt('2026-03-04T12:00:00Z');
 

@@ -104,10 +104,22 @@ describe('two server processes', () => {
         await expect.poll(() => socket.listEvents('snapshot:stale'), POLL_OPTIONS).not.toEqual([]);
     });
 
+    test('a burst of changes marks a snapshot stale once', async () => {
+        const socket = await connectUser(server, client);
+        const { realtime } = server.context;
+
+        realtime.markSnapshotStale([client.id]);
+        realtime.markSnapshotStale([client.id, coach.id]);
+        await expect.poll(() => socket.listEvents('snapshot:stale'), POLL_OPTIONS).not.toEqual([]);
+        await socket.request('thread:join', { threadId });
+
+        expect(socket.listEvents('snapshot:stale')).toHaveLength(1);
+    });
+
     test('an event for nobody reaches nobody', async () => {
         const socket = await connectUser(otherProcess, client);
 
-        server.context.realtime.markSnapshotStale([]);
+        server.context.realtime.emitToUsers([], 'snapshot:stale');
         server.context.realtime.emitToUsers([client.id], 'marker', 1);
 
         await expect.poll(() => socket.listEvents('marker'), POLL_OPTIONS).toEqual([1]);

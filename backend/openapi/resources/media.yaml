@@ -5,7 +5,8 @@ paths:
       description: |
         The type is read from the content. An image (JPEG, PNG or WebP) is limited to 15 MB and 50 megapixels,
         and is stored upright, without metadata and at most 2,560 pixels long. A video (MP4 or QuickTime)
-        is limited to 200 MB. An upload that no record refers to within 30 days is removed.
+        is limited to 200 MB and 20,000 boxes, and is stored with its metadata boxes erased.
+        An upload that no record refers to within 30 days is removed.
       requestBody:
         required: true
         content:

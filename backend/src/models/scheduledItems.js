@@ -80,11 +80,11 @@ export const listUserIdsWithOverdueItems = async (database, dueBefore) => {
     return rows.map(row => row.userId);
 };
 
-export const markItemsMissed = (database, userId, dueBefore) =>
+export const markItemsMissed = (database, userIds, dueBefore) =>
     queryRows(
         database,
         sql`UPDATE scheduled_items SET status = 'missed'
-            WHERE user_id = ${userId} AND ${isOverdue(dueBefore)}
+            WHERE user_id = ANY (${userIds}) AND ${isOverdue(dueBefore)}
             RETURNING enrollment_id`,
     );
 

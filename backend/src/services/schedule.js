@@ -6,7 +6,7 @@ import {
 } from '@matside/domain/schedule';
 import { toLocalDateTime, toTimestamp } from '@matside/domain/timezones';
 import { assertValid, createConflictError } from '../errors.js';
-import { withUserTransaction } from '../models/database.js';
+import { lockUsers, withTransaction, withUserTransaction } from '../models/database.js';
 import { enrollmentTable, refreshEnrollmentStatuses } from '../models/enrollments.js';
 import { hasLogForItem } from '../models/logs.js';
 import {
@@ -19,6 +19,9 @@ import {
 import { getAccessibleRecord, getSubject } from './access.js';
 import { createNotifications } from './notifications.js';
 import { getToday, insertOnce, notifyParticipants } from './records.js';
+
+// A user's writes wait while the job that marks missed items holds their lock.
+const MAX_LOCKED_USER_COUNT = 100;
 
 const getDueFields = (item, user) => ({
     dueAt: new Date(toTimestamp(item, user.timezone)),
@@ -134,9 +137,12 @@ export const removeActivity = async (context, caller, id) => {
 
 export const markOverdueItemsMissed = async ({ pool, clock }) => {
     const dueBefore = new Date(clock.now() - MISSED_AFTER_MILLISECONDS);
-    for (const userId of await listUserIdsWithOverdueItems(pool, dueBefore)) {
-        await withUserTransaction(pool, userId, async database => {
-            const items = await markItemsMissed(database, userId, dueBefore);
+    const userIds = await listUserIdsWithOverdueItems(pool, dueBefore);
+    for (let offset = 0; offset < userIds.length; offset += MAX_LOCKED_USER_COUNT) {
+        const batchIds = userIds.slice(offset, offset + MAX_LOCKED_USER_COUNT);
+        await withTransaction(pool, async database => {
+            await lockUsers(database, batchIds);
+            const items = await markItemsMissed(database, batchIds, dueBefore);
             await refreshEnrollmentStatuses(database, listEnrollmentIds(items));
         });
     }
