@@ -63,7 +63,6 @@ const BottomSheet = ({ title, hasUnsavedChanges, isLocked = hasUnsavedChanges, o
             stackBehavior="push"
             topInset={insets.top + spacing.xxl}
             enablePanDownToClose={!isLocked}
-            enableContentPanningGesture={!isLocked}
             backdropComponent={isLocked ? renderLockedBackdrop : renderBackdrop}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}

@@ -68,6 +68,15 @@ test.each([
     expect(onClose).toHaveBeenCalledTimes(callCount);
 });
 
+test('the content stays mounted when the first change locks the sheet', async () => {
+    await openSheet();
+    const content = screen.getByText('Sheet content');
+
+    screen.rerender(<Example hasUnsavedChanges />);
+
+    expect(content).toBeOnTheScreen();
+});
+
 test('the content captures touches only once the sheet is closing', async () => {
     await openSheet();
     const { onStartShouldSetResponderCapture: shouldCaptureTouch } = screen.getByLabelText('Targets').props;
