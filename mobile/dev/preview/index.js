@@ -1,11 +1,14 @@
 // The entry point of the browser preview: the real app, with fakes for what only a phone has.
-import { AppRegistry } from 'react-native';
+import { AppRegistry, InteractionManager } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import App from '../../App';
 import { createFakeServices } from '../fakes';
 
 // The default on a phone. Without it, a browser keeps drawing every inactive tab under the open one.
 enableScreens();
+
+// A list then renders its next items on a timer, as on a phone, instead of waiting for an idle browser.
+InteractionManager.setDeadline(16);
 
 const apiUrl = new URLSearchParams(location.search).get('api') ?? 'http://127.0.0.1:3000';
 const services = createFakeServices({ apiUrl, storage: localStorage });

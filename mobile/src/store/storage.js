@@ -1,6 +1,6 @@
 // The phone's stored data: one JSON entry per `matside/<userId>/<section>/<name>` key.
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 // Characters of JSON. It bounds the time to launch and to persist, however long the app has been in use.
 const MAX_CACHE_LENGTH = 300_000;
