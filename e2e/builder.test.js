@@ -239,6 +239,30 @@ for (const width of [320, 360, 375]) {
     });
 }
 
+test('on a short phone, a tapped day offers the workouts in a sheet', async ({ server, openPhone }) => {
+    const { coach } = await arrangePlanInUse(server);
+    const phone = await openPhone(coach, { viewport: { width: 320, height: 568 } });
+    await openBuilder(phone, 'Plans');
+    await phone.tap(/^Home Strength/);
+
+    await getPlanDay(phone, 1, 2).click();
+    await phone.getByRole('dialog', 'Week 1, day 2').getByRole('radio', { name: 'Legs' }).click();
+
+    await expect(phone.getByRole('radio', 'Week 1, day 2: Legs')).toBeChecked();
+});
+
+test('a coach without workouts fills a day from the built-in ones', async ({ server, openPhone }) => {
+    const phone = await openPhone(await server.createCoach());
+    await openBuilder(phone, 'Plans');
+    await phone.tap('New plan');
+
+    await getPlanDay(phone, 2, 3).click();
+    await phone.fill('Search workouts', 'Squat & Press 1');
+    await phone.tap(/^Squat & Press 1/);
+
+    await expect(phone.getByRole('radio', 'Week 2, day 3: Squat & Press 1')).toBeChecked();
+});
+
 test('a built-in plan is duplicated', async ({ server, openPhone }) => {
     const coach = await server.createCoach();
     const source = (await listItems(coach, '/plans')).find(plan => plan.isBuiltIn);

@@ -1,3 +1,4 @@
+import { TEST_PASSWORD } from '../../backend/tests/support/testServer.js';
 import { addBlock, chooseVideo, dragBlock, getPlanDay, openBuilder } from '../support/builder.js';
 import { openClient } from '../support/coaching.js';
 import { test } from './fixtures.js';
@@ -34,11 +35,17 @@ test('builder lists', async ({ demoUsers, openPhone, capture }) => {
     await capture(phone, 'builder-exercises-offline');
 });
 
-test('builder states', async ({ server, captureRequestStates }) => {
-    await captureRequestStates(await server.createCoach(), 'builder', {
-        urlPattern: '**/snapshot*',
-        openScreen: phone => phone.openTab('Builder'),
-    });
+test('builder before the first sync', async ({ server, openPhone, capture }) => {
+    const { email } = await server.createCoach();
+    const phone = await openPhone();
+    const snapshotRoute = new Promise(resolve => phone.page.route('**/snapshot*', resolve));
+    await phone.fill('Email', email);
+    await phone.fill('Password', TEST_PASSWORD);
+    await phone.tap('Sign in');
+    await phone.openTab('Builder');
+    await capture(phone, 'builder-loading');
+    await (await snapshotRoute).abort();
+    await capture(phone, 'builder-error');
 });
 
 test('builder of a new coach', async ({ server, openPhone, capture }) => {
@@ -103,8 +110,9 @@ test('plan editor', async ({ demoUsers, openPhone, capture }) => {
     const phone = await openPhone(demoUsers.theo);
     await openBuilder(phone, 'Plans');
     await phone.tap(/^Home Strength/);
-    await getPlanDay(phone, 3, 3).click();
     await capture(phone, 'plan-editor');
+    await getPlanDay(phone, 3, 3).click();
+    await capture(phone, 'plan-editor-day');
     await phone.tap('All workouts');
     await capture(phone, 'workout-picker');
     await phone.tap(/^Swing Ladder/);

@@ -62,7 +62,10 @@ test('a new coach', async ({ server, openPhone, capture, captureRequestStates })
     await phone.tap(/^Dumbbell Strength/);
     await phone.tap('Assign');
     await capture(phone, 'coach-assign-plan-empty');
-    await captureRequestStates(coach, 'coach-dashboard', { urlPattern: '**/clients', openScreen: () => {} });
+    await captureRequestStates(coach, 'coach-dashboard', {
+        urlPattern: '**/clients',
+        openScreen: ({ getText }) => getText(/^Your connect code/).waitFor(),
+    });
 });
 
 test('40 clients and long names', async ({ server, openPhone, capture }) => {

@@ -23,8 +23,12 @@ const MIN_WIDTH_FOR_PILL = 350;
 const MOVE_UP_ACTION = { name: 'moveUp', label: 'Move up' };
 const MOVE_DOWN_ACTION = { name: 'moveDown', label: 'Move down' };
 
-const formatSummary = (block, units) =>
-    joinDetails(formatBlockTarget(block), block.weightKg && formatQuantity(block.weightKg, 'mass', units));
+const formatSummary = (block, units, namesWarmUp) =>
+    joinDetails(
+        namesWarmUp && block.isWarmUp && 'Warm-up',
+        formatBlockTarget(block),
+        block.weightKg && formatQuantity(block.weightKg, 'mass', units),
+    );
 
 const getPillProps = ({ format, isWarmUp, circuitId }) => {
     if (isWarmUp) {
@@ -66,7 +70,7 @@ const BlockCard = ({ block, index, isLast, isOpen, isLinkedToNext, handle, actio
                             {name}
                         </AppText>
                         <AppText variant="small" color={isInvalid ? 'danger' : 'onSurfaceMuted'}>
-                            {isInvalid ? 'Check this block' : formatSummary(parsedBlock, units)}
+                            {isInvalid ? 'Check this block' : formatSummary(parsedBlock, units, !hasPill)}
                         </AppText>
                     </View>
                     {hasPill && <Pill {...getPillProps(block)} />}

@@ -9,6 +9,7 @@ import {
 import { getUnitLabel } from '@matside/domain/units';
 import { getRestSeconds } from '@matside/domain/workouts';
 import { StyleSheet, View } from 'react-native';
+import useIsLargeText from '../../src/hooks/useIsLargeText';
 import { sizes, spacing } from '../../src/theme';
 import Chip from '../Chip';
 import Row from '../Row';
@@ -38,6 +39,7 @@ const INTEGER_FIELDS = {
 
 /** The fields of the open block. `onToggleCircuit` is absent for the last block. */
 const BlockFields = ({ block, errors, units, isLinkedToNext, onChange, onToggleCircuit }) => {
+    const cellStyle = useIsLargeText() ? styles.wideCell : styles.cell;
     const setField = (name, value) => onChange({ ...block, [name]: value });
 
     const renderToggle = (label, name) => (
@@ -64,7 +66,7 @@ const BlockFields = ({ block, errors, units, isLinkedToNext, onChange, onToggleC
                         defaultValue={name === 'restSeconds' ? getRestSeconds(block) : undefined}
                         error={errors[name]}
                         onChange={value => setField(name, value)}
-                        style={styles.cell}
+                        style={cellStyle}
                         {...fieldProps}
                     />
                 ))}
@@ -76,7 +78,7 @@ const BlockFields = ({ block, errors, units, isLinkedToNext, onChange, onToggleC
                     value={block.weightText}
                     error={errors.weightKg}
                     onChange={text => setField('weightText', text)}
-                    style={styles.cell}
+                    style={cellStyle}
                     boxStyle={styles.compactBox}
                 />
             </View>
@@ -111,6 +113,7 @@ const styles = StyleSheet.create({
     fields: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
     cell: { flexGrow: 1, flexBasis: '40%' },
+    wideCell: { width: '100%' },
     compactBox: { minHeight: sizes.touchTarget },
 });
 

@@ -1,6 +1,7 @@
 import { clamp, parseInteger } from '@matside/domain/numbers';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, typography, useAppTheme } from '../../src/theme';
+import AppTextInput from '../AppTextInput';
 import FieldFrame from '../FieldFrame';
 import IconButton from '../IconButton';
 import Row from '../Row';
@@ -32,13 +33,12 @@ const IntegerField = ({ label, value, defaultValue, range, step = 1, error, onCh
         <FieldFrame label={label} error={error} style={style}>
             <Row gap={0} style={[styles.box, { backgroundColor: colors.surfaceMuted }]}>
                 {renderStepButton('Decrease', 'remove', -step, currentValue <= range.min)}
-                <TextInput
+                <AppTextInput
                     aria-label={label}
                     value={String(value ?? '')}
                     placeholder={String(defaultValue ?? '–')}
-                    placeholderTextColor={colors.onSurfaceMuted}
-                    selectionColor={colors.primary}
                     inputMode="numeric"
+                    enterKeyHint="done"
                     maxLength={String(range.max).length}
                     maxFontSizeMultiplier={1.2}
                     selectTextOnFocus

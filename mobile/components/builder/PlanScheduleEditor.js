@@ -2,62 +2,40 @@ import { useNavigation } from '@react-navigation/native';
 import { setDayWorkout, toPlanDay } from '@matside/domain/planEditing';
 import { getDayIndex, getWeekNumber } from '@matside/domain/schedule';
 import { useCallback, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { formatCount } from '../../src/utils/format';
+import { useWindowDimensions } from 'react-native';
+import BottomSheet from '../BottomSheet';
 import ChipSelector from '../ChipSelector';
-import Row from '../Row';
 import SectionHeader from '../SectionHeader';
 import PlanGrid, { formatPlanDay } from './PlanGrid';
-import TitleField from './TitleField';
+import PlanHeading from './PlanHeading';
+import { collectNearbyWorkoutIds, findOpenDayIndex, formatPage, listPages } from './planPages';
 import usePickerResult from './usePickerResult';
 import usePlanMarks from './usePlanMarks';
-import WeekCountField from './WeekCountField';
 import WeekMenu from './WeekMenu';
 import WorkoutPalette from './WorkoutPalette';
 
 const NONE = [];
-const MAX_PAGE_WORKOUT_COUNT = 6;
 const MIN_TALL_WINDOW_HEIGHT = 760;
 
-const listRange = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
+// In a shorter window the palette is out of view, so a tapped day opens it in a sheet.
+const MIN_HEIGHT_FOR_VISIBLE_PALETTE = 660;
 
-/** Splits the weeks into pages, which keeps the palette in view and the cost of an edit constant. */
-const listPages = (weekCount, pageSize) =>
-    listRange(0, Math.ceil(weekCount / pageSize) - 1).map(index =>
-        listRange(index * pageSize + 1, Math.min(weekCount, (index + 1) * pageSize)),
-    );
-
-const formatPage = weeks => (weeks.length === 1 ? `Week ${weeks[0]}` : `Weeks ${weeks[0]}–${weeks.at(-1)}`);
-
-const findOpenDayIndex = (lockedDayIndexes, firstDayIndex) => {
-    let dayIndex = firstDayIndex;
-    while (lockedDayIndexes.includes(dayIndex)) {
-        dayIndex++;
-    }
-    return dayIndex;
-};
-
-/** The workouts of the page, or only those of `week` when the page has too many to offer. */
-const collectNearbyWorkoutIds = (pageDays, week) => {
-    const collectIds = days => new Set(days.map(day => day.workoutId));
-    const pageIds = collectIds(pageDays);
-    return pageIds.size <= MAX_PAGE_WORKOUT_COUNT
-        ? pageIds
-        : collectIds(pageDays.filter(day => day.week === week));
-};
+const openPicker = (navigation, dayIndex) =>
+    navigation.push('WorkoutPicker', { title: formatPlanDay(toPlanDay(dayIndex)) });
 
 /** The title, length and days of a plan form. `lockedDayIndexes` cannot be changed. */
 const PlanScheduleEditor = ({ form, lockedDayIndexes = NONE, foreignWorkouts = NONE }) => {
     const navigation = useNavigation();
+    const { height, fontScale } = useWindowDimensions();
     const { weeks, days } = form.values;
     const { marks, offeredIds, offerWorkout } = usePlanMarks(days, foreignWorkouts);
     const firstOpenDayIndex = findOpenDayIndex(lockedDayIndexes, 0);
     const [chosenDayIndex, setChosenDayIndex] = useState(firstOpenDayIndex);
-    const [isWeekMenuOpen, setIsWeekMenuOpen] = useState(false);
+    const [sheetName, setSheetName] = useState(null);
 
     const selectedDayIndex = Math.min(chosenDayIndex, weeks * 7 - 1);
     const selectedDay = toPlanDay(selectedDayIndex);
-    const pages = listPages(weeks, useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 6 : 4);
+    const pages = listPages(weeks, height >= MIN_TALL_WINDOW_HEIGHT ? 6 : 4);
     const page = pages.find(pageWeeks => pageWeeks.includes(selectedDay.week));
     const pageDays = days.filter(day => page.includes(day.week));
     const getWorkoutId = dayIndex => pageDays.find(day => getDayIndex(day) === dayIndex)?.workoutId;
@@ -81,26 +59,41 @@ const PlanScheduleEditor = ({ form, lockedDayIndexes = NONE, foreignWorkouts = N
     const offeredMarks = marks.filter(({ id }) => offeredIds.includes(id) || nearbyIds.has(id));
     const isSelectionLocked = lockedDayIndexes.includes(selectedDayIndex);
 
-    const browseWorkouts = useCallback(
+    const hasMarks = marks.length > 0;
+    const isPaletteVisible = height / fontScale >= MIN_HEIGHT_FOR_VISIBLE_PALETTE;
+    const closeSheet = () => setSheetName(null);
+
+    // Keeps its identity, so that the memoized cells do not render on each edit.
+    const selectDay = useCallback(
         dayIndex => {
             setChosenDayIndex(dayIndex);
-            navigation.push('WorkoutPicker', { title: formatPlanDay(toPlanDay(dayIndex)) });
+            if (!hasMarks) {
+                openPicker(navigation, dayIndex);
+            } else if (!isPaletteVisible) {
+                setSheetName('day');
+            }
         },
-        [navigation],
+        [hasMarks, isPaletteVisible, navigation],
+    );
+
+    const palette = (
+        <WorkoutPalette
+            marks={offeredMarks}
+            workoutId={getWorkoutId(selectedDayIndex)}
+            onChange={workoutId => {
+                closeSheet();
+                changeWorkout(workoutId);
+            }}
+            onBrowse={() => {
+                closeSheet();
+                openPicker(navigation, selectedDayIndex);
+            }}
+        />
     );
 
     return (
         <>
-            <Row gap={0}>
-                <TitleField
-                    label="Plan title"
-                    placeholder="Name this plan"
-                    summary={formatCount(days.filter(day => day.week <= weeks).length, 'workout')}
-                    style={styles.title}
-                    {...form.getFieldProps('title')}
-                />
-                <WeekCountField min={getWeekNumber(firstOpenDayIndex)} {...form.getFieldProps('weeks')} />
-            </Row>
+            <PlanHeading form={form} minWeekCount={getWeekNumber(firstOpenDayIndex)} />
             {pages.length > 1 && (
                 <ChipSelector
                     label="Weeks"
@@ -114,36 +107,32 @@ const PlanScheduleEditor = ({ form, lockedDayIndexes = NONE, foreignWorkouts = N
                 selectedDayIndex={isSelectionLocked ? null : selectedDayIndex}
                 lockedDayIndexes={lockedDayIndexes}
                 getMark={dayIndex => marks.find(mark => mark.id === getWorkoutId(dayIndex))}
-                onSelect={marks.length > 0 ? setChosenDayIndex : browseWorkouts}
+                onSelect={selectDay}
             />
             {!isSelectionLocked && (
                 <>
                     <SectionHeader
                         title={formatPlanDay(selectedDay)}
-                        action={{ label: 'Copy week', onPress: () => setIsWeekMenuOpen(true) }}
+                        action={{ label: 'Copy week', onPress: () => setSheetName('week') }}
                     />
-                    <WorkoutPalette
-                        marks={offeredMarks}
-                        workoutId={getWorkoutId(selectedDayIndex)}
-                        onChange={changeWorkout}
-                        onBrowse={() => browseWorkouts(selectedDayIndex)}
-                    />
+                    {palette}
                 </>
             )}
-            {isWeekMenuOpen && (
+            {sheetName === 'day' && (
+                <BottomSheet title={formatPlanDay(selectedDay)} onClose={closeSheet}>
+                    {palette}
+                </BottomSheet>
+            )}
+            {sheetName === 'week' && (
                 <WeekMenu
                     form={form}
                     week={selectedDay.week}
                     lockedDayIndexes={lockedDayIndexes}
-                    onClose={() => setIsWeekMenuOpen(false)}
+                    onClose={closeSheet}
                 />
             )}
         </>
     );
 };
-
-const styles = StyleSheet.create({
-    title: { flex: 1 },
-});
 
 export default PlanScheduleEditor;

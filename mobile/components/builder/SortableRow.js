@@ -100,7 +100,7 @@ const createStyles = ({ colors }) =>
             borderColor: colors.primary,
             backgroundColor: colors.primarySoft,
         },
-        shadow: { boxShadow: '0 8px 20px rgba(22, 20, 31, 0.22)' },
+        shadow: { boxShadow: `0 0 0 1.5px ${colors.primary}, 0 8px 20px rgba(22, 20, 31, 0.22)` },
         joint: {
             position: 'absolute',
             left: 40,

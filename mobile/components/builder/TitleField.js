@@ -1,12 +1,13 @@
 import { useRef } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing, typography, useAppTheme } from '../../src/theme';
 import AppText from '../AppText';
+import AppTextInput from '../AppTextInput';
 import IconButton from '../IconButton';
 import Row from '../Row';
 
 /** The heading of an editor, edited in place. `summary` shows under it while there is no `error`. */
-const TitleField = ({ label, placeholder, summary, value, error, onChange, style }) => {
+const TitleField = ({ label, placeholder, summary, summaryAccessory, value, error, onChange, style }) => {
     const { colors } = useAppTheme();
     const inputRef = useRef(null);
     return (
@@ -17,13 +18,11 @@ const TitleField = ({ label, placeholder, summary, value, error, onChange, style
                     <AppText aria-hidden variant="title" style={styles.sizer}>
                         {value || placeholder}
                     </AppText>
-                    <TextInput
+                    <AppTextInput
                         ref={inputRef}
                         aria-label={label}
                         value={value}
                         placeholder={placeholder}
-                        placeholderTextColor={colors.onSurfaceMuted}
-                        selectionColor={colors.primary}
                         maxFontSizeMultiplier={1.5}
                         multiline
                         scrollEnabled={false}
@@ -43,9 +42,12 @@ const TitleField = ({ label, placeholder, summary, value, error, onChange, style
                     style={styles.button}
                 />
             </Row>
-            <AppText variant="small" color={error ? 'danger' : 'onSurfaceMuted'} style={styles.summary}>
-                {error || summary}
-            </AppText>
+            <Row style={styles.summaryRow}>
+                <AppText variant="small" color={error ? 'danger' : 'onSurfaceMuted'} style={styles.summary}>
+                    {error || summary}
+                </AppText>
+                {summaryAccessory}
+            </Row>
         </View>
     );
 };
@@ -65,7 +67,8 @@ const styles = StyleSheet.create({
         outlineStyle: 'solid',
     },
     button: { marginLeft: -spacing.md },
-    summary: { marginTop: -spacing.xs },
+    summaryRow: { marginTop: -spacing.xs },
+    summary: { flex: 1 },
 });
 
 export default TitleField;

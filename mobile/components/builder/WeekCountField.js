@@ -19,8 +19,8 @@ const WeekCountField = ({ value, min, onChange }) => {
     return (
         <Card isFlush style={styles.card}>
             {renderButton('remove', 'Remove a week', value - 1)}
-            <View accessible aria-live="polite" style={styles.count}>
-                <AppText variant="heading" maxFontSizeMultiplier={1.2}>
+            <View accessible style={styles.count}>
+                <AppText aria-live="polite" variant="heading" maxFontSizeMultiplier={1.2}>
                     {value}
                 </AppText>
                 <AppText variant="micro" color="onSurfaceMuted" maxFontSizeMultiplier={1.2}>

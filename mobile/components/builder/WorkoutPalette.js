@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import useIsLargeText from '../../src/hooks/useIsLargeText';
 import { radii, sizes, spacing, TONES, useAppTheme } from '../../src/theme';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -7,6 +8,7 @@ import Row from '../Row';
 
 const WorkoutOption = ({ mark, isSelected, onPress }) => {
     const { colors } = useAppTheme();
+    const width = useIsLargeText() ? '100%' : '48.8%';
     const { color, fill } = TONES[mark.tone];
     return (
         <Card
@@ -14,7 +16,7 @@ const WorkoutOption = ({ mark, isSelected, onPress }) => {
             aria-label={mark.title}
             aria-checked={isSelected}
             onPress={onPress}
-            style={[styles.option, { borderColor: isSelected ? colors[color] : colors.border }]}
+            style={[styles.option, { width, borderColor: isSelected ? colors[color] : colors.border }]}
         >
             <View style={[styles.mark, { backgroundColor: colors[isSelected ? color : fill] }]}>
                 <AppText
@@ -76,7 +78,6 @@ const styles = StyleSheet.create({
     palette: { gap: spacing.sm },
     options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.sm },
     option: {
-        width: '48.8%',
         minHeight: sizes.control + spacing.xs,
         flexDirection: 'row',
         alignItems: 'center',

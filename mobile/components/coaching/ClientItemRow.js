@@ -14,6 +14,7 @@ const getStatusPill = ({ status, isSkipped }) => {
 const ClientItemRow = ({ item, today, action, onPress }) => (
     <ListRow
         title={item.title}
+        titleAccessory={getStatusPill(item)}
         subtitle={joinDetails(
             formatDay(item.date, today),
             item.time,
@@ -26,7 +27,6 @@ const ClientItemRow = ({ item, today, action, onPress }) => (
                 <IconTile icon="barbell-outline" tone={item.status === 'done' ? 'primary' : 'neutral'} />
             )
         }
-        trailing={getStatusPill(item)}
         action={action}
         onPress={onPress}
     />

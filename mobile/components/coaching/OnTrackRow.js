@@ -22,12 +22,14 @@ const OnTrackRow = ({ client, now, onPress }) => {
             hasChevron={false}
             onPress={onPress}
             trailing={
-                <View style={styles.compliance}>
-                    <AppText variant="heading" align="right">
-                        {formatCompliance(compliancePercent)}
-                    </AppText>
-                    <LinearProgress fraction={compliancePercent / 100} tone="success" height={4} />
-                </View>
+                compliancePercent !== null && (
+                    <View style={styles.compliance}>
+                        <AppText variant="heading" align="right">
+                            {formatCompliance(compliancePercent)}
+                        </AppText>
+                        <LinearProgress fraction={compliancePercent / 100} tone="success" height={4} />
+                    </View>
+                )
             }
         />
     );

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import useRefresh from '../../src/hooks/useRefresh';
 import { spacing } from '../../src/theme';
 import EmptyState from '../EmptyState';
-import OfflineBanner from '../OfflineBanner';
 import PageLoader from '../PageLoader';
 import QueryContent from '../QueryContent';
 import ScreenList from '../ScreenList';
 import CardSegment from './CardSegment';
+import QueryOfflineBanner from './QueryOfflineBanner';
 
 const listItems = ({ currentData, error }) => {
     if (!currentData || (error && !error.isRetryable)) {
@@ -41,7 +41,7 @@ const QueryList = ({ query, header, emptyState, hasCardRows, renderRow, ...listP
             onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
             ListHeaderComponent={
                 <>
-                    <OfflineBanner message="This may be out of date." />
+                    <QueryOfflineBanner query={query} />
                     {header}
                 </>
             }

@@ -5,8 +5,8 @@ import MessageUserButton from '../../components/chat/MessageUserButton';
 import ClientMenuButton from '../../components/coaching/ClientMenuButton';
 import ClientProfile from '../../components/coaching/ClientProfile';
 import ClientDetailTabs from '../../components/coaching/ClientDetailTabs';
+import QueryOfflineBanner from '../../components/coaching/QueryOfflineBanner';
 import EmptyState from '../../components/EmptyState';
-import OfflineBanner from '../../components/OfflineBanner';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
@@ -38,7 +38,7 @@ const ClientDetailScreen = ({ navigation, route }) => {
     return (
         <Screen>
             <StackHeader
-                title={isScrolled && client && getFirstName(client.displayName)}
+                title={client ? isScrolled && getFirstName(client.displayName) : 'Client'}
                 trailing={
                     client && (
                         <>
@@ -55,7 +55,7 @@ const ClientDetailScreen = ({ navigation, route }) => {
                     setIsScrolled(nativeEvent.contentOffset.y > PROFILE_NAME_OFFSET)
                 }
             >
-                <OfflineBanner message="This may be out of date." />
+                <QueryOfflineBanner query={query} />
                 {isDisconnected ? (
                     <EmptyState
                         icon="person-remove-outline"

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 import ClientLogContent from '../../components/coaching/ClientLogContent';
 import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
+import QueryOfflineBanner from '../../components/coaching/QueryOfflineBanner';
 import EmptyState from '../../components/EmptyState';
-import OfflineBanner from '../../components/OfflineBanner';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
@@ -25,7 +25,7 @@ const ClientLogScreen = ({ route }) => {
                 clientName={joinDetails(clientName, log && formatDay(log.date, today))}
             />
             <ScreenScrollView refresh={refresh}>
-                <OfflineBanner message="This may be out of date." />
+                <QueryOfflineBanner query={query} />
                 {query.error?.status === 404 ? (
                     <EmptyState
                         icon="barbell-outline"

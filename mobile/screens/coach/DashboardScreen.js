@@ -10,9 +10,9 @@ import { buildDashboardRows } from '../../components/coaching/dashboardRows';
 import DashboardToolbar from '../../components/coaching/DashboardToolbar';
 import FirstSteps from '../../components/coaching/FirstSteps';
 import NoClientsState from '../../components/coaching/NoClientsState';
+import QueryOfflineBanner from '../../components/coaching/QueryOfflineBanner';
 import EmptyState from '../../components/EmptyState';
 import FailedWriteList from '../../components/FailedWriteList';
-import OfflineBanner from '../../components/OfflineBanner';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScreenList from '../../components/ScreenList';
@@ -79,7 +79,7 @@ const DashboardScreen = () => {
                 ListHeaderComponentStyle={styles.header}
                 ListHeaderComponent={
                     <>
-                        <OfflineBanner message="This may be out of date." />
+                        <QueryOfflineBanner query={query} />
                         <FailedWriteList />
                         {clients.length > 0 && (
                             <DashboardToolbar

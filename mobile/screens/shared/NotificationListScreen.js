@@ -35,7 +35,8 @@ const NotificationListScreen = () => {
             <QueryList
                 query={query}
                 header={
-                    unreadCount > 0 && (
+                    unreadCount > 0 &&
+                    query.currentData && (
                         <SectionHeader
                             title={`${unreadCount} unread`}
                             action={{ label: 'Mark all as read', onPress: handleReadAll }}

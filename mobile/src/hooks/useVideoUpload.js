@@ -23,6 +23,14 @@ const uploadWithRetries = async (file, fileStore, options, delays = RETRY_DELAYS
     }
 };
 
+const describeFailure = error => {
+    // The server's message also offers the image types.
+    if (error.code === 'unsupported_media') {
+        return 'We can’t use that file. Choose an MP4 or MOV video.';
+    }
+    return error.errors ? error.message : 'We couldn’t read that video. Choose it again.';
+};
+
 /**
  * Picks, compresses and uploads a video, then calls `onUploaded(key)`.
  * `status` is `idle`, `compressing` or `uploading` (with `fraction`), or `failed` (with `message`).
@@ -53,8 +61,12 @@ const useVideoUpload = onUploaded => {
                 onUploaded(key);
             }
         } catch (error) {
-            const message = error.errors ? error.message : 'We couldn’t read that video. Choose it again.';
-            report({ status: 'failed', message, file, canRetry: Boolean(error.isRetryable) });
+            report({
+                status: 'failed',
+                message: describeFailure(error),
+                file,
+                canRetry: Boolean(error.isRetryable),
+            });
         }
     };
 
