@@ -78,7 +78,10 @@ test('a new client', async ({ server, openPhone, capture }) => {
         await phone.tap('Back');
     }
     await phone.setAirplaneMode(true);
-    await scrollToText(phone, 'You’re offline. This may be out of date.');
+    await phone
+        .getText(/^You’re offline/)
+        .last()
+        .evaluate(element => element.scrollIntoView({ block: 'end' }));
     await capture(phone, 'client-detail-stored');
     await endConnection(server.context, { clientId: client.id, coachId: coach.id });
     await phone.setAirplaneMode(false);

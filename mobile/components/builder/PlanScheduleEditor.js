@@ -20,7 +20,7 @@ const MIN_TALL_WINDOW_HEIGHT = 760;
 // In a shorter window the palette is out of view, so a tapped day opens it in a sheet.
 const MIN_HEIGHT_FOR_VISIBLE_PALETTE = 660;
 
-const openPicker = (navigation, dayIndex) =>
+const openWorkoutPicker = (navigation, dayIndex) =>
     navigation.push('WorkoutPicker', { title: formatPlanDay(toPlanDay(dayIndex)) });
 
 /** The title, length and days of a plan form. `lockedDayIndexes` cannot be changed. */
@@ -68,7 +68,7 @@ const PlanScheduleEditor = ({ form, lockedDayIndexes = NONE, foreignWorkouts = N
         dayIndex => {
             setChosenDayIndex(dayIndex);
             if (!hasMarks) {
-                openPicker(navigation, dayIndex);
+                openWorkoutPicker(navigation, dayIndex);
             } else if (!isPaletteVisible) {
                 setSheetName('day');
             }
@@ -86,7 +86,7 @@ const PlanScheduleEditor = ({ form, lockedDayIndexes = NONE, foreignWorkouts = N
             }}
             onBrowse={() => {
                 closeSheet();
-                openPicker(navigation, selectedDayIndex);
+                openWorkoutPicker(navigation, selectedDayIndex);
             }}
         />
     );

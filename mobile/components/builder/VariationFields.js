@@ -19,10 +19,12 @@ const VariationRow = ({ field, label, icon, tone, form }) => {
     const navigation = useNavigation();
     const exercise = useSelector(state => selectExerciseById(state, form.values[field]));
     const pickerRequest = { routeName: 'ExerciseEditor', target: field };
-    const openPicker = () => navigation.push('ExercisePicker', { title: label, pickerRequest });
+    const chooseExercise = () => navigation.push('ExercisePicker', { title: label, pickerRequest });
 
     if (!exercise) {
-        return <ListRow title={label} leading={<IconTile icon={icon} tone={tone} />} onPress={openPicker} />;
+        return (
+            <ListRow title={label} leading={<IconTile icon={icon} tone={tone} />} onPress={chooseExercise} />
+        );
     }
     return (
         <ListRow
@@ -37,7 +39,7 @@ const VariationRow = ({ field, label, icon, tone, form }) => {
                     onPress={() => form.setValue(field, null)}
                 />
             }
-            onPress={openPicker}
+            onPress={chooseExercise}
         />
     );
 };

@@ -23,7 +23,7 @@ const QueryList = ({ query, header, emptyState, hasCardRows, renderRow, ...listP
     const refresh = useRefresh(query.refetch);
     const items = listItems(query);
 
-    const renderItem = ({ item, index }) =>
+    const renderListRow = ({ item, index }) =>
         hasCardRows ? (
             <View style={styles.spaced}>{renderRow(item)}</View>
         ) : (
@@ -35,7 +35,7 @@ const QueryList = ({ query, header, emptyState, hasCardRows, renderRow, ...listP
     return (
         <ScreenList
             data={items}
-            renderItem={renderItem}
+            renderItem={renderListRow}
             refresh={refresh}
             contentStyle={styles.content}
             onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}

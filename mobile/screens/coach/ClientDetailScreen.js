@@ -3,7 +3,7 @@ import ActionFooter from '../../components/ActionFooter';
 import Button from '../../components/Button';
 import MessageUserButton from '../../components/chat/MessageUserButton';
 import ClientMenuButton from '../../components/coaching/ClientMenuButton';
-import ClientProfile from '../../components/coaching/ClientProfile';
+import ClientSummaryHeader from '../../components/coaching/ClientSummaryHeader';
 import ClientDetailTabs from '../../components/coaching/ClientDetailTabs';
 import QueryOfflineBanner from '../../components/coaching/QueryOfflineBanner';
 import EmptyState from '../../components/EmptyState';
@@ -68,7 +68,7 @@ const ClientDetailScreen = ({ navigation, route }) => {
                     <QueryContent query={query} skeleton={<Skeleton rowCount={6} />}>
                         {() => (
                             <>
-                                <ClientProfile client={client} />
+                                <ClientSummaryHeader client={client} />
                                 <ClientDetailTabs client={client} refreshCount={refreshCount} />
                             </>
                         )}

@@ -7,7 +7,7 @@ import ClientItemRow from '../../components/coaching/ClientItemRow';
 import ClientScreenHeader from '../../components/coaching/ClientScreenHeader';
 import QueryList from '../../components/coaching/QueryList';
 import DateTimePicker from '../../components/DateTimePicker';
-import IconButton from '../../components/IconButton';
+import LinkButton from '../../components/LinkButton';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import useRequestAction from '../../src/hooks/useRequestAction';
@@ -52,11 +52,9 @@ const ClientScheduleScreen = ({ navigation, route }) => {
     const renderItemRow = item => {
         const isOpen = item.status !== 'done';
         const moveButton = (
-            <IconButton
-                icon="calendar-outline"
-                label={`Move ${item.title} from ${formatDay(item.date, today)}`}
-                color="primary"
-                iconSize={22}
+            <LinkButton
+                label="Move"
+                aria-label={`Move ${item.title} from ${formatDay(item.date, today)}`}
                 onPress={() => setMovingItem(item)}
             />
         );

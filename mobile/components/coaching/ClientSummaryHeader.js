@@ -35,7 +35,7 @@ const listStats = ({ compliancePercent, tracking }, units) => {
     ];
 };
 
-const ClientProfile = ({ client }) => {
+const ClientSummaryHeader = ({ client }) => {
     const units = useSelector(selectUnits);
     const [enrollment] = listOpenEnrollments(client.enrollments);
     return (
@@ -81,4 +81,4 @@ const styles = StyleSheet.create({
     injuries: { flex: 1 },
 });
 
-export default ClientProfile;
+export default ClientSummaryHeader;
