@@ -1,4 +1,5 @@
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { createAdapterConnections } from '../src/realtime/adapterConnections.js';
 import { ACCESS_TOKEN_LIFETIME_MILLISECONDS } from '../src/services/sessions.js';
 import { startProductionServer } from './support/productionServer.js';
 import { getBody } from './support/responses.js';
@@ -136,4 +137,14 @@ describe('two server processes', () => {
 
         await waitForDisconnect(socket);
     });
+});
+
+test('a second listener of the adapter replaces the first, so that no event arrives twice', async () => {
+    const connections = createAdapterConnections(server.context, () => {});
+    onTestFinished(connections.end);
+    const firstListener = await connections.connect();
+
+    await connections.connect();
+
+    await expect(firstListener.query('SELECT 1')).rejects.toThrow('closed');
 });

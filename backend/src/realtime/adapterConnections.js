@@ -24,6 +24,8 @@ export const createAdapterConnections = ({ config, logger }, onListenerReconnect
         query: (text, values) => publisher.query(text, values),
         connect: async () => {
             const isReconnect = listener !== null;
+            // When the connection is lost during LISTEN, the adapter reconnects twice.
+            listener?.removeAllListeners('end').end();
             const client = new pg.Client(options).on('error', logError);
             listener = client;
             await client.connect();
