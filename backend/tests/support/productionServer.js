@@ -29,7 +29,10 @@ const readListeningPort = async output => {
 };
 
 /** Starts the production entry point in its own process, on the database of a test server. */
-export const startProductionServer = async ({ context: { config } }, { port = 0 } = {}) => {
+export const startProductionServer = async (
+    { context: { config } },
+    { port = 0, smtpUrl = 'smtp://127.0.0.1:2525' } = {},
+) => {
     const child = spawn(process.execPath, [HEAP_CAP_ARGUMENT, START_COMMAND], {
         stdio: ['ignore', 'pipe', 'inherit'],
         env: {
@@ -38,7 +41,7 @@ export const startProductionServer = async ({ context: { config } }, { port = 0 
             PORT: String(port),
             MEDIA_DIRECTORY: config.mediaDirectory,
             MEDIA_SIGNING_SECRET: config.mediaSigningSecret,
-            SMTP_URL: 'smtp://127.0.0.1:2525',
+            SMTP_URL: smtpUrl,
         },
     });
     const exit = once(child, 'exit');
