@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { radii, sizes, spacing, useAppTheme } from '../src/theme';
+import { MAX_CONTROL_FONT_SCALE, radii, sizes, spacing, useAppTheme } from '../src/theme';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -12,9 +12,6 @@ const VARIANTS = {
     hero: { fill: 'onHero', color: 'onHeroButton' },
     text: { color: 'primary' },
 };
-
-// Two buttons still share a row of 320 pt without breaking a word.
-const MAX_FONT_SCALE = 1.5;
 
 /** `isFlexible` shares the width of a row with its siblings. */
 const Button = ({
@@ -53,7 +50,7 @@ const Button = ({
                 variant={isCompact ? 'bodyStrong' : 'heading'}
                 color={color}
                 align="center"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 style={styles.label}
             >
                 {label}

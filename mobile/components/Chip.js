@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radii, sizes, spacing, useThemedStyles } from '../src/theme';
+import { MAX_CONTROL_FONT_SCALE, radii, sizes, spacing, useThemedStyles } from '../src/theme';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -17,7 +17,13 @@ const Chip = ({ label, icon, isSelected = false, role = 'radio', onPress }) => {
             style={[styles.chip, isSelected && styles.selectedChip]}
         >
             {icon && <AppIcon name={icon} size={16} color={color} />}
-            <AppText variant="smallStrong" color={color} numberOfLines={1} style={styles.label}>
+            <AppText
+                variant="smallStrong"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                style={styles.label}
+            >
                 {label}
             </AppText>
         </Touchable>

@@ -31,6 +31,7 @@ const ChipSelector = ({ label, options, value, onChange }) => {
             {options.map(option => (
                 <View
                     key={String(option.value)}
+                    style={styles.chip}
                     onLayout={option.value === initialValue ? revealInitialChip : undefined}
                 >
                     <Chip
@@ -46,6 +47,7 @@ const ChipSelector = ({ label, options, value, onChange }) => {
 
 const styles = StyleSheet.create({
     scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+    chip: { maxWidth: 236 },
     chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });
 

@@ -29,7 +29,7 @@ const DateTimeField = ({
     const isDate = mode === 'date';
     const text = (isDate && value ? formatDay(value, today) : value) ?? placeholder;
 
-    const openPicker = () => {
+    const showPicker = () => {
         Keyboard.dismiss();
         setIsOpen(true);
     };
@@ -39,7 +39,7 @@ const DateTimeField = ({
             <Touchable
                 aria-label={`${label}: ${text}`}
                 accessibilityHint={error || hint}
-                onPress={openPicker}
+                onPress={showPicker}
                 style={[inputStyles.box, error && inputStyles.invalidBox]}
             >
                 <AppIcon

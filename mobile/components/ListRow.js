@@ -3,12 +3,13 @@ import useIsLargeText from '../src/hooks/useIsLargeText';
 import { sizes, spacing } from '../src/theme';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
+import IconTile from './IconTile';
 import Row from './Row';
 import Touchable from './Touchable';
 
 /**
  * `leading` and `trailing` are inside the pressable area; `action` is a control of its own beside it.
- * `children` appear under the subtitle.
+ * `children` appear under the subtitle. With large text, a leading IconTile gives its width to the text.
  */
 const ListRow = ({
     title,
@@ -24,12 +25,14 @@ const ListRow = ({
     children,
     ...containerProps
 }) => {
-    const maxLineCount = useIsLargeText() ? 5 : 2;
+    const isLargeText = useIsLargeText();
+    const maxLineCount = isLargeText ? 5 : 2;
+    const isLeadingHidden = isLargeText && leading?.type === IconTile;
     const Container = onPress ? Touchable : View;
     return (
         <View style={styles.row}>
             <Container onPress={onPress} style={styles.content} {...containerProps}>
-                {leading}
+                {!isLeadingHidden && leading}
                 <View style={styles.text}>
                     <Row isWrapping gap={6}>
                         <AppText

@@ -13,9 +13,9 @@ const OfflineBanner = ({ message = 'Keep logging, we’ll sync later.' }) => {
     }
     return (
         <Row gap={spacing.md} style={styles.banner}>
-            <AppIcon name="cloud-offline-outline" size={20} color="surface" />
-            <AppText aria-live="polite" variant="small" color="surface" style={styles.message}>
-                <AppText variant="smallStrong" color="surface">
+            <AppIcon name="cloud-offline-outline" size={20} color="onBanner" />
+            <AppText aria-live="polite" variant="small" color="onBanner" style={styles.message}>
+                <AppText variant="smallStrong" color="onBanner">
                     You’re offline.
                 </AppText>{' '}
                 {message}
@@ -30,7 +30,7 @@ const createStyles = ({ colors }) =>
             paddingHorizontal: spacing.lg,
             paddingVertical: spacing.md,
             borderRadius: radii.input,
-            backgroundColor: colors.onSurface,
+            backgroundColor: colors.banner,
         },
         message: { flex: 1 },
     });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes } from '../src/theme';
+import { MAX_CONTROL_FONT_SCALE, sizes } from '../src/theme';
 import IconButton from './IconButton';
 import TextField from './TextField';
 
@@ -13,6 +13,7 @@ const SearchField = ({ placeholder, value, onChange, ...fieldProps }) => (
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         boxStyle={styles.box}
         trailing={
             value !== '' && (

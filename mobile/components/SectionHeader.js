@@ -7,7 +7,7 @@ import Row from './Row';
 /** `detail` follows the title; `aside` or `action` (`{ label, onPress }`) sits at the end. */
 const SectionHeader = ({ title, detail, aside, action }) => (
     <Row isSpread gap={spacing.md} style={styles.header}>
-        <Row isWrapping style={styles.titles}>
+        <Row isWrapping style={[styles.titles, styles.closeLines]}>
             <AppText role="heading" variant="heading" style={styles.titles}>
                 {title}
             </AppText>
@@ -29,6 +29,7 @@ const SectionHeader = ({ title, detail, aside, action }) => (
 const styles = StyleSheet.create({
     header: { marginTop: spacing.xs },
     titles: { flexShrink: 1 },
+    closeLines: { rowGap: 0 },
 });
 
 export default SectionHeader;

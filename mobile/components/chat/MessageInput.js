@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useDraft from '../../src/hooks/useDraft';
-import { sizes, spacing, typography, useThemedStyles } from '../../src/theme';
+import { MAX_CONTROL_FONT_SCALE, sizes, spacing, typography, useThemedStyles } from '../../src/theme';
 import AppTextInput from '../AppTextInput';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
@@ -63,7 +63,7 @@ const MessageInput = ({ draftId, label, validate, onSend, onChange, attachment, 
                     autoFocus={autoFocus}
                     aria-label={label}
                     placeholder={label}
-                    maxFontSizeMultiplier={1.5}
+                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                     value={text}
                     onChangeText={changeText}
                     style={[

@@ -4,6 +4,9 @@ import { selectUser } from '../../src/store/account/selectors';
 import { getFirstName } from '../../src/utils/clientFormat';
 import Button from '../Button';
 
+// A longer name does not fit half of a footer at 320 pt.
+const MAX_NAME_LENGTH = 8;
+
 /** Opens the thread with the user's coach, with `log` attached to the next message. */
 const ShareWorkoutButton = ({ log }) => {
     const navigation = useNavigation();
@@ -11,6 +14,7 @@ const ShareWorkoutButton = ({ log }) => {
     if (!user?.coachId) {
         return null;
     }
+    const firstName = getFirstName(user.coachName);
     const sharedLog = {
         id: log.id,
         title: log.title,
@@ -19,7 +23,7 @@ const ShareWorkoutButton = ({ log }) => {
     };
     return (
         <Button
-            label={`Tell ${getFirstName(user.coachName)}`}
+            label={`Tell ${firstName.length > MAX_NAME_LENGTH ? 'coach' : firstName}`}
             icon="chatbubble-outline"
             variant="secondary"
             isFlexible

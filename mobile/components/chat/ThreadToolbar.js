@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { joinDetails } from '../../src/utils/format';
 import Button from '../Button';
 import Chip from '../Chip';
 import Row from '../Row';
@@ -23,7 +24,7 @@ const ThreadToolbar = ({ threads, filter, onChange }) => {
             <Row isSpread isWrapping>
                 <Chip
                     role="checkbox"
-                    label={unreadThreadCount > 0 ? `Unread ${unreadThreadCount}` : 'Unread'}
+                    label={joinDetails('Unread', unreadThreadCount)}
                     isSelected={filter.isUnreadOnly}
                     onPress={() => onChange({ ...filter, isUnreadOnly: !filter.isUnreadOnly })}
                 />

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import useRequestAction from '../../src/hooks/useRequestAction';
 import { useSetPostLikeMutation } from '../../src/store/communities/queries';
-import { sizes, spacing } from '../../src/theme';
+import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '../../src/theme';
 import { formatCount } from '../../src/utils/format';
 import AppIcon from '../AppIcon';
 import AppText from '../AppText';
@@ -13,7 +13,11 @@ const Counter = ({ icon, iconColor = 'onSurfaceVariant', text, onPress, ...touch
     const content = (
         <Row gap={6} style={styles.counter}>
             <AppIcon name={icon} size={20} color={iconColor} />
-            <AppText variant="smallStrong" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
+            <AppText
+                variant="smallStrong"
+                color="onSurfaceVariant"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
                 {text}
             </AppText>
         </Row>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing, useThemedStyles } from '../../src/theme';
+import { getFirstName } from '../../src/utils/clientFormat';
 import AppText from '../AppText';
 import Card from '../Card';
 import Touchable from '../Touchable';
@@ -32,7 +33,7 @@ const PostCard = ({ post, isExpanded, onGone }) => {
                         numberOfLines={2}
                         style={styles.commentText}
                     >
-                        <AppText variant="smallStrong">{latestComment.authorName}</AppText>{' '}
+                        <AppText variant="smallStrong">{getFirstName(latestComment.authorName)}</AppText>{' '}
                         {latestComment.text}
                     </AppText>
                 </Touchable>

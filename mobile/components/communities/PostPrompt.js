@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectUser } from '../../src/store/account/selectors';
-import { spacing } from '../../src/theme';
+import { MAX_CONTROL_FONT_SCALE, spacing } from '../../src/theme';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconButton from '../IconButton';
@@ -16,7 +16,11 @@ const PostPrompt = ({ communityId }) => {
         <Card isFlush style={styles.card}>
             <Touchable onPress={() => navigation.navigate('PostForm', { communityId })} style={styles.prompt}>
                 <UserAvatar name={displayName} size={36} tone="primary" />
-                <AppText color="onSurfaceMuted" maxFontSizeMultiplier={1.5} style={styles.label}>
+                <AppText
+                    color="onSurfaceMuted"
+                    maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                    style={styles.label}
+                >
                     Share with the group
                 </AppText>
             </Touchable>

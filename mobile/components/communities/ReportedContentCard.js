@@ -41,14 +41,16 @@ const ReportedContentCard = ({ content, communityName }) => {
                 />
                 <Row>
                     <Button
-                        label={remove.label}
+                        label={remove.verb}
+                        aria-label={remove.label}
                         variant="danger"
                         isCompact
                         isFlexible
                         onPress={remove.onPress}
                     />
                     <Button
-                        label={restore.label}
+                        label={restore.verb}
+                        aria-label={restore.label}
                         variant="secondary"
                         isCompact
                         isFlexible

@@ -16,12 +16,14 @@ const useModerationActions = (content, onGone) => {
     const noun = getContentNoun(content);
     const isOwn = content.authorId === user?.id;
     const isCoach = user?.role === 'coach';
+    const restoreVerb = content.hidden ? 'Restore' : 'Keep';
     const removeVerb = isOwn ? 'Delete' : 'Remove';
 
     const runHidingAction = async action => (await runAction(action)) && onGone?.();
 
     const restore = {
-        label: `${content.hidden ? 'Restore' : 'Keep'} ${noun}`,
+        verb: restoreVerb,
+        label: `${restoreVerb} ${noun}`,
         description: 'Dismisses its reports',
         icon: 'checkmark-circle-outline',
         onPress: () =>
@@ -62,6 +64,7 @@ const useModerationActions = (content, onGone) => {
             }),
     };
     const remove = {
+        verb: removeVerb,
         label: `${removeVerb} ${noun}`,
         icon: 'trash-outline',
         isDestructive: true,

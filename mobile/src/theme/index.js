@@ -7,6 +7,9 @@ export const radii = { thumbnail: 8, input: 12, card: 16, bubble: 20, sheet: 24,
 
 export const sizes = { touchTarget: 44, control: 52, chip: 36, icon: 24 };
 
+// The label of a control scales less than text, so that two buttons share 320 pt without breaking a word.
+export const MAX_CONTROL_FONT_SCALE = 1.5;
+
 const defineTextStyle = (fontSize, lineHeight, fontWeight, extras) => ({
     fontSize,
     lineHeight,

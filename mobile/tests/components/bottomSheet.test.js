@@ -1,5 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler, Platform, Text } from 'react-native';
 import BottomSheet from '../../components/BottomSheet';
 import { renderComponent } from '../support/components';
 
@@ -53,6 +53,19 @@ test('the VoiceOver escape gesture closes the sheet', async () => {
 
     fireEvent(screen.getByLabelText('Targets'), 'accessibilityEscape');
 
+    expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('Android’s back button closes the sheet in place of the screen', async () => {
+    const platformStub = jest.replaceProperty(Platform, 'OS', 'android');
+    const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    await openSheet();
+    platformStub.restore();
+    const [, handleBackPress] = listenerSpy.mock.lastCall;
+
+    const isHandled = await act(async () => handleBackPress());
+
+    expect(isHandled).toBe(true);
     expect(onClose).toHaveBeenCalledTimes(1);
 });
 

@@ -26,7 +26,8 @@ const TEXT_PAIRS = [
     ...listPairs(['onHero', 'onHeroMuted', 'onHeroGold'], ['heroStart', 'heroEnd']),
     ['onPrimary', 'primary'],
     ['onHeroButton', 'onHero'],
-    // The snackbar, the offline banner and a selected chip
+    ['onBanner', 'banner'],
+    // The snackbar and a selected chip
     ...listPairs(['surface', 'primarySoft'], ['onSurface']),
     ['onSurfaceVariant', 'segmentTrack'],
     ['onSurface', 'segmentSelected'],

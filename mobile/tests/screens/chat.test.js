@@ -47,7 +47,7 @@ test('the Unread filter leaves a coach’s read threads out', async () => {
     launchApp(await createSignedInServices(api, { user, collections: { threads } }));
     await userEvent.press(await screen.findByRole('tab', { name: /^Messages/ }));
 
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Unread 1' }));
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Unread · 1' }));
 
     expect(screen.getByText('Priya')).toBeOnTheScreen();
     expect(screen.queryByText('Suki')).toBeNull();
@@ -60,6 +60,19 @@ test('a message that arrives in the open thread is shown and marked read', async
 
     expect(await screen.findByText('Message 1')).toBeOnTheScreen();
     expect(await waitForAppEvent(api, 'message:read')).toEqual({ threadId: THREAD_ID, sequenceNumber: 1 });
+});
+
+test.each([
+    [true, 'Check your connection, or try again in a moment.'],
+    [false, 'We couldn’t reach Matside. Go online and try again.'],
+])('with isOnline=%s, a history that failed to load says "%s"', async (isOnline, expectedMessage) => {
+    const services = await createServices({ lastMessage: buildMessage(1) });
+    await api.stubResponse('GET', `/threads/${THREAD_ID}/messages`, { status: 500, body: {} });
+    await openThread(services);
+
+    services.networkMonitor.setOnline(isOnline);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 test('a gap in the sequence numbers is refetched', async () => {
