@@ -10,10 +10,10 @@ import SortableRow from './SortableRow';
 import SortableList from './SortableList';
 
 const CircuitHeading = ({ circuitId }) => (
-    <Row gap={6} style={styles.heading}>
+    <Row isWrapping gap={6} style={styles.heading}>
         <AppIcon name="repeat" size={16} color="accent" />
         <AppText variant="overline" color="accent">{`Circuit ${circuitId}`}</AppText>
-        <AppText variant="small" color="onSurfaceMuted" numberOfLines={1} style={styles.headingDetail}>
+        <AppText variant="small" color="onSurfaceMuted" style={styles.headingDetail}>
             One set of each, in turn
         </AppText>
     </Row>

@@ -46,7 +46,7 @@ const ClientSummaryHeader = ({ client }) => {
                     <AppText
                         role="heading"
                         variant={client.displayName?.length > MAX_SHORT_NAME_LENGTH ? 'heading' : 'display'}
-                        numberOfLines={2}
+                        numberOfLines={3}
                     >
                         {client.displayName}
                     </AppText>
@@ -61,7 +61,7 @@ const ClientSummaryHeader = ({ client }) => {
                             <AppText
                                 variant="small"
                                 color="warning"
-                                numberOfLines={1}
+                                numberOfLines={2}
                                 style={styles.injuries}
                             >
                                 {client.injuries}

@@ -47,7 +47,12 @@ const CheckInQueueScreen = ({ navigation, route }) => {
             <StackHeader
                 title="Check-ins"
                 subtitle={
-                    <AppText aria-live="polite" variant="small" color="onSurfaceMuted">
+                    <AppText
+                        aria-live="polite"
+                        variant="small"
+                        color="onSurfaceMuted"
+                        maxFontSizeMultiplier={1.4}
+                    >
                         {joinDetails(
                             reviewedIds.length > 0 && `${reviewedIds.length} reviewed`,
                             queue.length > 0 && `${queue.length} to go`,
