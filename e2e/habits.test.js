@@ -1,7 +1,7 @@
 import { addHabit, addMeal, checkHabit, checkHabitDays } from '../backend/tests/support/nutrition.js';
 import { listItems } from '../backend/tests/support/responses.js';
 import { expect, test } from './support/fixtures.js';
-import { openNutrition } from './support/nutrition.js';
+import { enterFood, openNutrition } from './support/nutrition.js';
 import { openClientTab } from './support/progress.js';
 
 const NEW_YORK = 'America/New_York';
@@ -205,4 +205,27 @@ test('the next morning, offline, has no calories and unchecked habits', async ({
     await expect(phone.getByRole('button', '0 kcal')).toBeVisible();
     await expect(getWalkRow(phone)).not.toBeChecked();
     await expect((await openNutrition(phone)).getText('Today, 11 Jun')).toBeVisible();
+});
+
+test('three days offline sync with their own dates', async ({ server, openPhone }) => {
+    const dates = ['2026-06-10', '2026-06-11', '2026-06-12'];
+    await addHabit(client);
+    const phone = await openPhone(client);
+    await getWalkRow(phone).waitFor();
+    await phone.setAirplaneMode(true);
+    for (const dayIndex of dates.keys()) {
+        await resumeApp(phone, { elapsedMilliseconds: dayIndex * 24 * 3_600_000 });
+        await phone.openTab('Today');
+        await expect(getWalkRow(phone)).not.toBeChecked();
+        await getWalkRow(phone).click();
+        await enterFood(await openNutrition(phone), 'lunch', { Food: 'Soup', Calories: '300' });
+    }
+
+    server.clock.setTime('2026-06-12T13:00:00Z');
+    await phone.setAirplaneMode(false);
+
+    await expect
+        .poll(async () => (await listItems(client, '/meals')).map(meal => meal.date).sort())
+        .toEqual(dates);
+    await expectStored(client, '/habits', [{ currentStreak: 3 }]);
 });
