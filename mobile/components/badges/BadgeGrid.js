@@ -20,7 +20,7 @@ export const BadgeTile = ({ kind, title, detail, label, isLocked, onPress, child
             >
                 {title}
             </AppText>
-            <AppText variant="micro" color="onSurfaceMuted" align="center">
+            <AppText variant="micro" color="onSurfaceMuted" align="center" maxFontSizeMultiplier={1.4}>
                 {detail}
             </AppText>
             {children}

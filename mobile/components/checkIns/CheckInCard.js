@@ -3,6 +3,7 @@ import { formatNumber } from '@matside/domain/numbers';
 import { getUnitLabel, toDisplayValue } from '@matside/domain/units';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useIsLargeText from '../../src/hooks/useIsLargeText';
 import { selectUnits } from '../../src/store/account/selectors';
 import { selectToday } from '../../src/store/environment';
 import { spacing } from '../../src/theme';
@@ -36,17 +37,20 @@ const describeRating = (rating, labels) => ({
     color: rating <= 2 ? 'warning' : undefined,
 });
 
-const Answer = ({ label, value, unit, detail, color }) => (
-    <View accessible style={styles.answer}>
-        <AppText variant="overline" color="onSurfaceMuted">
-            {label}
-        </AppText>
-        <ValueText number={value} unit={unit} color={color} unitVariant="smallStrong" />
-        <AppText variant="small" color="onSurfaceMuted">
-            {detail}
-        </AppText>
-    </View>
-);
+const Answer = ({ label, value, unit, detail, color }) => {
+    const isLargeText = useIsLargeText();
+    return (
+        <View accessible style={[styles.answer, isLargeText && styles.wideAnswer]}>
+            <AppText variant="overline" color="onSurfaceMuted">
+                {label}
+            </AppText>
+            <ValueText number={value} unit={unit} color={color} unitVariant="smallStrong" />
+            <AppText variant="small" color="onSurfaceMuted">
+                {detail}
+            </AppText>
+        </View>
+    );
+};
 
 /** The answers of a check-in and the coach's reply. `status` sits beside the date, and `children` last. */
 const CheckInCard = ({ checkIn, status, children }) => {
@@ -84,6 +88,7 @@ const CheckInCard = ({ checkIn, status, children }) => {
 const styles = StyleSheet.create({
     answers: { alignItems: 'flex-start' },
     answer: { flexGrow: 1, flexBasis: 0, minWidth: 76, gap: spacing.xxs },
+    wideAnswer: { minWidth: '40%' },
 });
 
 export default CheckInCard;

@@ -1,6 +1,7 @@
 import { isCheckInDue } from '@matside/domain/coaching';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
+import useIsNarrowWindow from '../../src/hooks/useIsNarrowWindow';
 import { selectUser } from '../../src/store/account/selectors';
 import { selectLatestCheckIn } from '../../src/store/coaching/selectors';
 import { selectToday } from '../../src/store/environment';
@@ -17,6 +18,7 @@ const CheckInPrompt = () => {
     const coachName = useSelector(state => selectUser(state)?.coachName);
     const latestCheckIn = useSelector(selectLatestCheckIn);
     const today = useSelector(selectToday);
+    const isNarrow = useIsNarrowWindow();
     if (!coachName) {
         return null;
     }
@@ -26,6 +28,8 @@ const CheckInPrompt = () => {
             const openForm = () => navigation.navigate('CheckInForm');
             return {
                 subtitle: `Tell ${coachName} how it went`,
+                // The title, the icon and the button do not fit one narrow row.
+                ...(isNarrow && { leading: null }),
                 action: <Button label="Check in" variant="secondary" isCompact onPress={openForm} />,
             };
         }

@@ -1,11 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, sizes, useThemedStyles } from '../../src/theme';
 import AppText from '../AppText';
 import FieldFrame from '../FieldFrame';
 import Row from '../Row';
 import Touchable from '../Touchable';
 
-/** A rating from 1 to the number of `ratingLabels`. It names both ends of the scale, then the choice. */
+/** A rating from 1 to the number of `ratingLabels`. It names both ends of the scale, then the choice under it. */
 const RatingField = ({ label, ratingLabels, value, error, onChange }) => {
     const styles = useThemedStyles(createStyles);
     return (
@@ -30,11 +30,15 @@ const RatingField = ({ label, ratingLabels, value, error, onChange }) => {
                     );
                 })}
             </Row>
-            <Row aria-hidden isSpread isWrapping>
+            <Row aria-hidden isSpread isWrapping gap={0}>
                 {value ? (
-                    <AppText variant="smallStrong" color="primary">
-                        {ratingLabels[value - 1]}
-                    </AppText>
+                    <>
+                        <View style={{ flexGrow: value - 1 }} />
+                        <AppText variant="smallStrong" color="primary">
+                            {ratingLabels[value - 1]}
+                        </AppText>
+                        <View style={{ flexGrow: ratingLabels.length - value }} />
+                    </>
                 ) : (
                     [ratingLabels[0], ratingLabels.at(-1)].map(endLabel => (
                         <AppText key={endLabel} variant="small" color="onSurfaceMuted">

@@ -1,6 +1,8 @@
 import { formatNumber } from '@matside/domain/numbers';
 import { getRemainingNutrients } from '@matside/domain/nutrition';
 import { StyleSheet, View } from 'react-native';
+import useIsLargeText from '../../src/hooks/useIsLargeText';
+import useIsNarrowWindow from '../../src/hooks/useIsNarrowWindow';
 import { spacing } from '../../src/theme';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -28,12 +30,18 @@ const MacroText = ({ label, grams }) => (
 );
 
 const DaySummaryCard = ({ date, today, totals, target, onDateChange }) => {
+    const isLargeText = useIsLargeText();
+    const isCompact = useIsNarrowWindow() && !isLargeText;
     const ring = describeRing(totals, target);
     return (
         <Card isFlush>
             <DayNavigator date={date} today={today} onChange={onDateChange} />
-            <Row isWrapping gap={spacing.lg} style={styles.body}>
-                <CircularProgress fraction={ring.fraction} size={104} strokeWidth={10}>
+            <Row isWrapping gap={isCompact ? spacing.md : spacing.lg} style={styles.body}>
+                <CircularProgress
+                    fraction={ring.fraction}
+                    size={isCompact ? 88 : 104}
+                    strokeWidth={isCompact ? 8 : 10}
+                >
                     <AppText variant="title" maxFontSizeMultiplier={1.1}>
                         {formatNumber(ring.kcal)}
                     </AppText>
@@ -41,7 +49,7 @@ const DaySummaryCard = ({ date, today, totals, target, onDateChange }) => {
                         {ring.caption}
                     </AppText>
                 </CircularProgress>
-                <View style={styles.amounts}>
+                <View style={[styles.amounts, isLargeText && styles.stackedAmounts]}>
                     <Row isSpread isWrapping gap={spacing.xxs}>
                         <Caption>Eaten</Caption>
                         <AmountText amount={totals.kcal} target={target.kcal} unit="kcal" />
@@ -70,6 +78,7 @@ const DaySummaryCard = ({ date, today, totals, target, onDateChange }) => {
 const styles = StyleSheet.create({
     body: { justifyContent: 'center', paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
     amounts: { flexGrow: 1, flexBasis: 130, gap: spacing.sm },
+    stackedAmounts: { flexBasis: '100%' },
 });
 
 export default DaySummaryCard;

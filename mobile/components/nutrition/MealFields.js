@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import useIsLargeText from '../../src/hooks/useIsLargeText';
 import { spacing } from '../../src/theme';
 import { MEAL_TYPE_OPTIONS } from '../../src/utils/nutritionFormat';
 import DateTimeField from '../DateTimeField';
@@ -16,7 +17,8 @@ const MealFields = ({ form, today, autoFocus, children }) => {
     const proteinRef = useRef(null);
     const carbsRef = useRef(null);
     const fatRef = useRef(null);
-    const getNutrientProps = field => ({ style: styles.nutrient, ...form.getFieldProps(field) });
+    const nutrientStyle = useIsLargeText() ? styles.stackedNutrient : styles.nutrient;
+    const getNutrientProps = field => ({ style: nutrientStyle, ...form.getFieldProps(field) });
     return (
         <>
             <SegmentedControl options={MEAL_TYPE_OPTIONS} {...form.getFieldProps('mealType')} />
@@ -70,8 +72,9 @@ const MealFields = ({ form, today, autoFocus, children }) => {
 };
 
 const styles = StyleSheet.create({
-    nutrients: { alignItems: 'flex-start' },
+    nutrients: { alignItems: 'flex-start', flexWrap: 'wrap' },
     nutrient: { flex: 1 },
+    stackedNutrient: { width: '100%' },
 });
 
 export default MealFields;

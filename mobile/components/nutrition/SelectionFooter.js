@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useIsNarrowWindow from '../../src/hooks/useIsNarrowWindow';
 import { selectNutritionTarget, selectTotalsOnDate } from '../../src/store/nutrition/selectors';
 import { radii, spacing, useThemedStyles } from '../../src/theme';
 import { formatKcal } from '../../src/utils/nutritionFormat';
@@ -31,15 +32,16 @@ const TotalPreview = ({ label, tone, ...amountProps }) => {
     );
 };
 
-/** The button that logs `addition`. With `hasTotals`, the day's totals after that are above it. */
+/** The button that logs `addition`. With `hasTotals`, the day's new totals are above it, where they fit. */
 const SelectionFooter = ({ date, mealType, addition, hasTotals, isSaving, onSave }) => {
     const styles = useThemedStyles(createStyles);
     const totals = useSelector(state => selectTotalsOnDate(state, date));
     const target = useSelector(selectNutritionTarget);
+    const isNarrow = useIsNarrowWindow();
     return (
         <ActionFooter>
             <View style={styles.content}>
-                {hasTotals && (
+                {hasTotals && !isNarrow && (
                     <Row gap={spacing.lg} style={styles.totals}>
                         <TotalPreview
                             label="Calories after adding"

@@ -9,7 +9,7 @@ import QueryContent from '../QueryContent';
 import Skeleton from '../Skeleton';
 import { getWeightRangeStart } from './photos/comparison';
 import PhotoCompare from './photos/PhotoCompare';
-import { describePhoto } from './photos/PhotoImage';
+import { toViewerParams } from './photos/PhotoImage';
 
 const NO_MEASUREMENTS = [];
 
@@ -32,9 +32,7 @@ const SharedPhotos = ({ client, photos }) => {
             units={units}
             today={today}
             onPoseChange={setPose}
-            onOpen={photo =>
-                navigation.navigate('ImageViewer', { mediaKey: photo.mediaKey, title: describePhoto(photo) })
-            }
+            onOpen={photo => navigation.navigate('ImageViewer', toViewerParams(photo))}
         />
     );
 };

@@ -5,7 +5,7 @@ import IconButton from '../../components/IconButton';
 import OfflineBanner from '../../components/OfflineBanner';
 import PendingPill from '../../components/PendingPill';
 import PhotoFields from '../../components/progress/photos/PhotoFields';
-import { describePhoto } from '../../components/progress/photos/PhotoImage';
+import { toViewerParams } from '../../components/progress/photos/PhotoImage';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import StackHeader from '../../components/StackHeader';
@@ -33,8 +33,7 @@ const PhotoDetailScreen = ({ route, navigation }) => {
         }
     };
 
-    const openViewer = () =>
-        navigation.navigate('ImageViewer', { mediaKey: photo.mediaKey, title: describePhoto(photo) });
+    const openViewer = () => navigation.navigate('ImageViewer', toViewerParams(photo));
 
     return (
         <Screen>

@@ -31,7 +31,7 @@ const ImageViewerScreen = ({ route }) => {
                         <ZoomableView>
                             <Image
                                 accessible
-                                aria-label={title}
+                                aria-label="Photo"
                                 source={{ uri: links.url }}
                                 resizeMode="contain"
                                 onLoad={() => setIsLoaded(true)}

@@ -36,6 +36,17 @@ test('a meal that the server rejects reopens with its values', async () => {
     expect(await screen.findByLabelText('Calories')).toHaveDisplayValue('300');
 });
 
+test('closing the targets sheet asks before it discards a typed target', async () => {
+    launchApp(await createSignedInServices(api));
+    await userEvent.press(await screen.findByRole('tab', { name: 'Nutrition' }));
+    await pressButton(/^Set daily targets/);
+    await userEvent.type(await screen.findByLabelText('Calorie target'), '1800');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 const selectRecentFood = async food => {
     const recentFoods = [{ proteinG: 18, carbsG: 45, fatG: 6, createdAt: '2026-01-01T12:00:00Z', ...food }];
     launchApp(await createSignedInServices(api, { values: { recentFoods } }));

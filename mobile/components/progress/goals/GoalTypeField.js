@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import useIsLargeText from '../../../src/hooks/useIsLargeText';
 import { radii, spacing, useThemedStyles } from '../../../src/theme';
 import AppText from '../../AppText';
 import FieldFrame from '../../FieldFrame';
@@ -8,6 +9,7 @@ import { GOAL_TYPES } from './goalTypes';
 
 const GoalTypeField = ({ value, onChange }) => {
     const styles = useThemedStyles(createStyles);
+    const isLargeText = useIsLargeText();
     return (
         <FieldFrame label="What are you aiming for?">
             <View role="radiogroup" aria-label="Goal type" style={styles.grid}>
@@ -18,13 +20,15 @@ const GoalTypeField = ({ value, onChange }) => {
                         aria-label={label}
                         aria-checked={type === value}
                         onPress={() => onChange(type)}
-                        style={[styles.option, type === value && styles.selectedOption]}
+                        style={[
+                            styles.option,
+                            isLargeText && styles.rowOption,
+                            type === value && styles.selectedOption,
+                        ]}
                     >
                         <IconTile icon={icon} tone={tone} size={36} />
-                        <View>
-                            <AppText variant="bodyStrong" maxFontSizeMultiplier={1.2}>
-                                {label}
-                            </AppText>
+                        <View style={styles.text}>
+                            <AppText variant="bodyStrong">{label}</AppText>
                             <AppText variant="small" color="onSurfaceMuted">
                                 {description}
                             </AppText>
@@ -49,6 +53,8 @@ const createStyles = ({ colors }) =>
             borderColor: colors.surface,
             backgroundColor: colors.surface,
         },
+        rowOption: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+        text: { flexShrink: 1 },
         selectedOption: { borderColor: colors.primary },
     });
 

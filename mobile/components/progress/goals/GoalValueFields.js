@@ -1,6 +1,7 @@
 import { getGoalMeasurementType, isRecurringGoal } from '@matside/domain/goals';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import useIsLargeText from '../../../src/hooks/useIsLargeText';
 import { spacing } from '../../../src/theme';
 import { getMeasurementUnit } from '../../../src/utils/progressFormat';
 import Row from '../../Row';
@@ -18,6 +19,7 @@ const RECURRING_FIELDS = {
 /** The target of a recurring goal, or the start and target of a body goal. */
 const GoalValueFields = ({ form, units }) => {
     const targetRef = useRef(null);
+    const isLargeText = useIsLargeText();
     if (isRecurringGoal(form.values)) {
         return (
             <TextField
@@ -30,10 +32,10 @@ const GoalValueFields = ({ form, units }) => {
     const sharedProps = {
         inputMode: 'decimal',
         suffix: getMeasurementUnit(getGoalMeasurementType(form.values), units),
-        style: styles.field,
+        style: isLargeText ? styles.stackedField : styles.field,
     };
     return (
-        <Row gap={spacing.md} style={styles.row}>
+        <Row isWrapping gap={spacing.md} style={styles.row}>
             <TextField
                 label="Start"
                 nextRef={targetRef}
@@ -53,6 +55,7 @@ const GoalValueFields = ({ form, units }) => {
 const styles = StyleSheet.create({
     row: { alignItems: 'flex-start' },
     field: { flex: 1 },
+    stackedField: { width: '100%' },
 });
 
 export default GoalValueFields;

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import useIsNarrowWindow from '../../../src/hooks/useIsNarrowWindow';
 import { spacing } from '../../../src/theme';
 import { formatShortDate } from '../../../src/utils/format';
 import { splitMeasurement } from '../../../src/utils/progressFormat';
@@ -23,26 +24,31 @@ const SharingLabel = ({ isShared, viewerName }) => {
 };
 
 /** One side of a comparison. `viewerName` is whom a shared photo is shared with. */
-const PhotoCard = ({ photo, weight, viewerName, units, today, onPress }) => (
-    <Card isFlush onPress={onPress} style={styles.card}>
-        <PhotoImage photo={photo} />
-        <View style={styles.pending}>
-            <PendingPill recordId={photo.id} />
-        </View>
-        <View style={styles.caption}>
-            <Row isSpread isWrapping gap={0}>
-                <AppText variant="bodyStrong">{formatShortDate(photo.date, today)}</AppText>
-                {weight && <ValueText variant="heading" {...splitMeasurement(weight, units)} />}
-            </Row>
-            <SharingLabel isShared={photo.sharedWithCoach} viewerName={viewerName} />
-        </View>
-    </Card>
-);
+const PhotoCard = ({ photo, weight, viewerName, units, today, onPress }) => {
+    const isNarrow = useIsNarrowWindow();
+    return (
+        <Card isFlush onPress={onPress} style={styles.card}>
+            <PhotoImage photo={photo} />
+            <View style={styles.pending}>
+                <PendingPill recordId={photo.id} />
+            </View>
+            <View style={[styles.caption, isNarrow && styles.narrowCaption]}>
+                <Row isSpread isWrapping gap={0} style={isNarrow && styles.stackedTitles}>
+                    <AppText variant="bodyStrong">{formatShortDate(photo.date, today)}</AppText>
+                    {weight && <ValueText variant="heading" {...splitMeasurement(weight, units)} />}
+                </Row>
+                <SharingLabel isShared={photo.sharedWithCoach} viewerName={viewerName} />
+            </View>
+        </Card>
+    );
+};
 
 const styles = StyleSheet.create({
     card: { flex: 1 },
     pending: { position: 'absolute', top: spacing.sm, left: spacing.sm },
     caption: { gap: spacing.xxs, padding: spacing.md },
+    narrowCaption: { paddingHorizontal: spacing.sm },
+    stackedTitles: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
     label: { flexShrink: 1 },
 });
 

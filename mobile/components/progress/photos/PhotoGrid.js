@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useIsNarrowWindow from '../../../src/hooks/useIsNarrowWindow';
 import { selectIsRecordPending } from '../../../src/store/writeQueue';
 import { radii, spacing, useThemedStyles } from '../../../src/theme';
 import { formatShortDate } from '../../../src/utils/format';
@@ -11,7 +12,6 @@ import Touchable from '../../Touchable';
 import PhotoImage, { describePhoto } from './PhotoImage';
 
 const PAGE_SIZE = 20;
-const MIN_WIDTH_FOR_FIVE_COLUMNS = 360;
 
 /** `position` is 1 or 2 for a compared photo, and 0 otherwise. */
 const Thumbnail = ({ photo, position, width, today, onPress }) => {
@@ -45,6 +45,7 @@ const Thumbnail = ({ photo, position, width, today, onPress }) => {
                 variant={isSelected ? 'microStrong' : 'micro'}
                 color={isSelected ? 'primary' : 'onSurfaceMuted'}
                 align="center"
+                maxFontSizeMultiplier={1.4}
             >
                 {formatShortDate(photo.date, today)}
             </AppText>
@@ -55,7 +56,7 @@ const Thumbnail = ({ photo, position, width, today, onPress }) => {
 /** Thumbnails of the latest of `photos`, which are ordered earliest first. */
 const PhotoGrid = ({ photos, comparedPhotos, today, onSelect }) => {
     const styles = useThemedStyles(createStyles);
-    const columnCount = useWindowDimensions().width < MIN_WIDTH_FOR_FIVE_COLUMNS ? 4 : 5;
+    const columnCount = useIsNarrowWindow() ? 4 : 5;
     const [shownCount, setShownCount] = useState(PAGE_SIZE);
     const showEarlier = { label: 'Show earlier', onPress: () => setShownCount(shownCount + PAGE_SIZE) };
     return (

@@ -5,8 +5,12 @@ import RemoteImage from '../../media/RemoteImage';
 
 export const PHOTO_ASPECT_RATIO = 3 / 4;
 
-export const describePhoto = ({ pose, date }) =>
-    `${capitalizeFirst(pose)} photo, ${formatCalendarDate(date, 'D MMM YYYY')}`;
+const formatPhotoDate = ({ date }) => formatCalendarDate(date, 'D MMM YYYY');
+
+export const describePhoto = photo => `${capitalizeFirst(photo.pose)} photo, ${formatPhotoDate(photo)}`;
+
+/** The route parameters of the ImageViewer screen. */
+export const toViewerParams = photo => ({ mediaKey: photo.mediaKey, title: formatPhotoDate(photo) });
 
 /** Fills its width. A photo that is not uploaded yet shows its local `file`. */
 const PhotoImage = ({ photo, isThumbnail, style }) => {
