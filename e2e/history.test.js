@@ -1,6 +1,7 @@
 import { addDays } from '@matside/domain/dates';
 import { listItems } from '../backend/tests/support/responses.js';
 import { addExercise, addLog } from '../backend/tests/support/training.js';
+import { importRun } from './support/devices.js';
 import { expect, test } from './support/fixtures.js';
 import { logGobletSquats, openExercise, openExerciseLibrary } from './support/library.js';
 
@@ -44,13 +45,26 @@ test('an earlier month loads its logs', async ({ server, openPhone }) => {
     await expect(phone.getByRole('button', /^Baseline/)).toBeVisible();
 });
 
-test('a device log is marked with its source', async ({ server, openPhone }) => {
+test('an imported log names its health store', async ({ server, openPhone }) => {
     const client = await server.createClient();
-    await addLog(client, { title: 'Running', source: 'device' });
+    await importRun(client);
 
     const phone = await openHistory(openPhone, client);
 
-    await expect(phone.getByRole('button', /Running.*From your health app/)).toBeVisible();
+    await expect(phone.getByRole('button', /Running.*From Apple Health/)).toBeVisible();
+});
+
+test('an imported log keeps its health store when it is rated', async ({ server, openPhone }) => {
+    const client = await server.createClient();
+    await importRun(client);
+    const phone = await openPhone(client);
+
+    await phone.tap(/^Running/);
+    await phone.tap(/^How did it feel/);
+    await phone.getByRole('radio', 'Effort 6').click();
+    await phone.tap('Save');
+
+    await expect.poll(() => listItems(client, '/logs')).toMatchObject([{ effort: 6, provider: 'appleHealth' }]);
 });
 
 test('deleting a mistaken 650 kg log restores the best and removes its badge', async ({

@@ -1,4 +1,4 @@
-import { addLog } from '../../backend/tests/support/training.js';
+import { importRun } from '../support/devices.js';
 import { logGobletSquats, openExercise, openExerciseLibrary } from '../support/library.js';
 import { test } from './fixtures.js';
 
@@ -41,7 +41,7 @@ test('an empty history', async ({ server, openPhone, capture }) => {
 
 test('an imported workout', async ({ server, openPhone, capture }) => {
     const client = await server.createClient();
-    await addLog(client, { title: 'Running', source: 'device', durationSec: 2710 });
+    await importRun(client);
     const phone = await openPhone(client);
     await phone.getText('Running').waitFor();
     await capture(phone, 'today-imported-workout');

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { getBody } from '../../backend/tests/support/responses.js';
 import { addPlan, startPlan } from '../../backend/tests/support/training.js';
 
 /** Calls a method of one of the fakes in mobile/dev/fakes/. */
@@ -45,3 +46,12 @@ export const createClientWithPlan = async (server, time, planFields) => {
     await startPlan(coach, client, await addPlan(coach, planFields), time.slice(0, 10));
     return client;
 };
+
+/** Imports a run of 45 minutes from Apple Health, which starts now. */
+export const importRun = client =>
+    getBody(
+        client.post('/health-imports', {
+            provider: 'appleHealth',
+            workouts: [{ externalId: 'run', title: 'Running', startedAt: new Date().toISOString(), durationSec: 2700 }],
+        }),
+    );
