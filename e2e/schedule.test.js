@@ -1,4 +1,5 @@
 import { addDays, MILLISECONDS_PER_DAY } from '@matside/domain/dates';
+import { markOverdueItemsMissed } from '../backend/src/services/schedule.js';
 import { listItems } from '../backend/tests/support/responses.js';
 import { addPlan, assignPlan, listSchedule, startPlan } from '../backend/tests/support/training.js';
 import { expect, test } from './support/fixtures.js';
@@ -85,7 +86,7 @@ test('a paused plan leaves Today until it is resumed', async ({ server, openPhon
     await phone.tap(/^Pause plan/);
     await expect.poll(async () => (await listItems(client, '/enrollments'))[0].status).toBe('paused');
     await phone.relaunch();
-    await expect(phone.getText('Home Strength is paused')).toBeVisible();
+    await expect(phone.getText('Plan paused')).toBeVisible();
 
     await phone.tap('Resume');
     await expect(phone.getByRole('button', 'Start workout')).toBeVisible();
@@ -227,6 +228,17 @@ test.describe('with two workouts missed', () => {
         await expect(phone.getText('Rest day')).toBeVisible();
         await expect(phone.getText('Pick up where you left off?')).toBeHidden();
     });
+});
+
+test('a plan that ran out without its client can be picked up', async ({ server, openPhone }) => {
+    const client = await createClientInPlan(server, { dayCount: 10, weeks: 1, doneIndexes: [0] });
+    await markOverdueItemsMissed(server.context);
+    expect(await listItems(client, '/enrollments')).toMatchObject([{ status: 'completed' }]);
+    const phone = await openPhone(client);
+
+    await phone.tap('Move my plan');
+
+    await expectDayOffsets(server, client, [-10, 0, 2]);
 });
 
 test.describe('a finished plan', () => {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import useIsLargeText from '../../src/hooks/useIsLargeText';
 import { spacing, useThemedStyles } from '../../src/theme';
 import AppText from '../AppText';
 import CheckMark from '../CheckMark';
@@ -15,9 +16,10 @@ const OPTIONS = [
 const UnitsField = ({ value, onChange }) => {
     const inputStyles = useThemedStyles(createInputStyles);
     const styles = useThemedStyles(createStyles);
+    const isLargeText = useIsLargeText();
     return (
         <FieldFrame label="Units">
-            <Row role="radiogroup" gap={spacing.md}>
+            <Row role="radiogroup" isWrapping gap={spacing.md}>
                 {OPTIONS.map(option => {
                     const isSelected = option.value === value;
                     return (
@@ -29,6 +31,7 @@ const UnitsField = ({ value, onChange }) => {
                             style={[
                                 inputStyles.box,
                                 styles.option,
+                                isLargeText && styles.fullWidthOption,
                                 isSelected && [inputStyles.focusedBox, styles.selectedOption],
                             ]}
                         >
@@ -49,7 +52,8 @@ const UnitsField = ({ value, onChange }) => {
 
 const createStyles = ({ colors }) =>
     StyleSheet.create({
-        option: { flex: 1, minHeight: 66 },
+        option: { flexGrow: 1, flexBasis: 0, minHeight: 66 },
+        fullWidthOption: { flexBasis: '100%' },
         selectedOption: { backgroundColor: colors.primarySoft },
         labels: { flex: 1 },
     });

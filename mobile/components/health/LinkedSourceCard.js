@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useIsNarrow from '../../src/hooks/useIsNarrow';
 import { useServices } from '../../src/services/context';
 import { selectIsOnline, selectTimezone, selectToday } from '../../src/store/environment';
 import { spacing } from '../../src/theme';
@@ -19,6 +20,7 @@ const LinkedSourceCard = ({ source, isBusy, problem, onSync, onDisconnect }) => 
     const { dataGroup, lastSyncAt } = source;
     const { title, icon, tone } = DATA_GROUP_DETAILS[dataGroup];
     const { provider } = useServices().healthSource;
+    const isNarrow = useIsNarrow();
     const isOnline = useSelector(selectIsOnline);
     const today = useSelector(selectToday);
     const timezone = useSelector(selectTimezone);
@@ -31,7 +33,7 @@ const LinkedSourceCard = ({ source, isBusy, problem, onSync, onDisconnect }) => 
                     lastSyncAt ? `Synced ${formatSyncTime(lastSyncAt, today, timezone)}` : 'Not synced yet'
                 }
                 leading={<IconTile icon={icon} tone={tone} />}
-                trailing={<Pill label="Linked" icon="checkmark" tone="success" />}
+                trailing={!isNarrow && <Pill label="Linked" icon="checkmark" tone="success" />}
             >
                 <AppText variant="small" color="onSurfaceMuted">
                     From {PROVIDER_NAMES[provider]}

@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useIsNarrow from '../../src/hooks/useIsNarrow';
 import { useServices } from '../../src/services/context';
 import { selectTimezone, selectToday } from '../../src/store/environment';
 import { spacing } from '../../src/theme';
@@ -13,9 +14,6 @@ import Row from '../Row';
 import { DATA_GROUP_DETAILS } from './dataGroups';
 import SourceProblem from './SourceProblem';
 
-// Below this width at the user's font scale, Connect leaves the text no room beside it.
-const MIN_INLINE_WIDTH = 350;
-
 const STATUS_LABELS = { expired: 'Expired', linkedElsewhere: 'Not syncing on this phone' };
 
 /** A source that is available, or whose link needs reconnecting. */
@@ -23,11 +21,11 @@ const UnlinkedSourceRow = ({ source, isBusy, problem, onConnect, onDisconnect })
     const { dataGroup, status, lastSyncAt } = source;
     const { title, contents, icon, tone } = DATA_GROUP_DETAILS[dataGroup];
     const { provider } = useServices().healthSource;
-    const { width, fontScale } = useWindowDimensions();
+    const isNarrow = useIsNarrow();
     const today = useSelector(selectToday);
     const timezone = useSelector(selectTimezone);
     const isAvailable = status === 'available';
-    const isInline = isAvailable && width / fontScale >= MIN_INLINE_WIDTH;
+    const isInline = isAvailable && !isNarrow;
     const connectLabel = isAvailable ? 'Connect' : 'Reconnect';
     const lastSync = lastSyncAt && `last sync ${formatSyncTime(lastSyncAt, today, timezone)}`;
 

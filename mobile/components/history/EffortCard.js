@@ -42,7 +42,7 @@ const EffortCard = ({ log }) => {
         <Card isFlush>
             <ListRow
                 title={log.effort ? `Effort ${formatEffort(log.effort)}` : 'How did it feel?'}
-                subtitle={!log.note && (log.effort ? 'Add a note' : 'Rate your effort and add a note')}
+                subtitle={!log.note && (log.effort ? 'Add a note' : 'Rate it and add a note')}
                 leading={<IconTile icon="speedometer-outline" />}
                 onPress={() => setIsOpen(true)}
             >

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectLogBadges } from '../../src/store/training/logSelectors';
-import { selectWorkoutById } from '../../src/store/training/selectors';
+import useIsNarrow from '../../src/hooks/useIsNarrow';
+import { selectLogBadges, selectLogCoverExerciseId } from '../../src/store/training/logSelectors';
 import { spacing } from '../../src/theme';
 import { formatCount, formatCalendarDate, joinDetails } from '../../src/utils/format';
 import { toWholeMinutes } from '../../src/utils/logFormat';
-import { getCoverExerciseId } from '../../src/utils/trainingFormat';
 import IconTile from '../IconTile';
 import ExerciseThumbnail from '../library/ExerciseThumbnail';
 import ListRow from '../ListRow';
@@ -14,10 +13,9 @@ import LogPills from './LogPills';
 
 const LogRow = ({ log }) => {
     const navigation = useNavigation();
+    const isNarrow = useIsNarrow();
     const bestCount = useSelector(state => selectLogBadges(state, log.id).length);
-    const exerciseId = useSelector(
-        state => getCoverExerciseId(selectWorkoutById(state, log.workoutId)) ?? log.sets[0]?.exerciseId,
-    );
+    const exerciseId = useSelector(state => selectLogCoverExerciseId(state, log));
     return (
         <ListRow
             title={log.title}
@@ -35,6 +33,7 @@ const LogRow = ({ log }) => {
                     </View>
                 )
             }
+            hasChevron={!isNarrow}
             onPress={() => navigation.navigate('LogDetail', { logId: log.id })}
         >
             <LogPills log={log} bestCount={bestCount} style={styles.pills} />

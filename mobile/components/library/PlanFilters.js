@@ -1,8 +1,9 @@
 import { PLAN_GOALS, PLAN_LEVELS } from '@matside/domain/library';
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../src/theme';
 import Chip from '../Chip';
 import OptionSheet from '../OptionSheet';
-import Row from '../Row';
 import { getOptionLabel, listEquipmentOptions, toOptions } from './filterOptions';
 
 const MINUTE_OPTIONS = [20, 25, 30, 45].map(minutes => ({ value: minutes, label: `Up to ${minutes} min` }));
@@ -27,7 +28,12 @@ const PlanFilters = ({ filters, ownedEquipment, onChange }) => {
     const [openFacet, setOpenFacet] = useState(null);
     return (
         <>
-            <Row isWrapping>
+            <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                style={styles.scroller}
+                contentContainerStyle={styles.chips}
+            >
                 {listFacets(ownedEquipment).map(facet => {
                     const value = filters[facet.field];
                     return (
@@ -40,7 +46,7 @@ const PlanFilters = ({ filters, ownedEquipment, onChange }) => {
                         />
                     );
                 })}
-            </Row>
+            </ScrollView>
             {openFacet && (
                 <OptionSheet
                     title={openFacet.title}
@@ -53,5 +59,10 @@ const PlanFilters = ({ filters, ownedEquipment, onChange }) => {
         </>
     );
 };
+
+const styles = StyleSheet.create({
+    scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+    chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});
 
 export default PlanFilters;

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         overflow: 'hidden',
-        backgroundColor: themes.dark.colors.background,
+        backgroundColor: themes.dark.colors.surface,
     },
     video: { position: 'absolute', width: '100%', height: '100%' },
     controls: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import useIsLargeText from '../../src/hooks/useIsLargeText';
+import useIsNarrow from '../../src/hooks/useIsNarrow';
 import { selectWorkoutById } from '../../src/store/training/selectors';
 import { radii, spacing } from '../../src/theme';
 import { formatPlanSummary, getCoverExerciseId } from '../../src/utils/trainingFormat';
@@ -14,15 +14,15 @@ import Row from '../Row';
 /** `pill` holds the props of a Pill. */
 const PlanCard = ({ plan, pill, onPress }) => {
     const firstWorkout = useSelector(state => selectWorkoutById(state, plan.days[0]?.workoutId));
-    const isLargeText = useIsLargeText();
+    const isNarrow = useIsNarrow();
     return (
         <Card isFlush onPress={onPress} style={styles.card}>
             <ExerciseThumbnail
                 exerciseId={getCoverExerciseId(firstWorkout)}
-                style={!isLargeText && styles.thumbnail}
+                style={[styles.thumbnail, isNarrow && styles.narrowThumbnail]}
             />
             <View style={styles.text}>
-                <AppText variant="heading" numberOfLines={isLargeText ? 4 : 2}>
+                <AppText variant="heading" numberOfLines={isNarrow ? 4 : 2}>
                     {plan.title}
                 </AppText>
                 <AppText variant="small" color="onSurfaceMuted">
@@ -34,7 +34,7 @@ const PlanCard = ({ plan, pill, onPress }) => {
                     </Row>
                 )}
             </View>
-            <AppIcon name="chevron-forward" size={18} color="onSurfaceMuted" />
+            {!isNarrow && <AppIcon name="chevron-forward" size={18} color="onSurfaceMuted" />}
         </Card>
     );
 };
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
         paddingRight: spacing.md,
     },
     thumbnail: { width: 100, height: 80, borderRadius: radii.input },
+    narrowThumbnail: { width: 84 },
     text: { flex: 1, gap: spacing.xxs },
     pill: { marginTop: spacing.xs },
 });

@@ -1,9 +1,10 @@
 import { addDays } from '@matside/domain/dates';
 import { getDayIndex, getScheduledItemId } from '@matside/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import useIsLargeText from '../../src/hooks/useIsLargeText';
+import useIsNarrow from '../../src/hooks/useIsNarrow';
 import { selectLogOfItem, selectNextWorkoutItem } from '../../src/store/training/planSelectors';
 import { selectSchedule, selectWorkoutById } from '../../src/store/training/selectors';
 import { spacing } from '../../src/theme';
@@ -14,9 +15,6 @@ import ExerciseThumbnail from '../library/ExerciseThumbnail';
 import ListRow from '../ListRow';
 import Row from '../Row';
 import ItemStatusPill from '../schedule/ItemStatusPill';
-
-// On a narrower screen, the title needs the chevron's space.
-const MIN_CHEVRON_WIDTH = 360;
 
 const getDayStatus = (enrollment, dayIndex) =>
     ['done', 'missed'].find(status => enrollment?.[`${status}DayIndexes`].includes(dayIndex)) ?? 'pending';
@@ -37,7 +35,7 @@ const DayLabel = ({ day, date, isNext, align }) => (
 /** Opens the log of a day that is done, the options of one that is scheduled, and otherwise its workout. */
 const PlanDayRow = ({ planDay, startDate, enrollment, onOpenOptions }) => {
     const navigation = useNavigation();
-    const { width } = useWindowDimensions();
+    const isNarrow = useIsNarrow();
     const isLargeText = useIsLargeText();
     const dayIndex = getDayIndex(planDay);
     const itemId = enrollment && getScheduledItemId(enrollment.id, dayIndex);
@@ -77,7 +75,7 @@ const PlanDayRow = ({ planDay, startDate, enrollment, onOpenOptions }) => {
             subtitle={formatWorkoutSummary(workout)}
             leading={<ExerciseThumbnail exerciseId={getCoverExerciseId(workout)} style={styles.thumbnail} />}
             trailing={!isLargeText && marker}
-            hasChevron={width >= MIN_CHEVRON_WIDTH}
+            hasChevron={!isNarrow}
             onPress={openDay}
         >
             {isLargeText && <Row>{marker}</Row>}

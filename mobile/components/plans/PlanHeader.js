@@ -49,6 +49,7 @@ const PlanHeader = ({ plan, enrollment, assignment, coverHeight }) => {
                 </AppText>
             </Row>
             <Row isWrapping gap={6}>
+                {enrollment?.status === 'paused' && <Pill icon="pause" label="Paused" tone="warning" />}
                 <Pill icon="time-outline" label={`About ${minutes} min`} />
                 <Pill icon="barbell-outline" label={formatEquipment(equipment)} />
             </Row>
@@ -62,7 +63,7 @@ const PlanHeader = ({ plan, enrollment, assignment, coverHeight }) => {
                 />
             )}
             {enrollment && (
-                <Card isFlush>
+                <Card isFlush style={styles.progress}>
                     <PlanProgress plan={plan} enrollment={enrollment} />
                 </Card>
             )}
@@ -73,6 +74,7 @@ const PlanHeader = ({ plan, enrollment, assignment, coverHeight }) => {
 const styles = StyleSheet.create({
     header: { gap: spacing.sm },
     cover: { width: 'auto', marginHorizontal: -spacing.lg, marginBottom: spacing.sm, borderRadius: 0 },
+    progress: { marginTop: spacing.sm },
     details: { flex: 1 },
 });
 

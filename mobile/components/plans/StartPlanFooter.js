@@ -27,7 +27,7 @@ const StartPlanFooter = ({ form, label }) => {
                 onPress={() => setIsPickerOpen(true)}
                 style={styles.date}
             >
-                <AppText variant="small" color="onSurfaceMuted">
+                <AppText variant="small" color="onSurfaceMuted" maxFontSizeMultiplier={1.3}>
                     Starts
                 </AppText>
                 <Row gap={spacing.xs}>

@@ -7,6 +7,8 @@ import VideoPlayer from '../media/VideoPlayer';
 
 // What the rest of the screen needs, so that the active set or the clock shows without scrolling.
 const RESERVED_HEIGHTS = { sets: 440, intervals: 470 };
+// Large text makes only part of that content taller.
+const MAX_RESERVE_SCALE = 1.4;
 const HEIGHT_SHARES = { sets: 0.55, intervals: 0.46 };
 const MIN_HEIGHTS = { sets: 116, intervals: 88 };
 
@@ -14,7 +16,8 @@ const MIN_HEIGHTS = { sets: 116, intervals: 88 };
 const PlayerMedia = ({ videoKey, isInterval, isOffScreen }) => {
     const exerciseId = useSelector(state => selectBlock(state).exerciseId);
     const layout = isInterval ? 'intervals' : 'sets';
-    const freeHeight = useWindowDimensions().height - RESERVED_HEIGHTS[layout];
+    const { height: windowHeight, fontScale } = useWindowDimensions();
+    const freeHeight = windowHeight - RESERVED_HEIGHTS[layout] * Math.min(fontScale, MAX_RESERVE_SCALE);
     const height = Math.max(MIN_HEIGHTS[layout], freeHeight * HEIGHT_SHARES[layout]);
     return videoKey ? (
         <VideoPlayer mediaKey={videoKey} isFollowAlong style={[styles.media, styles.video]} />

@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import useClockSeconds from '../../src/hooks/useClockSeconds';
+import useIsNarrow from '../../src/hooks/useIsNarrow';
 import useSessionChange from '../../src/hooks/useSessionChange';
 import { extendRest, skipPhase } from '../../src/store/player/sessionChanges';
 import { getPhaseMillisecondsLeft } from '../../src/store/player/timer';
@@ -13,7 +14,6 @@ import LinearProgress from '../LinearProgress';
 import Row from '../Row';
 
 const EXTENSION_SECONDS = 15;
-const MIN_FULL_LABEL_WIDTH = 360;
 
 // Memoized, since the timer renders every second and with every logged set.
 const RestButtons = memo(() => {
@@ -39,8 +39,7 @@ const RestButtons = memo(() => {
 
 const RestTimer = ({ timer }) => {
     const [{ setIndex, seconds }] = timer.phases;
-    const { width, fontScale } = useWindowDimensions();
-    const isNarrow = width / fontScale < MIN_FULL_LABEL_WIDTH;
+    const isNarrow = useIsNarrow();
     const secondsLeft = useClockSeconds(now => Math.ceil(getPhaseMillisecondsLeft(timer, now) / 1000));
     return (
         <AppThemeContext value={themes.dark}>

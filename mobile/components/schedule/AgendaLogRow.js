@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { selectLogCoverExerciseId } from '../../src/store/training/logSelectors';
 import { formatDuration, joinDetails } from '../../src/utils/format';
 import { describeImport } from '../../src/utils/healthFormat';
 import { toWholeMinutes } from '../../src/utils/logFormat';
@@ -10,6 +12,7 @@ import PendingPill from '../PendingPill';
 
 const AgendaLogRow = ({ log }) => {
     const navigation = useNavigation();
+    const exerciseId = useSelector(state => selectLogCoverExerciseId(state, log));
     const isImported = log.source === 'device';
     return (
         <ListRow
@@ -20,8 +23,8 @@ const AgendaLogRow = ({ log }) => {
                     : `Done in ${formatDuration(log.durationSec)}`
             }
             leading={
-                log.sets.length > 0 ? (
-                    <ExerciseThumbnail exerciseId={log.sets.at(-1).exerciseId} />
+                exerciseId ? (
+                    <ExerciseThumbnail exerciseId={exerciseId} />
                 ) : (
                     <IconTile icon={isImported ? 'watch-outline' : 'walk-outline'} tone="success" />
                 )

@@ -39,9 +39,9 @@ const BacklogChoice = ({ enrollment, items, onDismiss }) => {
                 </AppText>
             </Row>
             <AppText color="onSurfaceVariant">
-                {`${formatCount(items.length, 'workout')} of ${enrollment.planTitle} slipped by. We can move the plan so that ${items[0].title} is today.`}
+                {`${formatCount(items.length, 'workout')} slipped by. We can move ${enrollment.planTitle} so that the first of them is today.`}
             </AppText>
-            <Row>
+            <Row style={styles.actions}>
                 <Button label="No thanks" variant="neutral" isCompact isFlexible onPress={onDismiss} />
                 <Button label="Move my plan" isCompact isFlexible onPress={catchUp} />
             </Row>
@@ -73,6 +73,7 @@ const CatchUpCard = () => {
 
 const styles = StyleSheet.create({
     title: { flex: 1 },
+    actions: { alignItems: 'stretch' },
 });
 
 export default CatchUpCard;

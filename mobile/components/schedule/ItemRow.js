@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import useIsNarrow from '../../src/hooks/useIsNarrow';
 import { selectLogOfItem } from '../../src/store/training/planSelectors';
 import { selectWorkoutById } from '../../src/store/training/selectors';
 import { joinDetails } from '../../src/utils/format';
@@ -12,6 +13,7 @@ import AgendaLogRow from './AgendaLogRow';
 
 /** A scheduled workout or activity, or its log once it is done. */
 const ItemRow = ({ item, dayLabel, onPress }) => {
+    const isNarrow = useIsNarrow();
     const log = useSelector(state => selectLogOfItem(state, item.id));
     const workout = useSelector(state => selectWorkoutById(state, item.refId));
     const minutes = item.durationMinutes ?? workout?.estMinutes;
@@ -30,6 +32,7 @@ const ItemRow = ({ item, dayLabel, onPress }) => {
                 )
             }
             trailing={<PendingPill recordId={item.id} fallback={<ItemStatusPill {...item} />} />}
+            hasChevron={!isNarrow && item.status !== 'done'}
             onPress={item.status === 'done' ? undefined : onPress}
         />
     );

@@ -21,8 +21,8 @@ const PausedPlanRow = ({ enrollment }) => {
     const dispatch = useDispatch();
     return (
         <ListRow
-            title={`${enrollment.planTitle} is paused`}
-            subtitle="Pick it up when you’re ready"
+            title="Plan paused"
+            subtitle={enrollment.planTitle}
             leading={<IconTile icon="pause" tone="warning" />}
             action={<Button label="Resume" isCompact onPress={() => dispatch(resumePlan(enrollment))} />}
         />

@@ -14,6 +14,8 @@ import Figure from '../figure/Figure';
 import Row from '../Row';
 import ConnectCoachSheet from '../settings/ConnectCoachSheet';
 
+const MAX_BUTTON_NAME_LENGTH = 8;
+
 const INVITATION = {
     demonstrationKey: 'gluteBridge',
     title: 'Your mat is ready',
@@ -21,7 +23,7 @@ const INVITATION = {
 };
 
 const describeFinish = enrollment => ({
-    demonstrationKey: 'squatToReach',
+    demonstrationKey: 'shadowBoxing',
     title: `You finished ${enrollment.planTitle}`,
     message: `${formatWorkoutsDone(enrollment)} done. What’s next?`,
 });
@@ -53,7 +55,9 @@ const NoPlanCard = () => {
                         <MessageUserButton
                             userId={coachId}
                             name={coachName}
-                            label={`Ask ${coachName}`}
+                            label={
+                                coachName.length > MAX_BUTTON_NAME_LENGTH ? 'Ask coach' : `Ask ${coachName}`
+                            }
                             isCompact
                             isFlexible
                         />
@@ -84,7 +88,7 @@ const createStyles = ({ colors }) =>
         picture: { height: 150, padding: spacing.lg, backgroundColor: colors.primarySoft },
         figure: { flex: 1 },
         text: { gap: spacing.xs, padding: spacing.lg },
-        actions: { marginTop: spacing.md },
+        actions: { alignItems: 'stretch', marginTop: spacing.md },
     });
 
 export default NoPlanCard;

@@ -5,14 +5,14 @@ import { disconnectCoach } from '../../src/api/me';
 import useRequestAction from '../../src/hooks/useRequestAction';
 import { receiveUser } from '../../src/store/account/actions';
 import { selectUser } from '../../src/store/account/selectors';
-import Button from '../Button';
+import AppIcon from '../AppIcon';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
 import SectionHeader from '../SectionHeader';
 import UserAvatar from '../UserAvatar';
 import ConnectCoachSheet from './ConnectCoachSheet';
 import InviteSheet from './InviteSheet';
-import SettingsRow from './SettingsRow';
+import SettingsRow, { SETTINGS_ICON_SIZE } from './SettingsRow';
 
 const CoachSection = () => {
     const dispatch = useDispatch();
@@ -44,15 +44,11 @@ const CoachSection = () => {
                     <ListRow
                         title={user.coachName}
                         subtitle="Your coach"
-                        leading={<UserAvatar name={user.coachName} size={34} />}
-                        action={
-                            <Button
-                                label="Disconnect"
-                                variant="neutral"
-                                isCompact
-                                onPress={handleDisconnect}
-                            />
-                        }
+                        trailing={<AppIcon name="chatbubble-outline" size={20} color="primary" />}
+                        hasChevron={false}
+                        accessibilityHint="Opens your messages"
+                        leading={<UserAvatar name={user.coachName} size={SETTINGS_ICON_SIZE} />}
+                        onPress={() => navigation.navigate('Thread', { userId: user.coachId })}
                     />
                 ) : (
                     <SettingsRow
@@ -67,7 +63,15 @@ const CoachSection = () => {
                     title="Weekly check-ins"
                     onPress={() => navigation.navigate('CheckIns')}
                 />
-                {!user.coachId && (
+                {user.coachId ? (
+                    <SettingsRow
+                        icon="unlink-outline"
+                        tone="danger"
+                        title="Disconnect"
+                        hasChevron={false}
+                        onPress={handleDisconnect}
+                    />
+                ) : (
                     <SettingsRow
                         icon="ribbon-outline"
                         tone="accent"

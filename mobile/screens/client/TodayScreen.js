@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import CheckInPrompt from '../../components/checkIns/CheckInPrompt';
@@ -19,7 +20,7 @@ import SnapshotContent from '../../components/SnapshotContent';
 import TopBar from '../../components/TopBar';
 import useRefresh from '../../src/hooks/useRefresh';
 import { selectToday } from '../../src/store/environment';
-import { formatCalendarDate, formatDay } from '../../src/utils/format';
+import { formatDay } from '../../src/utils/format';
 
 const TodayScreen = ({ navigation }) => {
     const today = useSelector(selectToday);
@@ -41,7 +42,7 @@ const TodayScreen = ({ navigation }) => {
                 <SnapshotContent>
                     {date !== today && (
                         <SectionHeader
-                            title={formatCalendarDate(date, 'D MMMM')}
+                            title={date < today ? 'Looking back' : 'Coming up'}
                             action={{ label: 'Back to today', onPress: () => setSelection(null) }}
                         />
                     )}
@@ -53,7 +54,7 @@ const TodayScreen = ({ navigation }) => {
                     {date <= today && <DailyTotalsCard date={date} />}
                     {date <= today && <TodayHabits date={date} />}
                     {date === today && <CheckInPrompt />}
-                    <Row>
+                    <Row style={styles.actions}>
                         {date >= today && (
                             <Button
                                 label="Add activity"
@@ -80,5 +81,9 @@ const TodayScreen = ({ navigation }) => {
         </Screen>
     );
 };
+
+const styles = StyleSheet.create({
+    actions: { alignItems: 'stretch' },
+});
 
 export default TodayScreen;

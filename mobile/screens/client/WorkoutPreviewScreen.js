@@ -46,7 +46,7 @@ const WorkoutPreview = ({ workout, scheduledItemId = null }) => {
                         mediaKey={workout.videoKey}
                         isFollowAlong
                         renderFallback={() => cover}
-                        style={styles.media}
+                        style={styles.video}
                     />
                 ) : (
                     cover
@@ -111,6 +111,7 @@ const WorkoutPreviewScreen = ({ route: { params } }) => {
 
 const styles = StyleSheet.create({
     media: { height: 190, overflow: 'hidden', borderRadius: radii.card },
+    video: { aspectRatio: 16 / 9, borderRadius: radii.card },
     titles: { gap: spacing.xs },
 });
 

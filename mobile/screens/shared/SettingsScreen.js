@@ -41,7 +41,7 @@ const SettingsScreen = ({ navigation }) => {
                         title={user.displayName}
                         subtitle={user.email}
                         leading={<UserAvatar name={user.displayName} size={52} tone="primary" />}
-                        trailing={<PendingPill recordId="profile" />}
+                        titleAccessory={<PendingPill recordId="profile" />}
                         onPress={() => setSheetName('profile')}
                     />
                     {isClient && (

@@ -15,7 +15,7 @@ const describeRefusal = (outcome, storeName) =>
             actionLabel: 'Allow',
         },
         empty: {
-            message: `We found nothing from the last 30 days. If ${storeName} has data, allow Matside there: your profile › Apps.`,
+            message: `No data from the last 30 days, or no access. In ${storeName}, tap your picture, then Apps, then Matside.`,
             actionLabel: 'Open',
         },
         updateRequired: { message: `Install or update ${storeName} first.`, actionLabel: 'Install' },

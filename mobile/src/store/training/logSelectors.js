@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { getCoverExerciseId } from '../../utils/trainingFormat';
 import { selectWriteById, selectWrites } from '../writeQueue';
-import { selectBadges, selectEnrollmentById, selectScheduledItemById } from './selectors';
+import { selectBadges, selectEnrollmentById, selectScheduledItemById, selectWorkoutById } from './selectors';
 
 const NO_BADGES = [];
 
@@ -13,6 +14,9 @@ const selectBestBadgesByLogId = createSelector([selectBadges], badges => {
 });
 
 export const selectLogBadges = (state, logId) => selectBestBadgesByLogId(state)[logId] ?? NO_BADGES;
+
+export const selectLogCoverExerciseId = (state, log) =>
+    getCoverExerciseId(selectWorkoutById(state, log.workoutId)) ?? log.sets[0]?.exerciseId;
 
 /** Returns the enrollment whose scheduled workout the log completed, if it is still stored. */
 export const selectLogEnrollment = (state, log) =>

@@ -2,11 +2,11 @@ import { addDays } from '@matside/domain/dates';
 import { getDayIndex, getWeekNumber } from '@matside/domain/schedule';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectToday } from '../environment';
-import { selectEnrollments, selectLogs, selectPlanById, selectSchedule } from './selectors';
+import { selectEnrollments, selectLogs, selectPlans, selectSchedule } from './selectors';
 
 // One missed workout needs no decision: the plan simply goes on.
 const MIN_BACKLOG_LENGTH = 2;
-const RECENT_FINISH_DAY_COUNT = 7;
+const RECENT_END_DAY_COUNT = 7;
 
 const isStarted = enrollment => enrollment.status === 'active' || enrollment.status === 'paused';
 
@@ -34,37 +34,45 @@ const countScheduledWorkouts = ({ doneDayIndexes, missedDayIndexes, pendingDayIn
 export const hasEndedEarly = (plan, enrollment) =>
     enrollment.status === 'completed' && countScheduledWorkouts(enrollment) < plan.days.length;
 
-/** The enrollment that the user followed to its last workout within the past week. */
-export const selectRecentlyFinishedEnrollment = state => {
-    const from = addDays(selectToday(state), -RECENT_FINISH_DAY_COUNT);
-    return selectCompletedEnrollments(state).find(enrollment => {
-        const plan = selectPlanById(state, enrollment.planId);
-        return (
-            plan &&
-            !hasEndedEarly(plan, enrollment) &&
-            enrollment.doneDayIndexes.length > 0 &&
-            selectSchedule(state).some(item => item.enrollmentId === enrollment.id && item.date >= from)
+/** The enrollments whose last workout fell within the past week, without those that ended early. */
+const selectRecentlyEndedEnrollments = createSelector(
+    [selectCompletedEnrollments, selectPlans, selectSchedule, selectToday],
+    (enrollments, plans, schedule, today) => {
+        const from = addDays(today, -RECENT_END_DAY_COUNT);
+        return enrollments.filter(
+            enrollment =>
+                plans.some(plan => plan.id === enrollment.planId && !hasEndedEarly(plan, enrollment)) &&
+                schedule.some(item => item.enrollmentId === enrollment.id && item.date >= from),
         );
-    });
+    },
+);
+
+/** The workouts that were missed, and not skipped, since the last one that is done. */
+const listBacklogItems = ({ id, doneDayIndexes }, schedule) => {
+    const lastDoneDayIndex = Math.max(-1, ...doneDayIndexes);
+    return schedule.filter(
+        item =>
+            item.enrollmentId === id &&
+            item.status === 'missed' &&
+            !item.isSkipped &&
+            item.dayIndex > lastDoneDayIndex,
+    );
 };
 
-/** Returns `{ enrollment, items }` for each active plan with several workouts missed since the last done one. */
+/** A plan that the user recently followed to its end, as opposed to one that ran out without them. */
+export const selectRecentlyFinishedEnrollment = state =>
+    selectRecentlyEndedEnrollments(state).find(
+        enrollment =>
+            enrollment.doneDayIndexes.length > 0 &&
+            listBacklogItems(enrollment, selectSchedule(state)).length < MIN_BACKLOG_LENGTH,
+    );
+
+/** Returns `{ enrollment, items }` for each plan that has fallen behind. A new plan supersedes one that ran out. */
 export const selectBacklogs = createSelector(
-    [selectStartedEnrollments, selectSchedule],
-    (enrollments, schedule) =>
-        enrollments
-            .filter(enrollment => enrollment.status === 'active')
-            .map(enrollment => {
-                const lastDoneDayIndex = Math.max(-1, ...enrollment.doneDayIndexes);
-                const items = schedule.filter(
-                    item =>
-                        item.enrollmentId === enrollment.id &&
-                        item.status === 'missed' &&
-                        !item.isSkipped &&
-                        item.dayIndex > lastDoneDayIndex,
-                );
-                return { enrollment, items };
-            })
+    [selectStartedEnrollments, selectRecentlyEndedEnrollments, selectSchedule],
+    (started, recentlyEnded, schedule) =>
+        (started.length > 0 ? started.filter(({ status }) => status === 'active') : recentlyEnded)
+            .map(enrollment => ({ enrollment, items: listBacklogItems(enrollment, schedule) }))
             .filter(({ items }) => items.length >= MIN_BACKLOG_LENGTH),
 );
 
