@@ -18,12 +18,17 @@ import Row from '../Row';
 /** The device value that holds, by enrollment id, the id of the last missed item that the user dismissed. */
 const DISMISSALS_KEY = 'dismissedBacklogs';
 
-const BacklogChoice = ({ enrollment, items, onDismiss }) => {
+const BacklogChoice = ({ enrollment, items, missedCount, onDismiss }) => {
     const dispatch = useDispatch();
     const showSnackbar = useSnackbar();
     const today = useSelector(selectToday);
     // The first missed workout may be older than the snapshot.
-    useRecordRange(scheduledItems, { from: enrollment.startDate, to: today });
+    const isComplete = items.length === missedCount;
+    const { status } = useRecordRange(scheduledItems, {
+        from: enrollment.startDate,
+        to: today,
+        isSkipped: isComplete,
+    });
 
     const catchUp = async () => {
         await dispatch(shiftPlan(items[0], today));
@@ -39,11 +44,17 @@ const BacklogChoice = ({ enrollment, items, onDismiss }) => {
                 </AppText>
             </Row>
             <AppText color="onSurfaceVariant">
-                {`${formatCount(items.length, 'workout')} slipped by. We can move ${enrollment.planTitle} so that the first of them is today.`}
+                {`${formatCount(missedCount, 'workout')} slipped by. We can move ${enrollment.planTitle} so that the first of them is today.`}
             </AppText>
             <Row style={styles.actions}>
                 <Button label="No thanks" variant="neutral" isCompact isFlexible onPress={onDismiss} />
-                <Button label="Move my plan" isCompact isFlexible onPress={catchUp} />
+                <Button
+                    label="Move my plan"
+                    disabled={status === 'loading'}
+                    isCompact
+                    isFlexible
+                    onPress={catchUp}
+                />
             </Row>
         </Card>
     );

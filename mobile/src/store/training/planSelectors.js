@@ -47,16 +47,20 @@ const selectRecentlyEndedEnrollments = createSelector(
     },
 );
 
-/** The workouts that were missed, and not skipped, since the last one that is done. */
-const listBacklogItems = ({ id, doneDayIndexes }, schedule) => {
-    const lastDoneDayIndex = Math.max(-1, ...doneDayIndexes);
-    return schedule.filter(
-        item =>
-            item.enrollmentId === id &&
-            item.status === 'missed' &&
-            !item.isSkipped &&
-            item.dayIndex > lastDoneDayIndex,
+/**
+ * Returns the stored `items` that were missed, and not skipped, since the last workout that is done.
+ * `missedCount` also includes the missed workouts that are too old to be stored.
+ */
+const getBacklog = (enrollment, schedule) => {
+    const lastDoneDayIndex = Math.max(-1, ...enrollment.doneDayIndexes);
+    const laterItems = schedule.filter(
+        item => item.enrollmentId === enrollment.id && item.dayIndex > lastDoneDayIndex,
     );
+    const items = laterItems.filter(item => item.status === 'missed' && !item.isSkipped);
+    const unstoredDayIndexes = enrollment.missedDayIndexes.filter(
+        dayIndex => dayIndex > lastDoneDayIndex && !laterItems.some(item => item.dayIndex === dayIndex),
+    );
+    return { enrollment, items, missedCount: items.length + unstoredDayIndexes.length };
 };
 
 /** A plan that the user recently followed to its end, as opposed to one that ran out without them. */
@@ -64,16 +68,16 @@ export const selectRecentlyFinishedEnrollment = state =>
     selectRecentlyEndedEnrollments(state).find(
         enrollment =>
             enrollment.doneDayIndexes.length > 0 &&
-            listBacklogItems(enrollment, selectSchedule(state)).length < MIN_BACKLOG_LENGTH,
+            getBacklog(enrollment, selectSchedule(state)).missedCount < MIN_BACKLOG_LENGTH,
     );
 
-/** Returns `{ enrollment, items }` for each plan that has fallen behind. A new plan supersedes one that ran out. */
+/** The backlog of each plan that has fallen behind. A new plan supersedes one that ran out. */
 export const selectBacklogs = createSelector(
     [selectStartedEnrollments, selectRecentlyEndedEnrollments, selectSchedule],
     (started, recentlyEnded, schedule) =>
         (started.length > 0 ? started.filter(({ status }) => status === 'active') : recentlyEnded)
-            .map(enrollment => ({ enrollment, items: listBacklogItems(enrollment, schedule) }))
-            .filter(({ items }) => items.length >= MIN_BACKLOG_LENGTH),
+            .map(enrollment => getBacklog(enrollment, schedule))
+            .filter(({ items, missedCount }) => items.length > 0 && missedCount >= MIN_BACKLOG_LENGTH),
 );
 
 /** The user's running or assigned enrollment in a plan. */
