@@ -1,4 +1,6 @@
+import { useDeferredValue } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import FeedSkeleton from '../../components/communities/FeedSkeleton';
 import GroupFeed from '../../components/communities/GroupFeed';
 import GroupSection from '../../components/communities/GroupSection';
 import GroupSelector from '../../components/communities/GroupSelector';
@@ -15,7 +17,7 @@ import { selectUser } from '../../src/store/account/selectors';
 import { refetchCommunities, useListCommunitiesQuery } from '../../src/store/communities/queries';
 import { COMMUNITY_WRITE_TYPES, selectSelectedCommunityId } from '../../src/store/communities/selectors';
 
-const CommunityScreen = () => {
+const CommunityContent = () => {
     const dispatch = useDispatch();
     const isCoach = useSelector(selectUser)?.role === 'coach';
     const selectedId = useSelector(selectSelectedCommunityId);
@@ -32,25 +34,37 @@ const CommunityScreen = () => {
         </>
     );
 
+    return community ? (
+        <>
+            <GroupSelector communities={joinedCommunities} selectedId={community.id} />
+            <GroupFeed key={community.id} community={community} notices={notices} refresh={refresh} />
+        </>
+    ) : (
+        <ScreenScrollView refresh={refresh}>
+            {notices}
+            <QueryContent query={query} skeleton={<FeedSkeleton />}>
+                {openCommunities => (
+                    <>
+                        <NoGroupsState hasOpenGroups={openCommunities.length > 0} />
+                        <GroupSection title="Open to join" communities={openCommunities} />
+                    </>
+                )}
+            </QueryContent>
+        </ScreenScrollView>
+    );
+};
+
+const CommunityScreen = () => {
+    // The top bar answers the tap on the tab first; the queries start after it.
+    const isContentMounted = useDeferredValue(true, false);
     return (
         <Screen>
             <TopBar title="Community" />
-            {community ? (
-                <>
-                    <GroupSelector communities={joinedCommunities} selectedId={community.id} />
-                    <GroupFeed key={community.id} community={community} notices={notices} refresh={refresh} />
-                </>
+            {isContentMounted ? (
+                <CommunityContent />
             ) : (
-                <ScreenScrollView refresh={refresh}>
-                    {notices}
-                    <QueryContent query={query}>
-                        {openCommunities => (
-                            <>
-                                <NoGroupsState hasOpenGroups={openCommunities.length > 0} />
-                                <GroupSection title="Open to join" communities={openCommunities} />
-                            </>
-                        )}
-                    </QueryContent>
+                <ScreenScrollView>
+                    <FeedSkeleton />
                 </ScreenScrollView>
             )}
         </Screen>
