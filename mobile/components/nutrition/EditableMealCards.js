@@ -1,6 +1,7 @@
 import { addDays } from '@matside/domain/dates';
 import { getNextMealType, MEAL_TYPES } from '@matside/domain/nutrition';
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import useFoodLogging from '../../src/hooks/useFoodLogging';
@@ -34,6 +35,7 @@ const EditableMealCards = ({ date }) => {
     const addFoods = useFoodLogging();
     const meals = useSelector(state => selectMealsOnDate(state, date));
     const previousDayMeals = useSelector(state => selectMealsOnDate(state, addDays(date, -1)));
+    const openMeal = useCallback(meal => navigation.navigate('MealForm', { mealId: meal.id }), [navigation]);
 
     return MEAL_TYPES.map(mealType => {
         const isEmpty = !meals.some(meal => meal.mealType === mealType);
@@ -43,7 +45,7 @@ const EditableMealCards = ({ date }) => {
                 key={mealType}
                 mealType={mealType}
                 meals={meals}
-                onMealPress={meal => navigation.navigate('MealForm', { mealId: meal.id })}
+                onMealPress={openMeal}
                 action={
                     <AddButton
                         mealType={mealType}

@@ -33,7 +33,7 @@ const MealCard = ({ mealType, meals, action, onMealPress, children }) => {
                 {action}
             </Row>
             {shownMeals.map(meal => (
-                <MealRow key={meal.id} meal={meal} onPress={onMealPress && (() => onMealPress(meal))} />
+                <MealRow key={meal.id} meal={meal} onPress={onMealPress} />
             ))}
             {children}
         </ListCard>

@@ -1,4 +1,5 @@
 import { formatNumber } from '@matside/domain/numbers';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../src/theme';
 import { joinDetails } from '../../src/utils/format';
@@ -18,7 +19,7 @@ const MealRow = ({ meal, onPress }) => {
             title={meal.name}
             titleAccessory={<PendingPill recordId={meal.id} />}
             hasChevron={false}
-            onPress={onPress}
+            onPress={onPress && (() => onPress(meal))}
             trailing={
                 <AppText variant="bodyStrong" aria-label={formatKcal(meal.kcal)}>
                     {formatNumber(meal.kcal)}
@@ -41,4 +42,4 @@ const styles = StyleSheet.create({
     portion: { flexShrink: 1 },
 });
 
-export default MealRow;
+export default memo(MealRow);

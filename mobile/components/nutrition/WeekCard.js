@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, listDates } from '@matside/domain/dates';
 import { summarizeDays } from '@matside/domain/nutrition';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { formatCount, formatDateRange } from '../../src/utils/format';
 import { formatKcal, formatProtein } from '../../src/utils/nutritionFormat';
 import AppText from '../AppText';
@@ -60,4 +60,4 @@ const WeekCard = ({ meals, date, today, target, onDateChange }) => {
     );
 };
 
-export default WeekCard;
+export default memo(WeekCard);

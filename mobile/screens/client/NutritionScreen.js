@@ -1,4 +1,5 @@
 import { getNextMealType, sumNutrients } from '@matside/domain/nutrition';
+import { useCallback, useDeferredValue } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import FailedWriteList from '../../components/FailedWriteList';
@@ -16,19 +17,22 @@ import SnapshotContent from '../../components/SnapshotContent';
 import TopBar from '../../components/TopBar';
 import useMealHistory from '../../src/hooks/useMealHistory';
 import useRefresh from '../../src/hooks/useRefresh';
-import { selectToday } from '../../src/store/environment';
+import { selectIsOnline, selectToday } from '../../src/store/environment';
 import { changeNutritionTarget } from '../../src/store/nutrition/actions';
 import { writeTypes } from '../../src/store/nutrition/definition';
 import { selectMeals, selectMealsOnDate, selectNutritionTarget } from '../../src/store/nutrition/selectors';
 
 const WRITE_TYPES = Object.keys(writeTypes);
 
+/** Follows a saved meal, so that the day shows it first. */
+const DeferredWeekCard = props => <WeekCard meals={useDeferredValue(useSelector(selectMeals))} {...props} />;
+
 /** The parameter `date` holds for the day `pickedOn` only, so that the screen follows the date at midnight. */
 const NutritionScreen = ({ navigation, route }) => {
     const dispatch = useDispatch();
     const today = useSelector(selectToday);
     const date = route.params?.pickedOn === today ? route.params.date : today;
-    const allMeals = useSelector(selectMeals);
+    const isOnline = useSelector(selectIsOnline);
     const meals = useSelector(state => selectMealsOnDate(state, date));
     const target = useSelector(selectNutritionTarget);
     const { status, reload } = useMealHistory(getWeekRange(date, today));
@@ -36,12 +40,11 @@ const NutritionScreen = ({ navigation, route }) => {
     const totals = sumNutrients(meals);
     const isEmpty = meals.length === 0;
 
-    const dayProps = {
-        date,
-        today,
-        target,
-        onDateChange: newDate => navigation.setParams({ date: newDate, pickedOn: today }),
-    };
+    const changeDate = useCallback(
+        newDate => navigation.setParams({ date: newDate, pickedOn: today }),
+        [navigation, today],
+    );
+    const dayProps = { date, today, target, onDateChange: changeDate };
 
     return (
         <Screen>
@@ -56,7 +59,7 @@ const NutritionScreen = ({ navigation, route }) => {
                             tone="warning"
                             icon="cloud-offline-outline"
                             message="We couldn’t load this week, so some meals may be missing. You can still add food."
-                            action={{ label: 'Try again', onPress: reload }}
+                            action={isOnline && { label: 'Try again', onPress: reload }}
                         />
                     )}
                     {isEmpty && status === 'loaded' && (
@@ -85,7 +88,7 @@ const NutritionScreen = ({ navigation, route }) => {
                         target={target}
                         onSave={newTarget => dispatch(changeNutritionTarget(newTarget))}
                     />
-                    <WeekCard meals={allMeals} {...dayProps} />
+                    <DeferredWeekCard {...dayProps} />
                 </SnapshotContent>
             </ScreenScrollView>
         </Screen>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import useRecordRange from '../../../src/hooks/useRecordRange';
 import { selectUnits } from '../../../src/store/account/selectors';
@@ -28,13 +28,15 @@ const MeasurementsTab = () => {
     const navigation = useNavigation();
     const type = useSelector(selectShownMeasurementType);
     const measurements = useSelector(selectMeasurements);
-    const goals = useSelector(selectGoals);
+    // The chart follows a saved entry, so that the list shows it first.
+    const chartedMeasurements = useDeferredValue(measurements);
+    const goals = useDeferredValue(useSelector(selectGoals));
     const units = useSelector(selectUnits);
     const today = useSelector(selectToday);
     const [range, setRange] = useState(DEFAULT_RANGE);
     const [importedEntry, setImportedEntry] = useState(null);
     const history = useRecordRange(measurementCollection, { from: getRangeStart(range, today) });
-    const sharedProps = { type, measurements, units, today };
+    const sharedProps = { type, units, today };
 
     const openEntry = entry =>
         entry.source === 'manual'
@@ -61,6 +63,7 @@ const MeasurementsTab = () => {
             {measurements.some(measurement => measurement.type === type) ? (
                 <TrendCard
                     {...sharedProps}
+                    measurements={chartedMeasurements}
                     goals={goals}
                     range={range}
                     isLoading={history.status === 'loading'}
@@ -73,7 +76,13 @@ const MeasurementsTab = () => {
                     message="Add your first one today. Once a week is enough to see a trend."
                 />
             )}
-            <MeasurementList key={type} {...sharedProps} authorName="you" onSelect={openEntry} />
+            <MeasurementList
+                key={type}
+                {...sharedProps}
+                measurements={measurements}
+                authorName="you"
+                onSelect={openEntry}
+            />
             {importedEntry && (
                 <ImportedEntryMenu measurement={importedEntry} onClose={() => setImportedEntry(null)} />
             )}

@@ -1,6 +1,6 @@
 import { getGoalMeasurementType } from '@matside/domain/goals';
 import { listDailyMeasurements } from '@matside/domain/measurements';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../src/theme';
 import { formatShortDate } from '../../../src/utils/format';
@@ -94,4 +94,4 @@ const styles = StyleSheet.create({
     emptyChart: { minHeight: CHART_HEIGHT / 2, justifyContent: 'center' },
 });
 
-export default TrendCard;
+export default memo(TrendCard);
