@@ -98,6 +98,17 @@ test('a photo from the camera is sent with the text typed before it', async ({ s
     await pollMessages(client, threadId).toMatchObject([{ text: 'My setup', imageKey: expect.any(String) }]);
 });
 
+test('leaving a thread with an unsent photo asks first', async ({ server, openPhone }) => {
+    const { client } = await createConversation(server);
+    const phone = await openClientThread(openPhone, client);
+    await attachPhoto(phone, await createImage().jpeg().toBuffer());
+
+    await phone.tap('Back');
+    await phone.tap('Keep editing');
+
+    await expect(phone.getByRole('button', 'Remove attachment')).toBeVisible();
+});
+
 test('a thread that is scrolled back counts a new message and returns to it', async ({
     server,
     openPhone,

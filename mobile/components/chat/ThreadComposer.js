@@ -2,6 +2,7 @@ import { validateMessage } from '@matside/domain/chat';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import useLeaveGuard from '../../src/hooks/useLeaveGuard';
 import useMediaPicker from '../../src/hooks/useMediaPicker';
 import { useTypingReporter } from '../../src/hooks/useTyping';
 import { queueMessage } from '../../src/store/chat/actions';
@@ -39,6 +40,7 @@ const ThreadComposer = ({ thread, sharedLog, onSent }) => {
     const reportTyping = useTypingReporter(thread.id);
     const [attachment, setAttachment] = useState(sharedLog && { sharedLog });
     const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
+    useLeaveGuard(Boolean(attachment?.file));
 
     const attachPhoto = async source => {
         const file = await pickImage({ source });

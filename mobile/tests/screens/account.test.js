@@ -1,6 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { saveEntries } from '../../src/store/storage';
 import { setUpFakeApi } from '../support/fakeApi';
-import { createSignedInServices, launchApp } from '../support/phone';
+import { buildUser, createSignedInServices, launchApp } from '../support/phone';
+import { buildSession, SQUAT } from '../support/workoutSession';
 
 const api = setUpFakeApi();
 
@@ -28,4 +30,18 @@ test('signing out asks first', async () => {
     await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
 
     expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
+});
+
+test.each([
+    [{ workoutSession: buildSession([SQUAT]) }, 'Your workout in progress will be lost.'],
+    [{ builderDrafts: [{ id: 'plan', kind: 'plan', fields: {} }] }, '1 unsaved draft will be lost.'],
+])('signing out warns about work that is only on this phone (%#)', async (deviceValues, warning) => {
+    const services = await createSignedInServices(api);
+    await saveEntries(services.keyValueStore, buildUser().id, 'deviceValues', deviceValues);
+    launchApp(services);
+    await userEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+    expect(await screen.findByText(warning)).toBeOnTheScreen();
 });

@@ -10,7 +10,10 @@ export const CONNECTED_GROUPS_KEY = 'connectedDataGroups';
 
 export const { selectAll: selectDailyMetrics } = createCollectionSelectors(dailyMetrics);
 
-export const selectStepCount = (state, date) => getMetricValue(selectDailyMetrics(state), date, 'steps') ?? 0;
+export const selectStepCount = createSelector(
+    [selectDailyMetrics, (_state, date) => date],
+    (metrics, date) => getMetricValue(metrics, date, 'steps') ?? 0,
+);
 
 const getSourceStatus = (link, isConnectedHere) => {
     if (!link || link.status === 'revoked') {
