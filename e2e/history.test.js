@@ -64,7 +64,9 @@ test('an imported log keeps its health store when it is rated', async ({ server,
     await phone.getByRole('radio', 'Effort 6').click();
     await phone.tap('Save');
 
-    await expect.poll(() => listItems(client, '/logs')).toMatchObject([{ effort: 6, provider: 'appleHealth' }]);
+    await expect
+        .poll(() => listItems(client, '/logs'))
+        .toMatchObject([{ effort: 6, provider: 'appleHealth' }]);
 });
 
 test('deleting a mistaken 650 kg log restores the best and removes its badge', async ({

@@ -52,6 +52,13 @@ export const importRun = client =>
     getBody(
         client.post('/health-imports', {
             provider: 'appleHealth',
-            workouts: [{ externalId: 'run', title: 'Running', startedAt: new Date().toISOString(), durationSec: 2700 }],
+            workouts: [
+                {
+                    externalId: 'run',
+                    title: 'Running',
+                    startedAt: new Date().toISOString(),
+                    durationSec: 2700,
+                },
+            ],
         }),
     );
