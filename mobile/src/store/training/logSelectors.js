@@ -7,7 +7,9 @@ const NO_BADGES = [];
 
 const selectBestBadgesByLogId = createSelector([selectBadges], badges => {
     const badgesByLogId = {};
-    for (const badge of badges.filter(({ kind }) => kind === 'personalBest')) {
+    const bestBadges = badges.filter(({ kind }) => kind === 'personalBest');
+    // The server's order differs from that of the phone's estimate, and a sync must not reorder them.
+    for (const badge of bestBadges.sort((first, second) => (first.title < second.title ? -1 : 1))) {
         badgesByLogId[badge.logId] = [...(badgesByLogId[badge.logId] ?? []), badge];
     }
     return badgesByLogId;
