@@ -8,5 +8,5 @@ mkdirSync(path.dirname(BUNDLE_PATH), { recursive: true });
 
 Metro.runBuild(
     { ...config, reporter: { update: () => {} } },
-    { entry: 'dev/preview/index.js', platform: 'web', dev: false, minify: false, out: BUNDLE_PATH },
+    { entry: 'dev/preview/index.js', platform: 'web', dev: false, minify: true, out: BUNDLE_PATH },
 );
