@@ -3,7 +3,7 @@
 openapi: 3.0.3
 info:
   title: Matside API
-  version: 1.0.0
+  version: 1.1.0
   description: |
     A JSON body is limited to 1 MB and 16 levels of nesting.
     Input past any limit gets a 400, 413 or 429 and stores nothing.

@@ -1,5 +1,6 @@
 import { SAMPLE_VIDEO_PATH } from '../../backend/dev/demo/sampleVideo.js';
 import { expect } from './fixtures.js';
+import { listItems } from '../../backend/tests/support/responses.js';
 
 // Each `build…` function starts on any tab of a coach's phone, and ends on the Builder tab.
 
@@ -89,3 +90,6 @@ export const dragBlock = async ({ page }, index, distance) => {
     await page.mouse.down();
     await page.mouse.move(x + width / 2, y + height / 2 + distance, { steps: 15 });
 };
+
+export const listOwnContent = async (coach, path) =>
+    (await listItems(coach, `${path}?limit=200`)).filter(record => record.ownerCoachId === coach.id);
