@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import TabBar from '../components/TabBar';
+import DeferredTab from './DeferredTab';
 import TabPreloader from './TabPreloader';
 
 const Tab = createBottomTabNavigator();
@@ -15,9 +16,15 @@ const TabNavigator = ({ tabs }) => (
         layout={renderLayout}
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
-        {tabs.map(({ name, getComponent, ...options }) => (
-            <Tab.Screen key={name} name={name} getComponent={getComponent} options={options} />
-        ))}
+        {tabs.map(({ name, getComponent, ...options }, index) =>
+            index === 0 ? (
+                <Tab.Screen key={name} name={name} getComponent={getComponent} options={options} />
+            ) : (
+                <Tab.Screen key={name} name={name} options={options}>
+                    {screenProps => <DeferredTab getComponent={getComponent} {...screenProps} />}
+                </Tab.Screen>
+            ),
+        )}
     </Tab.Navigator>
 );
 

@@ -2,6 +2,7 @@ import { formatNumber } from '@matside/domain/numbers';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import useIdleSelector from '../../src/hooks/useIdleSelector';
 import { selectUnits } from '../../src/store/account/selectors';
 import { selectDeviceValue, setDeviceValue } from '../../src/store/deviceValues';
 import { selectMilestones } from '../../src/store/progress/badgeSelectors';
@@ -53,7 +54,7 @@ const describeMilestone = ({ badge, goal }, units) =>
 const BadgeCelebration = () => {
     const dispatch = useDispatch();
     const hasSnapshot = useSelector(selectHasSnapshot);
-    const milestones = useSelector(selectMilestones);
+    const milestones = useIdleSelector(selectMilestones);
     const celebratedKeys = useSelector(state => selectDeviceValue(state, CELEBRATED_KEYS));
     const units = useSelector(selectUnits);
     const canInterrupt = useCanInterrupt();

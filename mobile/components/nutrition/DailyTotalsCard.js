@@ -2,6 +2,7 @@ import { formatNumber } from '@matside/domain/numbers';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import useIdleSelector from '../../src/hooks/useIdleSelector';
 import useMealHistory from '../../src/hooks/useMealHistory';
 import { selectToday } from '../../src/store/environment';
 import { selectStepCount } from '../../src/store/health/selectors';
@@ -35,10 +36,10 @@ const TotalRing = ({ icon, tone, amount, target, unit, onPress }) => {
 const DailyTotalsCard = ({ date }) => {
     const navigation = useNavigation();
     const today = useSelector(selectToday);
-    const totals = useSelector(state => selectTotalsOnDate(state, date));
+    const totals = useIdleSelector(state => selectTotalsOnDate(state, date));
     const target = useSelector(selectNutritionTarget);
     const stepCount = useSelector(state => selectStepCount(state, date));
-    const stepTarget = useSelector(selectStepTarget);
+    const stepTarget = useIdleSelector(selectStepTarget);
     useMealHistory({ from: date, to: date });
 
     const openNutrition = () =>

@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween } from '@matside/domain/dates';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../src/theme';
 import { formatCalendarDate, formatDay } from '../../src/utils/format';
@@ -55,4 +55,4 @@ const styles = StyleSheet.create({
     date: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });
 
-export default DayNavigator;
+export default memo(DayNavigator);

@@ -1,8 +1,8 @@
-import { getRemainingNutrients, suggestProteinFoods } from '@matside/domain/nutrition';
+import { getNextMealType, getRemainingNutrients, suggestProteinFoods, sumNutrients } from '@matside/domain/nutrition';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import useFoodLogging from '../../src/hooks/useFoodLogging';
-import { selectRecentFoods } from '../../src/store/nutrition/selectors';
+import useIdleSelector from '../../src/hooks/useIdleSelector';
+import { selectMealsOnDate, selectRecentFoods } from '../../src/store/nutrition/selectors';
 import { spacing } from '../../src/theme';
 import { describeRemaining } from '../../src/utils/nutritionFormat';
 import AppText from '../AppText';
@@ -11,14 +11,13 @@ import ListCard from '../ListCard';
 import Row from '../Row';
 import FoodRow from './FoodRow';
 
-/** What is left of the day's targets, and the client's own foods that fit it. A tap logs one as `mealType`. */
-const GuidanceCard = ({ totals, target, date, mealType }) => {
+/** What is left of the day's targets, and the client's own foods that fit it. A tap logs one as the next meal. */
+const GuidanceCard = ({ target, date }) => {
     const addFoods = useFoodLogging();
-    const recentFoods = useSelector(selectRecentFoods);
-    if (!target.kcal && !target.proteinG) {
-        return null;
-    }
-    const remaining = getRemainingNutrients(totals, target);
+    const meals = useIdleSelector(state => selectMealsOnDate(state, date));
+    const recentFoods = useIdleSelector(selectRecentFoods);
+    const mealType = getNextMealType(meals);
+    const remaining = getRemainingNutrients(sumNutrients(meals), target);
     const suggestions = suggestProteinFoods(recentFoods, remaining);
     const { title, message } = describeRemaining(remaining);
     return (

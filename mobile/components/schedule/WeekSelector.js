@@ -65,7 +65,7 @@ const WeekSelector = ({ value, onChange }) => {
                 getItemLayout={(_, index) => ({ length: pageWidth, offset: pageWidth * index, index })}
                 initialScrollIndex={Math.max(0, weekStarts.indexOf(getWeekStart(value)))}
                 initialNumToRender={1}
-                windowSize={3}
+                windowSize={2}
                 viewabilityConfig={VIEWABILITY_CONFIG}
                 onViewableItemsChanged={handleViewableChange}
             />

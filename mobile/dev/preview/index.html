@@ -39,6 +39,11 @@
             div:has(+ input[role='switch']) {
                 background-color: #fff !important;
             }
+            /* An inactive screen keeps its layout, as on a phone, where react-native-screens ignores `display`. */
+            div[style*='display: none'] {
+                display: flex !important;
+                content-visibility: hidden;
+            }
             * {
                 scrollbar-width: none;
             }

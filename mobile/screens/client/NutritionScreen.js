@@ -1,5 +1,4 @@
-import { getNextMealType, sumNutrients } from '@matside/domain/nutrition';
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import FailedWriteList from '../../components/FailedWriteList';
@@ -15,17 +14,22 @@ import ScreenScrollView from '../../components/ScreenScrollView';
 import Skeleton from '../../components/Skeleton';
 import SnapshotContent from '../../components/SnapshotContent';
 import TopBar from '../../components/TopBar';
+import useIdleSelector from '../../src/hooks/useIdleSelector';
 import useMealHistory from '../../src/hooks/useMealHistory';
 import useRefresh from '../../src/hooks/useRefresh';
 import { selectIsOnline, selectToday } from '../../src/store/environment';
 import { changeNutritionTarget } from '../../src/store/nutrition/actions';
 import { writeTypes } from '../../src/store/nutrition/definition';
-import { selectMeals, selectMealsOnDate, selectNutritionTarget } from '../../src/store/nutrition/selectors';
+import { selectMeals, selectMealsOnDate, selectNutritionTarget, selectTotalsOnDate } from '../../src/store/nutrition/selectors';
 
 const WRITE_TYPES = Object.keys(writeTypes);
 
-/** Follows a saved meal, so that the day shows it first. */
-const DeferredWeekCard = props => <WeekCard meals={useDeferredValue(useSelector(selectMeals))} {...props} />;
+const OwnDaySummaryCard = props => {
+    const totals = useIdleSelector(state => selectTotalsOnDate(state, props.date));
+    return <DaySummaryCard totals={totals} {...props} />;
+};
+
+const OwnWeekCard = props => <WeekCard meals={useIdleSelector(selectMeals)} {...props} />;
 
 /** The parameter `date` holds for the day `pickedOn` only, so that the screen follows the date at midnight. */
 const NutritionScreen = ({ navigation, route }) => {
@@ -33,12 +37,11 @@ const NutritionScreen = ({ navigation, route }) => {
     const today = useSelector(selectToday);
     const date = route.params?.pickedOn === today ? route.params.date : today;
     const isOnline = useSelector(selectIsOnline);
-    const meals = useSelector(state => selectMealsOnDate(state, date));
+    const isEmpty = useSelector(state => selectMealsOnDate(state, date).length === 0);
     const target = useSelector(selectNutritionTarget);
     const { status, reload } = useMealHistory(getWeekRange(date, today));
     const refresh = useRefresh(reload);
-    const totals = sumNutrients(meals);
-    const isEmpty = meals.length === 0;
+    const hasTarget = Boolean(target.kcal || target.proteinG);
 
     const changeDate = useCallback(
         newDate => navigation.setParams({ date: newDate, pickedOn: today }),
@@ -53,7 +56,7 @@ const NutritionScreen = ({ navigation, route }) => {
                 <OfflineBanner />
                 <FailedWriteList types={WRITE_TYPES} />
                 <SnapshotContent>
-                    <DaySummaryCard totals={totals} {...dayProps} />
+                    <OwnDaySummaryCard {...dayProps} />
                     {status === 'unavailable' && (
                         <Notice
                             tone="warning"
@@ -76,19 +79,12 @@ const NutritionScreen = ({ navigation, route }) => {
                         />
                     )}
                     {isEmpty && status === 'loading' ? <Skeleton /> : <EditableMealCards date={date} />}
-                    {date === today && (
-                        <GuidanceCard
-                            totals={totals}
-                            target={target}
-                            date={date}
-                            mealType={getNextMealType(meals)}
-                        />
-                    )}
+                    {date === today && hasTarget && <GuidanceCard target={target} date={date} />}
                     <TargetCard
                         target={target}
                         onSave={newTarget => dispatch(changeNutritionTarget(newTarget))}
                     />
-                    <DeferredWeekCard {...dayProps} />
+                    <OwnWeekCard {...dayProps} />
                 </SnapshotContent>
             </ScreenScrollView>
         </Screen>

@@ -42,7 +42,7 @@ const SectionContent = memo(({ section }) => {
 const TrainScreen = ({ navigation, route }) => {
     const section = route.params?.section ?? 'plans';
     // The header answers a tap first; the section renders after it.
-    const renderedSection = useDeferredValue(section, null);
+    const renderedSection = useDeferredValue(section);
 
     return (
         <Screen>
@@ -53,7 +53,7 @@ const TrainScreen = ({ navigation, route }) => {
                 onChange={value => navigation.setParams({ section: value })}
                 style={styles.sections}
             />
-            {renderedSection && <SectionContent section={renderedSection} />}
+            <SectionContent section={renderedSection} />
         </Screen>
     );
 };

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import FeedSkeleton from '../../components/communities/FeedSkeleton';
 import GroupFeed from '../../components/communities/GroupFeed';
@@ -54,21 +53,11 @@ const CommunityContent = () => {
     );
 };
 
-const CommunityScreen = () => {
-    // The top bar answers the tap on the tab first; the queries start after it.
-    const isContentMounted = useDeferredValue(true, false);
-    return (
-        <Screen>
-            <TopBar title="Community" />
-            {isContentMounted ? (
-                <CommunityContent />
-            ) : (
-                <ScreenScrollView>
-                    <FeedSkeleton />
-                </ScreenScrollView>
-            )}
-        </Screen>
-    );
-};
+const CommunityScreen = () => (
+    <Screen>
+        <TopBar title="Community" />
+        <CommunityContent />
+    </Screen>
+);
 
 export default CommunityScreen;

@@ -1,5 +1,5 @@
 import { collectErrors, hasErrors } from '@matside/domain/validation';
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 /**
@@ -34,7 +34,7 @@ const useFormState = ({
 
     const showErrors = (fieldErrors, message) => {
         const isShownBesideField = Object.keys(fieldErrors).some(field => field.split('.')[0] in values);
-        setErrors(fieldErrors);
+        setErrors(previous => (hasErrors(previous) || hasErrors(fieldErrors) ? fieldErrors : previous));
         setFormError(isShownBesideField ? null : (message ?? Object.values(fieldErrors)[0] ?? null));
     };
 
@@ -46,7 +46,8 @@ const useFormState = ({
             return;
         }
         isSubmittingRef.current = true;
-        setIsSubmitting(true);
+        // A save to the phone ends before the busy form would be drawn.
+        startTransition(() => setIsSubmitting(true));
         try {
             await onSubmit(input);
         } catch (error) {

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useSelector, useStore } from 'react-redux';
+import { useStore } from 'react-redux';
 import { useServices } from '../services/context';
 import { completeHabitFromReminder } from '../store/reminders/actions';
 import { createReconciler } from '../store/reminders/reconciler';
 import { selectReminderSources } from '../store/reminders/selectors';
 import { selectUserId } from '../store/session';
+import useIdleSelector from './useIdleSelector';
 
 const openReminder = (navigation, { kind, refId, scheduledItemId }) => {
     if (kind === 'workout') {
@@ -21,7 +22,7 @@ const useReminderSync = () => {
     const store = useStore();
     const services = useServices();
     const navigation = useNavigation();
-    const sources = useSelector(selectReminderSources);
+    const sources = useIdleSelector(selectReminderSources);
     const [reconcileReminders] = useState(() => createReconciler(store, services));
 
     useEffect(() => {

@@ -1,3 +1,4 @@
+import { createIdleCall } from '../utils/idleCall';
 import { createSingleFlight } from '../utils/singleFlight';
 import { environmentChanged, selectIsOnline } from './environment';
 import { selectUserId } from './session';
@@ -77,8 +78,12 @@ export const createSync = ({ dispatch, getState }) => {
     /** Starts every sender, and resolves when the records are sent; uploads delay nothing. */
     const sendWrites = () => senders.map(runSender => runSender())[SENDER_NAMES.indexOf('record')];
 
+    const idleSend = createIdleCall(sendWrites);
+
     return {
         sendWrites,
+        /** Sends the queue after the frame that confirms a write. */
+        requestSend: idleSend.request,
         requestSnapshot,
         /** Sends the queue in order, then fetches the snapshot. */
         synchronize: async () => {
@@ -91,6 +96,7 @@ export const createSync = ({ dispatch, getState }) => {
         },
         stop: () => {
             isRunning = false;
+            idleSend.cancel();
             clearTimeout(debounceTimer);
             backoffs.forEach(backoff => backoff.cancel());
         },

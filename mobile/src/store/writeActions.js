@@ -30,7 +30,7 @@ export const queueWrite =
                 failedWrite ? { ...write, id: failedWrite.id, sequence: failedWrite.sequence } : write,
             ),
         );
-        sync.sendWrites();
+        sync.requestSend();
     };
 
 export const retryWrite = write => queueWrite(write.type, write.payload, { failedWriteId: write.id });

@@ -4,9 +4,9 @@ import { setUpTests } from 'react-native-reanimated';
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
-// React Native provides these, and its Jest preset does not. A test is never idle.
-global.requestIdleCallback = () => 0;
-global.cancelIdleCallback = () => {};
+// React Native provides these, and its Jest preset does not. A test is never idle, so only a timeout runs a callback.
+global.requestIdleCallback = (callback, options) => options?.timeout && setTimeout(callback);
+global.cancelIdleCallback = clearTimeout;
 
 // Written by libraries, whatever the app does. Any other warning or error fails the test.
 const LIBRARY_MESSAGES = [

@@ -1,4 +1,4 @@
-import { useSelector } from 'react-redux';
+import useIdleSelector from '../../../src/hooks/useIdleSelector';
 import { selectLatestMeasurement } from '../../../src/store/progress/selectors';
 import { formatDay, joinDetails } from '../../../src/utils/format';
 import {
@@ -28,7 +28,7 @@ const TIPS_BY_TYPE = {
 /** The value and date of a measurement. `isBlank` adds the choice of its type, the latest value and a tip. */
 const MeasurementFields = ({ form, isBlank, units, today }) => {
     const { type } = form.values;
-    const latest = useSelector(state => selectLatestMeasurement(state, type));
+    const latest = useIdleSelector(state => selectLatestMeasurement(state, type));
     const latestText =
         latest && joinDetails(`Latest: ${formatMeasurement(latest, units)}`, formatDay(latest.date, today));
     return (

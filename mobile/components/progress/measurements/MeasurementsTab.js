@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import useIdleSelector from '../../../src/hooks/useIdleSelector';
 import useRecordRange from '../../../src/hooks/useRecordRange';
 import { selectUnits } from '../../../src/store/account/selectors';
 import { selectToday } from '../../../src/store/environment';
@@ -23,14 +24,21 @@ import TrendCard from './TrendCard';
 
 const WRITE_TYPES = ['createMeasurement', 'updateMeasurement', 'deleteMeasurement'];
 
+const OwnTrendCard = props => {
+    const measurements = useIdleSelector(selectMeasurements);
+    const goals = useIdleSelector(selectGoals);
+    return <TrendCard measurements={measurements} goals={goals} {...props} />;
+};
+
+const OwnMeasurementList = props => (
+    <MeasurementList measurements={useSelector(selectMeasurements)} authorName="you" {...props} />
+);
+
 const MeasurementsTab = () => {
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const type = useSelector(selectShownMeasurementType);
-    const measurements = useSelector(selectMeasurements);
-    // The chart follows a saved entry, so that the list shows it first.
-    const chartedMeasurements = useDeferredValue(measurements);
-    const goals = useDeferredValue(useSelector(selectGoals));
+    const hasEntries = useSelector(state => selectMeasurements(state).some(entry => entry.type === type));
     const units = useSelector(selectUnits);
     const today = useSelector(selectToday);
     const [range, setRange] = useState(DEFAULT_RANGE);
@@ -38,10 +46,10 @@ const MeasurementsTab = () => {
     const history = useRecordRange(measurementCollection, { from: getRangeStart(range, today) });
     const sharedProps = { type, units, today };
 
-    const openEntry = entry =>
+    const openEntry = useCallback(entry =>
         entry.source === 'manual'
             ? navigation.navigate('MeasurementForm', { measurementId: entry.id })
-            : setImportedEntry(entry);
+            : setImportedEntry(entry), [navigation]);
 
     return (
         <TabBody
@@ -60,11 +68,8 @@ const MeasurementsTab = () => {
                 onChange={value => dispatch(showMeasurementType(value))}
             />
             <HistoryNotice history={history} />
-            {measurements.some(measurement => measurement.type === type) ? (
-                <TrendCard
-                    {...sharedProps}
-                    measurements={chartedMeasurements}
-                    goals={goals}
+            {hasEntries ? (
+                <OwnTrendCard {...sharedProps}
                     range={range}
                     isLoading={history.status === 'loading'}
                     onRangeChange={setRange}
@@ -76,11 +81,7 @@ const MeasurementsTab = () => {
                     message="Add your first one today. Once a week is enough to see a trend."
                 />
             )}
-            <MeasurementList
-                key={type}
-                {...sharedProps}
-                measurements={measurements}
-                authorName="you"
+            <OwnMeasurementList key={type} {...sharedProps}
                 onSelect={openEntry}
             />
             {importedEntry && (

@@ -19,9 +19,10 @@ export const selectNutritionTarget = state => selectRecords(state).nutritionTarg
 export const selectRecentFoods = createSelector(
     [selectMeals, state => selectRecords(state).recentFoods],
     (allMeals, serverFoods = []) => {
-        const entries = [...serverFoods, ...allMeals.filter(meal => meal.source === 'manual')].sort(
-            (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
-        );
+        const entries = [...serverFoods, ...allMeals.filter(meal => meal.source === 'manual')]
+            .map(entry => ({ entry, time: Date.parse(entry.createdAt) }))
+            .sort((first, second) => first.time - second.time)
+            .map(({ entry }) => entry);
         const foodsByName = new Map(entries.map(entry => [entry.name.toLowerCase(), entry]));
         const latestEntries = new Set(foodsByName.values());
         return entries.filter(entry => latestEntries.has(entry)).reverse();
