@@ -3,6 +3,9 @@ import { useCallback, useImperativeHandle, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import useScrollContentProps from '../src/hooks/useScrollContentProps';
 
+// In screen heights: two above the viewport and two below it. The default keeps 21 mounted.
+const WINDOW_SIZE = 5;
+
 /** A virtualized screen body, spaced like ScreenScrollView. `refresh` is from useRefresh. */
 const ScreenList = ({
     ref,
@@ -26,6 +29,7 @@ const ScreenList = ({
     return (
         <FlatList
             ref={listRef}
+            windowSize={WINDOW_SIZE}
             contentContainerStyle={containerStyle}
             ItemSeparatorComponent={gap > 0 ? renderSeparator : undefined}
             ListHeaderComponentStyle={[{ marginBottom: gap }, ListHeaderComponentStyle]}

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import TabBar from '../components/TabBar';
 import DeferredTab from './DeferredTab';
 import TabPreloader from './TabPreloader';
+import TabStoreProvider from './TabStoreProvider';
 
 const Tab = createBottomTabNavigator();
 
@@ -9,12 +10,15 @@ const renderTabBar = props => <TabBar {...props} />;
 
 const renderLayout = props => <TabPreloader {...props} />;
 
+const renderScreenLayout = props => <TabStoreProvider {...props} />;
+
 /** A tab is `{ name, icon, getComponent, isPreloaded }`; `icon` names the filled Ionicon. */
 const TabNavigator = ({ tabs }) => (
     <Tab.Navigator
         tabBar={renderTabBar}
         layout={renderLayout}
-        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        screenLayout={renderScreenLayout}
+ screenOptions={{ headerShown: false }}
     >
         {tabs.map(({ name, getComponent, ...options }, index) =>
             index === 0 ? (

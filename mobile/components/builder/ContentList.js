@@ -93,7 +93,6 @@ const ContentList = ({ kind, isManaged, initialScope = 'own', editorParams, rend
         <ScreenList
             data={listMatches(scope)}
             refresh={refresh}
-            windowSize={7}
             keyboardDismissMode="on-drag"
             contentStyle={styles.content}
             ListHeaderComponent={header}

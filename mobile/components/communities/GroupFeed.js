@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { useListPostsInfiniteQuery } from '../../src/store/communities/queries';
 import { mergeContent, selectQueuedContent } from '../../src/store/communities/selectors';
 import { spacing } from '../../src/theme';
@@ -17,7 +17,7 @@ const renderPost = ({ item }) => <PostCard post={item} />;
 /** `notices` show above the posts. */
 const GroupFeed = ({ community, notices, refresh }) => {
     const query = useListPostsInfiniteQuery(community.id);
-    const queuedPosts = useSelector(state => selectQueuedContent(state, community.id));
+    const queuedPosts = useSelector(state => selectQueuedContent(state, community.id), shallowEqual);
     const isRefused = query.error && !query.error.isRetryable;
     const pages = isRefused ? undefined : query.currentData?.pages;
     const posts = useMemo(() => mergeContent(queuedPosts, pages), [queuedPosts, pages]);

@@ -1,13 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { memo, useCallback } from 'react';
+import useIdleSelector from '../../src/hooks/useIdleSelector';
 import { selectRecentFoods } from '../../src/store/nutrition/selectors';
-import { spacing } from '../../src/theme';
-import { scaleServings } from '../../src/utils/mealForm';
 import EmptyState from '../EmptyState';
 import ListCard from '../ListCard';
-import FoodRow from './FoodRow';
 import FoodSection from './FoodSection';
-import ServingStepper from './ServingStepper';
+import OwnFoodRow from './OwnFoodRow';
 
 const MAX_ROW_COUNTS = { browsing: 40, searching: 4 };
 
@@ -19,48 +16,42 @@ const matchesQuery = (food, query) =>
 
 const isSameFood = (food, other) => food.name === other.name && food.portion === other.portion;
 
+/** Selects `food`, changes its count, or deselects it when `servingCount` is undefined. */
+const setServingCount = (selectedFoods, food, servingCount) => {
+    if (servingCount === undefined) {
+        return selectedFoods.filter(other => !isSameFood(food, other));
+    }
+    const selectedFood = { ...food, servingCount };
+    return selectedFoods.some(other => isSameFood(food, other))
+        ? selectedFoods.map(other => (isSameFood(food, other) ? selectedFood : other))
+        : [...selectedFoods, selectedFood];
+};
+
 /**
  * The client's recent foods that match `query`, after the selected foods that are not among them.
- * Each of `selectedFoods` has a `servingCount`.
+ * Each of `selectedFoods` has a `servingCount`, and `onChange` is their state setter.
  */
 const OwnFoodList = ({ query, selectedFoods, onChange }) => {
-    const recentFoods = useSelector(selectRecentFoods)
+    const recentFoods = useIdleSelector(selectRecentFoods)
         .filter(food => matchesQuery(food, query))
         .slice(0, MAX_ROW_COUNTS[query ? 'searching' : 'browsing']);
     const otherFoods = query
         ? []
         : selectedFoods.filter(food => !recentFoods.some(other => isSameFood(food, other)));
 
-    const renderFood = food => {
-        const selectedFood = selectedFoods.find(other => isSameFood(food, other));
-        const toggleSelection = () =>
-            onChange(
-                selectedFood
-                    ? selectedFoods.filter(other => other !== selectedFood)
-                    : [...selectedFoods, { ...food, servingCount: 1 }],
-            );
-        const setServingCount = servingCount =>
-            onChange(
-                selectedFoods.map(other => (other === selectedFood ? { ...food, servingCount } : other)),
-            );
-        return (
-            <View key={`${food.name}/${food.portion}`}>
-                <FoodRow
-                    food={scaleServings(food, selectedFood?.servingCount ?? 1)}
-                    isSelected={Boolean(selectedFood)}
-                    onPress={toggleSelection}
-                />
-                {selectedFood && (
-                    <ServingStepper
-                        food={food}
-                        value={selectedFood.servingCount}
-                        onChange={setServingCount}
-                        style={styles.servings}
-                    />
-                )}
-            </View>
-        );
-    };
+    const handleRowChange = useCallback(
+        (food, servingCount) => onChange(previous => setServingCount(previous, food, servingCount)),
+        [onChange],
+    );
+
+    const renderFood = food => (
+        <OwnFoodRow
+            key={`${food.name}/${food.portion}`}
+            food={food}
+            servingCount={selectedFoods.find(other => isSameFood(food, other))?.servingCount}
+            onChange={handleRowChange}
+        />
+    );
 
     const renderSection = (title, foods) =>
         foods.length > 0 && (
@@ -84,15 +75,4 @@ const OwnFoodList = ({ query, selectedFoods, onChange }) => {
     );
 };
 
-const styles = StyleSheet.create({
-    servings: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        paddingHorizontal: spacing.lg,
-        paddingBottom: spacing.md,
-    },
-});
-
-export default OwnFoodList;
+export default memo(OwnFoodList);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useIdleSelector from '../../src/hooks/useIdleSelector';
 import useIsNarrowWindow from '../../src/hooks/useIsNarrowWindow';
 import { selectNutritionTarget, selectTotalsOnDate } from '../../src/store/nutrition/selectors';
 import { radii, spacing, useThemedStyles } from '../../src/theme';
@@ -35,7 +36,7 @@ const TotalPreview = ({ label, tone, ...amountProps }) => {
 /** The button that logs `addition`. With `hasTotals`, the day's new totals are above it, where they fit. */
 const SelectionFooter = ({ date, mealType, addition, hasTotals, isSaving, onSave }) => {
     const styles = useThemedStyles(createStyles);
-    const totals = useSelector(state => selectTotalsOnDate(state, date));
+    const totals = useIdleSelector(state => selectTotalsOnDate(state, date));
     const target = useSelector(selectNutritionTarget);
     const isNarrow = useIsNarrowWindow();
     return (

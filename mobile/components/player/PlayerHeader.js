@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import useClockSeconds from '../../src/hooks/useClockSeconds';
@@ -73,4 +73,4 @@ const styles = StyleSheet.create({
     finish: { marginHorizontal: 0, marginVertical: 0, paddingHorizontal: spacing.sm },
 });
 
-export default PlayerHeader;
+export default memo(PlayerHeader);

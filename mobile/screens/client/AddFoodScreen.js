@@ -1,7 +1,7 @@
 import { addDays } from '@matside/domain/dates';
 import { MAX_FOOD_QUERY_LENGTH, sumNutrients } from '@matside/domain/nutrition';
-import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { startTransition, useState } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 import AppIcon from '../../components/AppIcon';
 import AppText from '../../components/AppText';
 import ListCard from '../../components/ListCard';
@@ -27,7 +27,7 @@ import { MEAL_TYPE_OPTIONS } from '../../src/utils/nutritionFormat';
 const AddFoodScreen = ({ navigation, route }) => {
     const { date } = route.params;
     const today = useSelector(selectToday);
-    const previousDayMeals = useSelector(state => selectMealsOnDate(state, addDays(date, -1)));
+    const previousDayMeals = useSelector(state => selectMealsOnDate(state, addDays(date, -1)), shallowEqual);
     const addFoods = useFoodLogging();
     const [mealType, setMealType] = useState(route.params.mealType);
     const [searchText, setSearchText] = useState('');
@@ -41,7 +41,7 @@ const AddFoodScreen = ({ navigation, route }) => {
     const previousMeals = previousDayMeals.filter(meal => meal.mealType === mealType);
 
     const saveFoods = async foods => {
-        setIsSaving(true);
+        startTransition(() => setIsSaving(true));
         if (await addFoods(foods, { date, mealType })) {
             leave();
         } else {

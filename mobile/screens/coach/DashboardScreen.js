@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ChipSelector from '../../components/ChipSelector';
@@ -19,6 +18,7 @@ import ScreenList from '../../components/ScreenList';
 import Skeleton from '../../components/Skeleton';
 import TopBar from '../../components/TopBar';
 import useRefetchOnReturn from '../../src/hooks/useRefetchOnReturn';
+import useIdleFocus from '../../src/hooks/useIdleFocus';
 import useMinuteClock from '../../src/hooks/useMinuteClock';
 import useRefresh from '../../src/hooks/useRefresh';
 import { useClientsQuery } from '../../src/store/coaching/clientQueries';
@@ -30,7 +30,7 @@ const NO_CLIENTS = [];
 const toFilterOption = ({ value, label, clientCount }) => ({ value, label: `${label} · ${clientCount}` });
 
 const DashboardScreen = () => {
-    const pollingInterval = useIsFocused() ? POLLING_INTERVAL_MILLISECONDS : 0;
+    const pollingInterval = useIdleFocus() ? POLLING_INTERVAL_MILLISECONDS : 0;
     const query = useRefetchOnReturn(useClientsQuery(undefined, { pollingInterval }));
     const refresh = useRefresh(query.refetch);
     const now = useMinuteClock();

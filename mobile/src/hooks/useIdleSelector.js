@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
-import { createIdleCall } from '../utils/idleCall';
+import { subscribeWhenIdle } from '../utils/idleCall';
 
 /**
  * Like useSelector, but a change is selected and rendered after the frame that confirms it.
@@ -8,17 +8,7 @@ import { createIdleCall } from '../utils/idleCall';
  */
 const useIdleSelector = selector => {
     const store = useStore();
-    const subscribe = useCallback(
-        onChange => {
-            const idleCall = createIdleCall(onChange);
-            const unsubscribe = store.subscribe(idleCall.request);
-            return () => {
-                unsubscribe();
-                idleCall.cancel();
-            };
-        },
-        [store],
-    );
+    const subscribe = useCallback(onChange => subscribeWhenIdle([store.subscribe], onChange), [store]);
     return useSyncExternalStore(subscribe, () => selector(store.getState()));
 };
 

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { darkColors, lightColors } from './colors';
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 };
@@ -17,7 +18,7 @@ const defineTextStyle = (fontSize, lineHeight, fontWeight, extras) => ({
     ...extras,
 });
 
-export const typography = {
+export const typography = StyleSheet.create({
     timer: defineTextStyle(144, 148, '800', { fontVariant: ['tabular-nums'], letterSpacing: -4 }),
     heroNumeral: defineTextStyle(48, 52, '800', { letterSpacing: -1 }),
     display: defineTextStyle(34, 38, '800', { letterSpacing: -0.8 }),
@@ -31,7 +32,7 @@ export const typography = {
     micro: defineTextStyle(11, 14, '500'),
     microStrong: defineTextStyle(11, 14, '600'),
     overline: defineTextStyle(11, 14, '700', { textTransform: 'uppercase', letterSpacing: 0.7 }),
-};
+});
 
 /** A tone names a text colour and the soft fill behind it. */
 export const TONES = {

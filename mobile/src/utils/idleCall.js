@@ -19,3 +19,13 @@ export const createIdleCall = callback => {
         },
     };
 };
+
+/** Calls `listener` when the app is idle after an event of any of `subscribers`. Returns the unsubscriber. */
+export const subscribeWhenIdle = (subscribers, listener) => {
+    const idleCall = createIdleCall(listener);
+    const unsubscribers = subscribers.map(subscribe => subscribe(idleCall.request));
+    return () => {
+        unsubscribers.forEach(unsubscribe => unsubscribe());
+        idleCall.cancel();
+    };
+};
