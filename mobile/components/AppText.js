@@ -18,7 +18,9 @@ const AppText = ({ variant = 'body', color = 'onSurface', align, style, children
             maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
             style={[
                 typography[variant],
-colorStyles[color], alignStyles[align], isNested && styles.nested,
+                colorStyles[color],
+                alignStyles[align],
+                isNested && styles.nested,
                 style,
             ]}
             {...textProps}

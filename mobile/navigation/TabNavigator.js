@@ -18,7 +18,7 @@ const TabNavigator = ({ tabs }) => (
         tabBar={renderTabBar}
         layout={renderLayout}
         screenLayout={renderScreenLayout}
- screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false }}
     >
         {tabs.map(({ name, getComponent, ...options }, index) =>
             index === 0 ? (

@@ -1,4 +1,9 @@
-import { getNextMealType, getRemainingNutrients, suggestProteinFoods, sumNutrients } from '@matside/domain/nutrition';
+import {
+    getNextMealType,
+    getRemainingNutrients,
+    suggestProteinFoods,
+    sumNutrients,
+} from '@matside/domain/nutrition';
 import { StyleSheet, View } from 'react-native';
 import useFoodLogging from '../../src/hooks/useFoodLogging';
 import useIdleSelector from '../../src/hooks/useIdleSelector';

@@ -1,15 +1,16 @@
 import { BLOCK_ROUNDS_RANGE } from '@matside/domain/library';
 import { MAX_SET_COUNT } from '@matside/domain/logs';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 import useSessionChange from '../../src/hooks/useSessionChange';
 import { setCuesMuted } from '../../src/store/player/actions';
 import {
     selectActiveSetIndex,
     selectAreCuesMuted,
     selectBlock,
+    selectBlockIndex,
     selectTimer,
     selectWorkoutSession,
 } from '../../src/store/player/selectors';
@@ -26,12 +27,10 @@ import ToolbarButton from './ToolbarButton';
 
 const selectOptions = state => {
     const session = selectWorkoutSession(state);
-    const { exerciseId, format, sets } = selectBlock(state);
+    const { format, sets } = selectBlock(state);
     const timer = selectTimer(state);
     return {
-        exerciseId,
         format,
-        blockIndex: session.blockIndex,
         hasVideo: Boolean(session.videoKey),
         isIntervalRunning: isRunning(timer) && !isRestTimer(timer),
         canAddSet:
@@ -44,12 +43,13 @@ const selectOptions = state => {
 /** What the user can change about the workout in progress. A running interval timer hides it. */
 const BlockActions = ({ isFollowingVideo, onToggleVideo }) => {
     const navigation = useNavigation();
+    const store = useStore();
     const dispatch = useDispatch();
     const changeSession = useSessionChange();
     const options = useSelector(selectOptions, shallowEqual);
     const [isBlockListOpen, setIsBlockListOpen] = useState(false);
     const [editedBlockIndex, setEditedBlockIndex] = useState(null);
-    const { exerciseId, format, blockIndex, isMuted } = options;
+    const { format, isMuted } = options;
     const setNoun = getSetNoun(format);
 
     const actions = [
@@ -57,7 +57,7 @@ const BlockActions = ({ isFollowingVideo, onToggleVideo }) => {
         format !== 'sets' && {
             label: `Edit ${setNoun}s`,
             icon: 'create-outline',
-            onPress: () => setEditedBlockIndex(blockIndex),
+            onPress: () => setEditedBlockIndex(selectBlockIndex(store.getState())),
         },
         options.canSwap && {
             label: 'Swap',
@@ -68,7 +68,10 @@ const BlockActions = ({ isFollowingVideo, onToggleVideo }) => {
         format === 'emom' && {
             label: 'How to',
             icon: 'information-circle-outline',
-            onPress: () => navigation.navigate('ExerciseDetail', { exerciseId }),
+            onPress: () =>
+                navigation.navigate('ExerciseDetail', {
+                    exerciseId: selectBlock(store.getState()).exerciseId,
+                }),
         },
         options.hasVideo && {
             label: isFollowingVideo ? 'Show exercise' : 'Follow along',
@@ -107,4 +110,4 @@ const styles = StyleSheet.create({
     toolbar: { flexDirection: 'row' },
 });
 
-export default BlockActions;
+export default memo(BlockActions);

@@ -1,4 +1,5 @@
 import { getUnitLabel } from '@matside/domain/units';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../src/theme';
 import AppText from '../AppText';
@@ -38,4 +39,4 @@ const styles = StyleSheet.create({
     input: { width: SET_INPUT_WIDTH, textAlign: 'center' },
 });
 
-export default SetTableHeader;
+export default memo(SetTableHeader);

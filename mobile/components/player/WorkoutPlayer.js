@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import useFinishWorkout from '../../src/hooks/useFinishWorkout';
 import useSessionChange from '../../src/hooks/useSessionChange';
@@ -30,6 +30,7 @@ const WorkoutPlayer = () => {
     const isInterval = useSelector(state => selectBlock(state).format !== 'sets');
     const videoKey = useSelector(state => selectWorkoutSession(state).videoKey);
     const [isFollowingVideo, setIsFollowingVideo] = useState(false);
+    const toggleVideo = useCallback(() => setIsFollowingVideo(wasFollowing => !wasFollowing), []);
     useTimerCues();
 
     useEffect(() => {
@@ -59,10 +60,7 @@ const WorkoutPlayer = () => {
                 >
                     <BlockHeading />
                     {isInterval ? <IntervalTimer /> : <SetTable blockIndex={blockIndex} />}
-                    <BlockActions
-                        isFollowingVideo={isFollowingVideo}
-                        onToggleVideo={() => setIsFollowingVideo(!isFollowingVideo)}
-                    />
+                    <BlockActions isFollowingVideo={isFollowingVideo} onToggleVideo={toggleVideo} />
                 </RevealingScrollView>
                 <PlayerFooter isInterval={isInterval} onFinish={finishWorkout} />
             </Screen>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useThemedStyles } from '../../src/theme';
 import { formatCalendarDate, joinDetails } from '../../src/utils/format';
@@ -11,7 +12,7 @@ const STATUS_MARKS = {
     missed: { icon: 'ellipse-outline', size: 9, color: 'onSurfaceMuted', label: 'missed' },
 };
 
-const DayCell = ({ date, status, isToday, isSelected, onPress }) => {
+const DayCell = ({ date, status, isToday, isSelected, onSelect }) => {
     const styles = useThemedStyles(createStyles);
     const mark = STATUS_MARKS[status];
     const getColor = color => (isSelected ? 'onPrimary' : color);
@@ -20,7 +21,7 @@ const DayCell = ({ date, status, isToday, isSelected, onPress }) => {
             role="tab"
             aria-selected={isSelected}
             aria-label={joinDetails(formatCalendarDate(date, 'dddd D MMMM'), mark?.label)}
-            onPress={onPress}
+            onPress={() => onSelect(date)}
             style={styles.cell}
         >
             <View style={[styles.content, isToday && styles.today, isSelected && styles.selected]}>
@@ -52,4 +53,4 @@ const createStyles = ({ colors }) =>
         mark: { height: 18, justifyContent: 'center' },
     });
 
-export default DayCell;
+export default memo(DayCell);

@@ -42,7 +42,7 @@ const WeekSelector = ({ value, onChange }) => {
                     status={statusesByDate[date]}
                     isToday={date === today}
                     isSelected={date === value}
-                    onPress={() => onChange(date)}
+                    onSelect={onChange}
                 />
             ))}
         </View>

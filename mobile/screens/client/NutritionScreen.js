@@ -20,7 +20,12 @@ import useRefresh from '../../src/hooks/useRefresh';
 import { selectIsOnline, selectToday } from '../../src/store/environment';
 import { changeNutritionTarget } from '../../src/store/nutrition/actions';
 import { writeTypes } from '../../src/store/nutrition/definition';
-import { selectMeals, selectMealsOnDate, selectNutritionTarget, selectTotalsOnDate } from '../../src/store/nutrition/selectors';
+import {
+    selectMeals,
+    selectMealsOnDate,
+    selectNutritionTarget,
+    selectTotalsOnDate,
+} from '../../src/store/nutrition/selectors';
 
 const WRITE_TYPES = Object.keys(writeTypes);
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
@@ -27,6 +27,7 @@ const TodayScreen = ({ navigation }) => {
     // A selection lasts until midnight; the screen then moves to the new date.
     const [selection, setSelection] = useState(null);
     const date = selection?.today === today ? selection.date : today;
+    const selectDate = useCallback(newDate => setSelection({ date: newDate, today }), [today]);
 
     useEffect(() => navigation.addListener('tabPress', () => setSelection(null)), [navigation]);
 
@@ -35,10 +36,7 @@ const TodayScreen = ({ navigation }) => {
             <TopBar title={formatDay(date, today)} />
             <ScreenScrollView refresh={useRefresh()}>
                 <OfflineBanner />
-                <WeekSelector
-                    value={date}
-                    onChange={selectedDate => setSelection({ date: selectedDate, today })}
-                />
+                <WeekSelector value={date} onChange={selectDate} />
                 <SnapshotContent>
                     {date !== today && (
                         <SectionHeader

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import ActionFooter from '../../components/ActionFooter';
@@ -24,6 +25,8 @@ const WorkoutSummaryScreen = ({ navigation, route: { params } }) => {
     const log = useSelector(state => selectLogById(state, params.logId));
     const badges = useSelector(state => selectLogBadges(state, params.logId));
     const enrollment = useSelector(state => log && selectLogEnrollment(state, log));
+    // The celebration answers the tap; the exercises follow while the screen slides in.
+    const isListMounted = useDeferredValue(true, false);
     if (!log) {
         return <MissingLog logId={params.logId} status="missing" />;
     }
@@ -42,7 +45,9 @@ const WorkoutSummaryScreen = ({ navigation, route: { params } }) => {
                     aside={enrollment && formatWorkoutsDone(enrollment)}
                 />
                 <LogPills log={log} />
-                {log.sets.length > 0 && <SummaryExerciseList log={log} badges={badges} units={units} />}
+                {isListMounted && log.sets.length > 0 && (
+                    <SummaryExerciseList log={log} badges={badges} units={units} />
+                )}
             </HeroScrollView>
             <ActionFooter>
                 <ShareWorkoutButton log={log} />

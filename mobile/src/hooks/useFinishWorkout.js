@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useStore } from 'react-redux';
 import { finishWorkoutSession } from '../store/player/actions';
 import { selectIsComplete, selectWorkoutSession } from '../store/player/selectors';
@@ -7,6 +7,22 @@ import { countSessionSets } from '../store/player/steps';
 import { formatCount } from '../utils/format';
 import useConfirmation from './useConfirmation';
 import useSnackbar from './useSnackbar';
+
+const confirmFinish = (state, askConfirmation) => {
+    const { doneCount, totalCount } = countSessionSets(selectWorkoutSession(state));
+    return (
+        (doneCount > 0 && selectIsComplete(state)) ||
+        askConfirmation({
+            title: 'Finish early?',
+            message:
+                doneCount > 0
+                    ? `You’ve logged ${doneCount} of ${formatCount(totalCount, 'set')}. We’ll save what you did.`
+                    : 'You haven’t logged a set yet, so only your time will be saved.',
+            confirmLabel: 'Finish and save',
+            cancelLabel: 'Keep going',
+        })
+    );
+};
 
 /** Returns a function that saves the workout in progress and opens its summary. It asks if sets are left. */
 const useFinishWorkout = () => {
@@ -16,24 +32,8 @@ const useFinishWorkout = () => {
     const showSnackbar = useSnackbar();
     const isSavingRef = useRef(false);
 
-    const confirmFinish = state => {
-        const { doneCount, totalCount } = countSessionSets(selectWorkoutSession(state));
-        return (
-            (doneCount > 0 && selectIsComplete(state)) ||
-            askConfirmation({
-                title: 'Finish early?',
-                message:
-                    doneCount > 0
-                        ? `You’ve logged ${doneCount} of ${formatCount(totalCount, 'set')}. We’ll save what you did.`
-                        : 'You haven’t logged a set yet, so only your time will be saved.',
-                confirmLabel: 'Finish and save',
-                cancelLabel: 'Keep going',
-            })
-        );
-    };
-
-    return async () => {
-        if (!(await confirmFinish(store.getState())) || isSavingRef.current) {
+    return useCallback(async () => {
+        if (!(await confirmFinish(store.getState(), askConfirmation)) || isSavingRef.current) {
             return;
         }
         isSavingRef.current = true;
@@ -49,7 +49,7 @@ const useFinishWorkout = () => {
             isSavingRef.current = false;
             showSnackbar('We couldn’t save your workout. Try again.');
         }
-    };
+    }, [store, navigation, askConfirmation, showSnackbar]);
 };
 
 export default useFinishWorkout;

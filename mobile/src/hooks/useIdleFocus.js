@@ -6,7 +6,11 @@ import { subscribeWhenIdle } from '../utils/idleCall';
 const useIdleFocus = () => {
     const navigation = useNavigation();
     const subscribe = useCallback(
-        onChange => subscribeWhenIdle(['focus', 'blur'].map(type => listener => navigation.addListener(type, listener)), onChange),
+        onChange =>
+            subscribeWhenIdle(
+                ['focus', 'blur'].map(type => listener => navigation.addListener(type, listener)),
+                onChange,
+            ),
         [navigation],
     );
     return useSyncExternalStore(subscribe, navigation.isFocused);

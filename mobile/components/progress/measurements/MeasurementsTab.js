@@ -46,10 +46,13 @@ const MeasurementsTab = () => {
     const history = useRecordRange(measurementCollection, { from: getRangeStart(range, today) });
     const sharedProps = { type, units, today };
 
-    const openEntry = useCallback(entry =>
-        entry.source === 'manual'
-            ? navigation.navigate('MeasurementForm', { measurementId: entry.id })
-            : setImportedEntry(entry), [navigation]);
+    const openEntry = useCallback(
+        entry =>
+            entry.source === 'manual'
+                ? navigation.navigate('MeasurementForm', { measurementId: entry.id })
+                : setImportedEntry(entry),
+        [navigation],
+    );
 
     return (
         <TabBody
@@ -69,7 +72,8 @@ const MeasurementsTab = () => {
             />
             <HistoryNotice history={history} />
             {hasEntries ? (
-                <OwnTrendCard {...sharedProps}
+                <OwnTrendCard
+                    {...sharedProps}
                     range={range}
                     isLoading={history.status === 'loading'}
                     onRangeChange={setRange}
@@ -81,9 +85,7 @@ const MeasurementsTab = () => {
                     message="Add your first one today. Once a week is enough to see a trend."
                 />
             )}
-            <OwnMeasurementList key={type} {...sharedProps}
-                onSelect={openEntry}
-            />
+            <OwnMeasurementList key={type} {...sharedProps} onSelect={openEntry} />
             {importedEntry && (
                 <ImportedEntryMenu measurement={importedEntry} onClose={() => setImportedEntry(null)} />
             )}
