@@ -1,6 +1,6 @@
 import { addDays } from '@matside/domain/dates';
 import { uploadVideo } from '../backend/tests/support/media.js';
-import { listItems } from '../backend/tests/support/responses.js';
+import { getBody, listItems } from '../backend/tests/support/responses.js';
 import {
     addExercise,
     addPlan,
@@ -45,6 +45,46 @@ test('a plan that failed to save is saved from its draft after a relaunch', asyn
         { title: 'Strong Legs', days: [{ week: 1, day: 1 }] },
     ]);
     await expect(phone.getText('Draft plan, not saved yet')).toHaveCount(0);
+});
+
+/** Reopens a draft of a plan that another phone has renamed meanwhile, and taps Save. */
+const saveOutdatedDraft = async (server, openPhone) => {
+    const coach = await server.createCoach();
+    const plan = await addPlan(coach, { workout: await addCoachWorkout(coach, { title: 'Legs' }) });
+    const phone = await openPhone(coach);
+    await openBuilder(phone, 'Plans');
+    await phone.tap(/^Home Strength/);
+    await phone.fill('Plan title', 'From the draft');
+    await phone.setAirplaneMode(true);
+    await phone.tap('Save');
+    await phone.getText(/Your draft is kept/).waitFor();
+    await phone.tap('Back');
+    const { weeks, days } = plan;
+    await getBody(coach.put(`/plans/${plan.id}`, { title: 'From another phone', weeks, days }));
+    await phone.setAirplaneMode(false);
+    await phone.getText('From another phone').waitFor();
+    await phone.tap(/^From the draft/);
+    await phone.tap('Save');
+    return { coach, phone };
+};
+
+test('a draft does not replace a newer version unless the coach agrees', async ({ server, openPhone }) => {
+    const { coach, phone } = await saveOutdatedDraft(server, openPhone);
+
+    await phone.getText('Replace the newer version?').waitFor();
+    await phone.tap('Keep editing');
+
+    await expect(phone.getField('Plan title')).toHaveValue('From the draft');
+    expect(await listOwnContent(coach, '/plans')).toMatchObject([{ title: 'From another phone' }]);
+});
+
+test('a draft replaces a newer version once the coach agrees', async ({ server, openPhone }) => {
+    const { coach, phone } = await saveOutdatedDraft(server, openPhone);
+
+    await phone.tap('Replace it');
+
+    await phone.getText('Plan saved').waitFor();
+    expect(await listOwnContent(coach, '/plans')).toMatchObject([{ title: 'From the draft' }]);
 });
 
 for (const width of [320, 360, 375]) {

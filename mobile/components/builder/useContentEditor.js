@@ -11,10 +11,19 @@ import { checkUploadFinished } from '../../src/hooks/useVideoUpload';
 import { addContent, changeContent } from '../../src/store/builder/actions';
 import { selectDraftById } from '../../src/store/builder/drafts';
 import { selectContentById } from '../../src/store/builder/selectors';
+import { hasChangedElsewhere } from '../../src/utils/builderDrafts';
 import { capitalizeFirst } from '../../src/utils/format';
 import { CONTENT_KINDS } from './contentKinds';
 import useDraftBackup from './useDraftBackup';
 import { returnPickerResult } from './usePickerResult';
+
+const buildOverwriteQuestion = noun => ({
+    title: 'Replace the newer version?',
+    message: `This ${noun} was changed on another phone after you started editing. Saving replaces those changes.`,
+    confirmLabel: 'Replace it',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+});
 
 /**
  * The form of an editor of `kind`, with its saving and its draft. The route's params choose what it edits:
@@ -38,6 +47,7 @@ const useContentEditor = (kind, { toValues, parse = values => values, validate, 
     const [id] = useState(() => storedId ?? draftId ?? generateId());
     const [restoredDraft] = useState(() => selectDraftById(store.getState(), id));
     const [initialValues] = useState(() => toValues(restoredDraft?.fields ?? source, Boolean(copyOfId)));
+    const [baseRecord] = useState(storedId && (restoredDraft?.baseRecord ?? source));
     const runCreate = useRepeatableCreate(Boolean(restoredDraft));
     const onSavedRef = useRef(null);
 
@@ -46,12 +56,18 @@ const useContentEditor = (kind, { toValues, parse = values => values, validate, 
         return storedId ? update() : runCreate({ create: () => dispatch(addContent(kind, record)), update });
     };
 
+    const confirmOverwrite = fields =>
+        !hasChangedElsewhere(baseRecord, source, fields) || askConfirmation(buildOverwriteQuestion(noun));
+
+    const confirmSave = async fields =>
+        (await confirmOverwrite(fields)) && (!confirmChange || confirmChange(fields, source));
+
     const form = useFormState({
         initialValues,
         parse,
         validate: fields => ({ ...validate(fields), videoKey: upload && checkUploadFinished(upload) }),
         onSubmit: async fields => {
-            if (storedId && confirmChange && !(await confirmChange(fields, source))) {
+            if (storedId && !(await confirmSave(fields))) {
                 return;
             }
             const record = await saveRecord({ ...fields, id });
@@ -66,7 +82,7 @@ const useContentEditor = (kind, { toValues, parse = values => values, validate, 
         id,
         form,
         isKept: isDraftKept,
-        buildDraft: () => ({ id, kind, isNew: !storedId, fields: parse(form.values) }),
+        buildDraft: () => ({ id, kind, isNew: !storedId, baseRecord, fields: parse(form.values) }),
     });
 
     const closeEditor = record => {

@@ -3,6 +3,7 @@ import { BLANK_BLOCK_OPTIONS, normalizeCircuits } from '@matside/domain/blockEdi
 import { MAX_TITLE_LENGTH } from '@matside/domain/library';
 import { sortPlanDays } from '@matside/domain/planEditing';
 import { parseQuantity, toInputText } from '@matside/domain/units';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { v4 as generateId } from 'uuid';
 
 const COPY_SUFFIX = ' copy';
@@ -60,3 +61,12 @@ export const parsePlanDraft = draft => ({
     ...draft,
     days: sortPlanDays(draft.days.filter(day => day.week <= draft.weeks)),
 });
+
+const isEqual = (first, second) => copyWithStructuralSharing(first, second) === first;
+
+/** Whether saving `fields` would replace a value that `storedRecord` has gained since `baseRecord`. */
+export const hasChangedElsewhere = (baseRecord, storedRecord, fields) =>
+    Object.entries(fields).some(
+        ([name, value]) =>
+            !isEqual(baseRecord?.[name], storedRecord?.[name]) && !isEqual(storedRecord?.[name], value),
+    );

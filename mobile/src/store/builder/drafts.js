@@ -1,4 +1,5 @@
-// Unsaved edits of the Builder, on this phone only. A draft is `{ id, kind, isNew, fields }`.
+// Unsaved edits of the Builder, on this phone only. A draft is `{ id, kind, isNew, fields, baseRecord }`.
+// The optional `baseRecord` is the stored record as it was when editing began.
 import { selectDeviceValue, setDeviceValue } from '../deviceValues';
 
 const DRAFTS_KEY = 'builderDrafts';
