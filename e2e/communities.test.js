@@ -13,6 +13,16 @@ const createFeed = async server => {
     return { coach, members, nora, priya, community, post, pollPosts };
 };
 
+/** Resolves, once the server has answered the next request for a feed, to a function that delivers the answer. */
+const holdNextFeedResponse = ({ page }) =>
+    new Promise(resolve => {
+        const holdResponse = async route => {
+            const response = await route.fetch();
+            resolve(() => route.fulfill({ response }));
+        };
+        page.route(/\/communities\/[^/]+\/posts/, holdResponse, { times: 1 });
+    });
+
 test('a member posts a photo with a note', async ({ server, openPhone }) => {
     const { nora, pollPosts } = await createFeed(server);
     const phone = await openCommunity(openPhone, nora);
@@ -100,6 +110,23 @@ test('a like is shown and stored', async ({ server, openPhone }) => {
 
     await expect(phone.getByRole('button', 'Unlike, 1 like')).toBeVisible();
     await pollPosts().toMatchObject([{ likeCount: 1 }]);
+});
+
+test('a like outlasts an older response of the feed', async ({ server, openPhone }) => {
+    const { nora, priya, community, pollPosts } = await createFeed(server);
+    const phone = await openCommunity(openPhone, nora);
+    await phone.getText('Hello').waitFor();
+    const [releaseResponse] = await Promise.all([
+        holdNextFeedResponse(phone),
+        addPost(priya, community, { text: 'Newer post' }),
+    ]);
+    await phone.tap('Like, 0 likes');
+    await pollPosts().toMatchObject([{ likeCount: 0 }, { likeCount: 1 }]);
+
+    await releaseResponse();
+
+    await phone.getText('Newer post').waitFor();
+    await expect(phone.getByRole('button', 'Unlike, 1 like')).toBeVisible();
 });
 
 test('scrolling loads older posts', async ({ server, openPhone }) => {
