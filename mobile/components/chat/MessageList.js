@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useMessageAnnouncement from '../../src/hooks/useMessageAnnouncement';
 import useThreadHistory from '../../src/hooks/useThreadHistory';
 import { selectUser } from '../../src/store/account/selectors';
 import { selectMessageWrites, selectThreadMessages } from '../../src/store/chat/selectors';
@@ -40,6 +41,7 @@ const MessageList = ({ thread, isPartnerTyping, listRef }) => {
         () => buildMessageRows(messages, { userId, today, timezone }),
         [messages, userId, today, timezone],
     );
+    useMessageAnnouncement(rows[0], thread.partnerName);
     const isCoach = user?.role === 'coach';
     const openLog = useCallback(
         logId =>

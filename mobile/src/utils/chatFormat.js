@@ -15,7 +15,7 @@ export const formatThreadTime = (timestamp, today, timezone) => {
     return dayCount < 7 ? formatCalendarDate(date, 'ddd') : formatShortDate(date, today);
 };
 
-const summarizeMessage = ({ text, imageKey, file }) =>
+export const summarizeMessage = ({ text, imageKey, file }) =>
     text.replace(/\s+/g, ' ') || (imageKey || file ? 'Photo' : 'Shared a workout');
 
 /** The second line of a thread's row. An unread message comes before a draft, and a draft before the rest. */

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildMessage, buildThread, emitFromServer, THREAD_ID, waitForAppEvent } from '../support/chat';
 import { setUpFakeApi } from '../support/fakeApi';
 import { buildUser, createSignedInServices, launchApp } from '../support/phone';
@@ -60,6 +61,15 @@ test('a message that arrives in the open thread is shown and marked read', async
 
     expect(await screen.findByText('Message 1')).toBeOnTheScreen();
     expect(await waitForAppEvent(api, 'message:read')).toEqual({ threadId: THREAD_ID, sequenceNumber: 1 });
+});
+
+test('a message that arrives in the open thread is announced to screen readers', async () => {
+    await openEmptyThread();
+
+    await emitFromServer(api, 'message:new', buildMessage(1, { text: 'See you at six' }));
+
+    await screen.findByText('See you at six');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Theo: See you at six');
 });
 
 test.each([
