@@ -143,6 +143,8 @@ test('undo restores a meal that the server has already deleted', async ({ openPh
     await phone.tap(/^Lentil soup/);
     await phone.page.clock.pauseAt(Date.now() + 60_000);
     await phone.getByRole('button', 'Delete food').dispatchEvent('click');
+    // A write is sent once the app is idle, which a paused clock never is.
+    await phone.page.clock.runFor(500);
     await expectStoredMeals(TODAY, []);
 
     await phone.getByRole('button', 'Undo').dispatchEvent('click');
