@@ -34,6 +34,7 @@ const useFormState = ({
 
     const showErrors = (fieldErrors, message) => {
         const isShownBesideField = Object.keys(fieldErrors).some(field => field.split('.')[0] in values);
+        // Keeping an empty `previous` spares a valid form a render.
         setErrors(previous => (hasErrors(previous) || hasErrors(fieldErrors) ? fieldErrors : previous));
         setFormError(isShownBesideField ? null : (message ?? Object.values(fieldErrors)[0] ?? null));
     };
@@ -46,7 +47,7 @@ const useFormState = ({
             return;
         }
         isSubmittingRef.current = true;
-        // A save to the phone ends before the busy form would be drawn.
+        // As a transition, the busy form's render is skipped when the save ends first.
         startTransition(() => setIsSubmitting(true));
         try {
             await onSubmit(input);
