@@ -15,7 +15,16 @@ const FORBIDDEN_IMPORTS = [
 ];
 
 module.exports = [
-    { ignores: ['src/api/schema.d.ts', 'dev/preview/build/', 'ios/', 'android/', 'vendor/'] },
+    {
+        ignores: [
+            'src/api/schema.d.ts',
+            'assets/figures/',
+            'dev/preview/build/',
+            'ios/',
+            'android/',
+            'vendor/',
+        ],
+    },
     ...reactNativeConfig,
     {
         plugins: { import: importPlugin },

@@ -5,14 +5,12 @@ import { PALETTES } from '@matside/domain/figure/palettes';
 import { listPlacements } from '@matside/domain/figure/placements';
 import { createAnimatedScene, drawPlacements } from '@matside/domain/figure/scenes';
 import { createTimeline } from '@matside/domain/figure/timeline';
+import { renderShapes } from './figureSvg.js';
 
 const OUTPUT_DIRECTORY = new URL('../screenshots/contact-sheets/', import.meta.url);
 const CELL = { width: 240, height: 190 };
 const FRAME_COUNT = 8;
 const ROWS_PER_SHEET = 8;
-
-const renderShape = ({ colorName, path, transform = '' }) =>
-    `<path d="${path}" fill="${PALETTES.light[colorName]}" transform="${transform}"/>`;
 
 /** Spreads the frames over the moves between keyframes, leaving out the holds. */
 const listFrameTimes = (keyframes, moveSeconds) =>
@@ -30,7 +28,7 @@ const renderRow = (key, rowIndex) => {
         const shapes = [...backdrop, ...drawPlacements(listPlacements(getSkeleton(time), demonstration))];
         return `<svg x="${columnIndex * CELL.width + 4}" y="${top + 12}" width="${CELL.width - 8}"
             height="${CELL.height - 16}" viewBox="${viewBox.join(' ')}" preserveAspectRatio="xMidYMax">
-            ${shapes.map(renderShape).join('')}</svg>`;
+            ${renderShapes(shapes, PALETTES.light)}</svg>`;
     });
     return `${cells.join('')}<text x="4" y="${top + 16}" font-family="sans-serif" font-size="16">${key}</text>`;
 };

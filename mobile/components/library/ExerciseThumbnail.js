@@ -1,11 +1,10 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectExerciseById } from '../../src/store/training/selectors';
 import { radii } from '../../src/theme';
 import AppIcon from '../AppIcon';
 import Figure from '../figure/Figure';
-import { hasDemonstration } from '../figure/sceneCache';
+import FigureImage, { hasFigureImage } from '../figure/FigureImage';
 import CategoryGradient from './CategoryGradient';
 
 const CATEGORY_ICONS = {
@@ -16,25 +15,22 @@ const CATEGORY_ICONS = {
 const VIDEO_ICON = { name: 'play-circle' };
 const MAX_ICON_SIZE = 44;
 
-/** Draws after the text around it, so that a list answers input first. It hides while it is out of date. */
-const DeferredFigure = ({ demonstrationKey, style }) => {
-    const drawnKey = useDeferredValue(demonstrationKey, null);
-    return (
-        <View style={[styles.figure, style, drawnKey !== demonstrationKey && styles.hidden]}>
-            <Figure demonstrationKey={drawnKey} style={StyleSheet.absoluteFill} />
-        </View>
-    );
-};
-
-/** A still frame of the exercise, or an icon when it has no demonstration or is unknown. */
-const ExerciseThumbnail = ({ exerciseId, style, figureStyle }) => {
+/**
+ * A still frame of the exercise, or an icon when it has no demonstration or is unknown.
+ * `isCover` draws the frame as vectors, for a size at which its image would blur.
+ */
+const ExerciseThumbnail = ({ exerciseId, isCover, style, figureStyle }) => {
     const exercise = useSelector(state => selectExerciseById(state, exerciseId));
     const thumbnailStyle = StyleSheet.flatten([styles.thumbnail, style]);
+    const StillFigure = isCover ? Figure : FigureImage;
     return (
         <View aria-hidden style={thumbnailStyle}>
             <CategoryGradient category={exercise?.category} />
-            {hasDemonstration(exercise?.demonstrationKey) ? (
-                <DeferredFigure demonstrationKey={exercise.demonstrationKey} style={figureStyle} />
+            {hasFigureImage(exercise?.demonstrationKey) ? (
+                <StillFigure
+                    demonstrationKey={exercise.demonstrationKey}
+                    style={[styles.figure, figureStyle]}
+                />
             ) : (
                 <AppIcon
                     {...CATEGORY_ICONS[exercise?.category ?? 'strength']}
@@ -59,7 +55,6 @@ const styles = StyleSheet.create({
         borderRadius: radii.thumbnail,
     },
     figure: { position: 'absolute', top: '6%', right: '8%', bottom: '8%', left: '8%' },
-    hidden: { opacity: 0 },
     icon: { position: 'absolute' },
 });
 

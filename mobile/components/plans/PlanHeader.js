@@ -32,6 +32,7 @@ const PlanHeader = ({ plan, enrollment, assignment, coverHeight }) => {
         <View style={styles.header}>
             <ExerciseThumbnail
                 exerciseId={getCoverExerciseId(firstWorkout)}
+                isCover
                 style={[styles.cover, { height: top + coverHeight }]}
                 figureStyle={{ top: top + spacing.xl, right: sizes.touchTarget, left: sizes.touchTarget }}
             />

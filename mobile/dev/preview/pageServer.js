@@ -19,10 +19,12 @@ const createPageServer = () =>
             express.static(path.join(getPackageDirectory('@fontsource-variable/roboto'), 'files')),
         );
 
-/** Also serves the production bundle that build.js wrote, in place of Metro. */
+/** Also serves the production bundle that build.js wrote, and its images, in place of Metro. */
 const createBuildServer = () =>
-    createPageServer().get('/dev/preview/index.bundle', (_request, response) =>
-        response.sendFile(path.basename(BUNDLE_PATH), { root: path.dirname(BUNDLE_PATH) }),
-    );
+    createPageServer()
+        .use('/assets/assets', express.static(path.join(__dirname, '../../assets'), { maxAge: '1h' }))
+        .get('/dev/preview/index.bundle', (_request, response) =>
+            response.sendFile(path.basename(BUNDLE_PATH), { root: path.dirname(BUNDLE_PATH) }),
+        );
 
 module.exports = { BUNDLE_PATH, createPageServer, createBuildServer };
