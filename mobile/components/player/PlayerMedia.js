@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectBlock } from '../../src/store/player/selectors';
@@ -14,7 +15,8 @@ const MIN_HEIGHTS = { sets: 116, intervals: 88 };
 
 /** The demonstration of the current exercise or, with `videoKey`, the workout's follow-along video. */
 const PlayerMedia = ({ videoKey, isInterval, isOffScreen }) => {
-    const exerciseId = useSelector(state => selectBlock(state).exerciseId);
+    // A new block shows its sets first.
+    const exerciseId = useDeferredValue(useSelector(state => selectBlock(state).exerciseId));
     const layout = isInterval ? 'intervals' : 'sets';
     const { height: windowHeight, fontScale } = useWindowDimensions();
     const freeHeight = windowHeight - RESERVED_HEIGHTS[layout] * Math.min(fontScale, MAX_RESERVE_SCALE);

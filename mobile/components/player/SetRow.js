@@ -24,6 +24,13 @@ const SetRow = ({ blockIndex, setIndex, exerciseId, units }) => {
     const isActive = useSelector(state => selectActiveSetIndex(state, blockIndex) === setIndex);
     // `{ texts, errors, originalSet }` from the first keystroke on.
     const [draft, setDraft] = useState(null);
+    // The row stays mounted when the block or its exercise changes, and then drops its draft.
+    const blockKey = `${blockIndex}:${exerciseId}`;
+    const [draftBlockKey, setDraftBlockKey] = useState(blockKey);
+    if (draftBlockKey !== blockKey) {
+        setDraftBlockKey(blockKey);
+        setDraft(null);
+    }
     const texts = draft?.texts ?? toSetTexts(set, units);
     const amountField = getAmountField(set);
     const pendingVariant = isActive ? 'active' : 'upcoming';
@@ -33,7 +40,7 @@ const SetRow = ({ blockIndex, setIndex, exerciseId, units }) => {
         if (isActive) {
             reveal(rowRef);
         }
-    }, [isActive, reveal]);
+    }, [blockKey, isActive, reveal]);
 
     const changeTexts = newTexts => {
         const originalSet = draft?.originalSet ?? set;

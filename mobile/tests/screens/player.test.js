@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { saveEntries } from '../../src/store/storage';
 import { setUpFakeApi } from '../support/fakeApi';
 import { buildUser, createSignedInServices, launchApp } from '../support/phone';
@@ -61,4 +62,35 @@ test('a set that cannot be stored on the phone says so', async () => {
     await pressButton('Log set 1');
 
     expect(await screen.findByText(/We couldn’t save that on your phone/)).toBeOnTheScreen();
+});
+
+test('text typed in one block does not appear in the next', async () => {
+    await resumeWorkout([SQUAT, PUSH_UP]);
+    await userEvent.clear(screen.getByLabelText('Set 1 reps'));
+    await userEvent.type(screen.getByLabelText('Set 1 reps'), '7');
+
+    await pressButton('Skip exercise');
+
+    expect(screen.getByLabelText('Set 1 reps')).toHaveDisplayValue('12');
+});
+
+test('a new block dismisses the keyboard', async () => {
+    await resumeWorkout([SQUAT, PUSH_UP]);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton('Skip exercise');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('every row of a long block shows that block after another long one', async () => {
+    await resumeWorkout([
+        { ...SQUAT, sets: 8 },
+        { ...PUSH_UP, sets: 7 },
+    ]);
+
+    await pressButton('Skip exercise');
+
+    const repsInputs = screen.getAllByLabelText(/^Set \d reps$/);
+    expect(repsInputs.map(input => input.props.value)).toEqual(Array(7).fill('12'));
 });
