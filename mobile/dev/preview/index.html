@@ -24,7 +24,12 @@
             }
             body {
                 background: #dedce9;
-                user-select: none;
+            }
+            /* Dragging with a mouse selects no text, as dragging with a finger does not. */
+            @media (pointer: fine) {
+                body {
+                    user-select: none;
+                }
             }
             #root {
                 display: flex;
