@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../src/theme';
 
@@ -8,4 +9,4 @@ const createStyles = ({ colors }) =>
         divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
     });
 
-export default Divider;
+export default memo(Divider);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_CONTROL_FONT_SCALE, sizes } from '../src/theme';
 import IconButton from './IconButton';
@@ -34,4 +35,4 @@ const styles = StyleSheet.create({
     box: { minHeight: sizes.touchTarget },
 });
 
-export default SearchField;
+export default memo(SearchField);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useThemedStyles } from '../src/theme';
 import AppText from './AppText';
@@ -59,4 +60,4 @@ const createStyles = ({ colors }) =>
         },
     });
 
-export default SegmentedControl;
+export default memo(SegmentedControl);

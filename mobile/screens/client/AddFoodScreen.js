@@ -1,6 +1,6 @@
 import { addDays } from '@matside/domain/dates';
 import { MAX_FOOD_QUERY_LENGTH, sumNutrients } from '@matside/domain/nutrition';
-import { startTransition, useState } from 'react';
+import { memo, startTransition, useDeferredValue, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import AppIcon from '../../components/AppIcon';
 import AppText from '../../components/AppText';
@@ -24,9 +24,24 @@ import { formatDay } from '../../src/utils/format';
 import { scaleServings } from '../../src/utils/mealForm';
 import { MEAL_TYPE_OPTIONS } from '../../src/utils/nutritionFormat';
 
+const AddFoodHeader = memo(({ date }) => {
+    const today = useSelector(selectToday);
+    return (
+        <StackHeader
+            title="Add food"
+            backIcon="close"
+            backLabel="Close"
+            subtitle={
+                <AppText variant="small" color="onSurfaceMuted" maxFontSizeMultiplier={1.4}>
+                    {formatDay(date, today)}
+                </AppText>
+            }
+        />
+    );
+});
+
 const AddFoodScreen = ({ navigation, route }) => {
     const { date } = route.params;
-    const today = useSelector(selectToday);
     const previousDayMeals = useSelector(state => selectMealsOnDate(state, addDays(date, -1)), shallowEqual);
     const addFoods = useFoodLogging();
     const [mealType, setMealType] = useState(route.params.mealType);
@@ -35,6 +50,8 @@ const AddFoodScreen = ({ navigation, route }) => {
     const [tableFood, setTableFood] = useState(null);
     const [isSaving, setIsSaving] = useState(false);
     const hasSelection = selectedFoods.length > 0;
+    // The first selection shows its check mark before the footer resizes the list.
+    const hasFooter = useDeferredValue(hasSelection) && hasSelection;
     const scaledFoods = selectedFoods.map(food => scaleServings(food, food.servingCount));
     const leave = useLeaveGuard(hasSelection);
     const query = searchText.trim();
@@ -62,16 +79,7 @@ const AddFoodScreen = ({ navigation, route }) => {
 
     return (
         <Screen>
-            <StackHeader
-                title="Add food"
-                backIcon="close"
-                backLabel="Close"
-                subtitle={
-                    <AppText variant="small" color="onSurfaceMuted" maxFontSizeMultiplier={1.4}>
-                        {formatDay(date, today)}
-                    </AppText>
-                }
-            />
+            <AddFoodHeader date={date} />
             <ScreenScrollView keyboardDismissMode="on-drag">
                 <SegmentedControl options={MEAL_TYPE_OPTIONS} value={mealType} onChange={setMealType} />
                 <SearchField
@@ -98,7 +106,7 @@ const AddFoodScreen = ({ navigation, route }) => {
                 <OwnFoodList query={query} selectedFoods={selectedFoods} onChange={setSelectedFoods} />
                 <FoodSearchResults query={query} onSelect={setTableFood} />
             </ScreenScrollView>
-            {hasSelection && (
+            {hasFooter && (
                 <SelectionFooter
                     date={date}
                     mealType={mealType}
