@@ -268,3 +268,16 @@ test('every field and Save can be reached at 320 × 568 with text at twice the s
         { name: 'Soup', portion: '1 cup', kcal: 90, proteinG: 5, carbsG: 9, fatG: 2 },
     ]);
 });
+
+test('saving again with the same error scrolls back to its field', async ({ openPhone }) => {
+    const phone = await openNutrition(await openPhone(client, { viewport: { width: 320, height: 400 } }));
+    await enterFood(phone, 'lunch', { Calories: '90' });
+    const error = phone.getByRole('alert');
+    await expect(error).toBeInViewport();
+    await phone.getByRole('button', 'Date: Today').scrollIntoViewIfNeeded();
+    await expect(error).not.toBeInViewport();
+
+    await phone.tap('Save');
+
+    await expect(error).toBeInViewport();
+});

@@ -1,5 +1,5 @@
 import { collectErrors, hasErrors } from '@matside/domain/validation';
-import { startTransition, useRef, useState } from 'react';
+import { startTransition, useLayoutEffect, useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 /**
@@ -21,11 +21,19 @@ const useFormState = ({
     const [startValues] = useState(initialValues);
     const [values, setValues] = useState(initialValues);
     const [errors, setErrors] = useState(initialErrors);
+    const [submittedErrors, setSubmittedErrors] = useState(null);
     const [formError, setFormError] = useState(null);
     const [canRetry, setCanRetry] = useState(false);
     const [isSubmitting, setIsSubmitting] = useState(false);
     // State updates too late to stop a second tap in the same frame.
     const isSubmittingRef = useRef(false);
+
+    // showErrors removes the errors for one render, so that a repeated one is revealed and announced again.
+    useLayoutEffect(() => {
+        if (submittedErrors) {
+            setErrors(submittedErrors);
+        }
+    }, [submittedErrors]);
 
     const setValue = (field, value) => {
         setValues(previous => ({ ...previous, [field]: value }));
@@ -35,7 +43,8 @@ const useFormState = ({
     const showErrors = (fieldErrors, message) => {
         const isShownBesideField = Object.keys(fieldErrors).some(field => field.split('.')[0] in values);
         // Keeping an empty `previous` spares a valid form a render.
-        setErrors(previous => (hasErrors(previous) || hasErrors(fieldErrors) ? fieldErrors : previous));
+        setErrors(previous => (hasErrors(previous) ? {} : previous));
+        setSubmittedErrors(hasErrors(fieldErrors) ? { ...fieldErrors } : null);
         setFormError(isShownBesideField ? null : (message ?? Object.values(fieldErrors)[0] ?? null));
     };
 
