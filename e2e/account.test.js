@@ -63,6 +63,8 @@ test('an invite code leads to the coach’s client list', async ({ server, openP
     await expect(phone.getByRole('heading', 'Clients')).toBeVisible();
 });
 
+const readResetCode = message => message.text.match(/is (\w{6})/)[1];
+
 const enterNewPassword = async (server, openPhone) => {
     const { email } = await server.createClient();
     const phone = await openPhone();
@@ -73,7 +75,7 @@ const enterNewPassword = async (server, openPhone) => {
     await server.runDueJobs();
 
     const message = server.mailer.sentMessages.find(({ to }) => to === email);
-    await phone.fill('Code', message.text.match(/is (\w{6})/)[1]);
+    await phone.fill('Code', readResetCode(message));
     await phone.fill('New password', 'a brand new password');
     return phone;
 };
@@ -81,6 +83,19 @@ const enterNewPassword = async (server, openPhone) => {
 test('a forgotten password is replaced with the emailed code', async ({ server, openPhone }) => {
     const phone = await enterNewPassword(server, openPhone);
 
+    await phone.tap('Save and sign in');
+
+    await expect(phone.getByRole('heading', 'Today')).toBeVisible();
+});
+
+test('a code that is sent again replaces the password', async ({ server, openPhone }) => {
+    const phone = await enterNewPassword(server, openPhone);
+    const sentCount = server.mailer.sentMessages.length;
+
+    await phone.tap('Send a new code');
+    await phone.getText('A new code is on its way').waitFor();
+    await server.runDueJobs();
+    await phone.fill('Code', readResetCode(server.mailer.sentMessages[sentCount]));
     await phone.tap('Save and sign in');
 
     await expect(phone.getByRole('heading', 'Today')).toBeVisible();

@@ -1,4 +1,4 @@
-import { addExercise, addCoachWorkout } from '../backend/tests/support/training.js';
+import { addExercise, addCoachWorkout, addPlan } from '../backend/tests/support/training.js';
 import {
     buildExercise,
     buildPlan,
@@ -120,6 +120,35 @@ test('a failed save keeps the edits', async ({ server, openPhone }) => {
     await saveEditor(phone, 'Exercise');
 
     await expect(phone.getText('Towel row')).toBeVisible();
+});
+
+const openPlanMenuOffline = async (server, openPhone) => {
+    const coach = await server.createCoach();
+    await addPlan(coach, { title: 'Spring', isPublished: false });
+    const phone = await openPhone(coach);
+    await openBuilder(phone, 'Plans');
+    await phone.tap('Options for Spring');
+    await phone.setAirplaneMode(true);
+    return phone;
+};
+
+test('a publication that fails says so and leaves the plan unpublished', async ({ server, openPhone }) => {
+    const phone = await openPlanMenuOffline(server, openPhone);
+
+    await phone.tap(/^Publish/);
+
+    await expect(phone.getText(/We couldn’t reach Matside/)).toBeVisible();
+    await expect(phone.getText('Published')).toBeHidden();
+});
+
+test('an archiving that fails says so and keeps the plan listed', async ({ server, openPhone }) => {
+    const phone = await openPlanMenuOffline(server, openPhone);
+
+    await phone.tap('Archive');
+    await phone.tap('Archive plan');
+
+    await expect(phone.getText(/We couldn’t reach Matside/)).toBeVisible();
+    await expect(phone.getByRole('button', 'Options for Spring')).toBeVisible();
 });
 
 test('leaving with unsaved edits asks first', async ({ server, openPhone }) => {

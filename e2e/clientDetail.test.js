@@ -68,6 +68,17 @@ test('a coach moves a client’s workout', async ({ server, openPhone }) => {
     await expect.poll(() => listSchedule(client)).toMatchObject([{ date }]);
 });
 
+test('a move that fails says so', async ({ server, openPhone }) => {
+    const { phone } = await openRunningPlan(server, openPhone);
+    await phone.tap('Schedule');
+    await phone.tap(/^Move Legs & Core/);
+    await phone.setAirplaneMode(true);
+
+    await phone.pickValue(addDays(server.getToday(), 2));
+
+    await expect(phone.getText(/We couldn’t reach Matside/)).toBeVisible();
+});
+
 test('disconnecting removes the client from the dashboard', async ({ server, openPhone }) => {
     const { coach } = await createCoachAndClient(server);
     const phone = await openClientDetail(openPhone, coach);
@@ -77,6 +88,19 @@ test('disconnecting removes the client from the dashboard', async ({ server, ope
     await phone.tap('Yes, disconnect');
 
     await expect(phone.getText('No clients yet')).toBeVisible();
+});
+
+test('a disconnect that fails says so and keeps the client', async ({ server, openPhone }) => {
+    const { coach } = await createCoachAndClient(server);
+    const phone = await openClientDetail(openPhone, coach);
+    await phone.tap('More actions');
+    await phone.tap('Disconnect');
+    await phone.setAirplaneMode(true);
+
+    await phone.tap('Yes, disconnect');
+
+    await expect(phone.getText(/We couldn’t reach Matside/)).toBeVisible();
+    await expect(phone.getByRole('button', 'More actions')).toBeVisible();
 });
 
 test('an open Client Detail stops showing a client who has disconnected', async ({ server, openPhone }) => {

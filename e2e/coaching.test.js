@@ -143,6 +143,22 @@ test('a filter assigns a plan to the clients who need one', async ({ server, ope
     await expect(phone.getByRole('radio', 'All · 10')).toBeChecked();
 });
 
+test('a filter addresses a message to the clients that it matches', async ({ server, openPhone }) => {
+    const { coach, client } = await createCoachAndClient(server);
+    await assignPlan(coach, client, await addPlan(coach));
+    await createClients(server, coach, 9);
+    const phone = await openPhone(coach);
+
+    await phone.getByRole('radio', 'On track · 1').click();
+    await phone.tap('Message all');
+    await phone.fill('Message', 'Great week');
+    await phone.tap('Send to 1 client');
+
+    await expect
+        .poll(() => listItems(client, '/threads'))
+        .toMatchObject([{ lastMessage: { text: 'Great week' } }]);
+});
+
 test('a reply that fails to send stays typed and sends on retry', async ({ server, openPhone }) => {
     const { coach, client } = await createCoachAndClient(server);
     await addCheckIn(client);

@@ -173,6 +173,25 @@ test('the summary saves the effort and a note', async ({ server, openPhone }) =>
         .toMatchObject([{ effort: 7, note: 'Knee felt fine' }]);
 });
 
+test('“Do it again” logs the workout a second time, outside the plan', async ({ server, openPhone }) => {
+    const client = await scheduleWorkout(server, [ONE_SQUAT]);
+    const phone = await openPlayer(openPhone, client);
+    await finishEarly(phone);
+    await phone.tap('Done');
+    await phone.openTab('Train');
+    await phone.openTab('History');
+    await phone.tap(/^Legs & Core/);
+
+    await phone.tap('Edit or delete');
+    await phone.tap(/^Do it again/);
+    await phone.tap('Start workout');
+    await finishEarly(phone);
+
+    await expect
+        .poll(() => listItems(client, '/logs'))
+        .toMatchObject([{ scheduledItemId: null }, { scheduledItemId: expect.any(String) }]);
+});
+
 test('“Short on time” trims the sets and marks the log', async ({ server, openPhone }) => {
     const client = await scheduleWorkout(server, [{ ...SQUAT, sets: 20 }]);
     const phone = await openPhone(client);
