@@ -14,7 +14,7 @@ import ExerciseFilters from './ExerciseFilters';
 
 const NO_FILTERS = { query: '', category: null, equipment: null };
 
-// In rows. Each card is a drawing, so the list mounts little more than what is on screen.
+// In rows: little more than what is on screen.
 const VIRTUALIZATION_PROPS = { initialNumToRender: 4, maxToRenderPerBatch: 2 };
 
 // In screen heights. A keystroke redraws every mounted card, so a search keeps fewer.
