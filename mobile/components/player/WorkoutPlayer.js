@@ -3,7 +3,6 @@ import { useCallback, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import useFinishWorkout from '../../src/hooks/useFinishWorkout';
 import useSessionChange from '../../src/hooks/useSessionChange';
-import useTimerCues from '../../src/hooks/useTimerCues';
 import { useServices } from '../../src/services/context';
 import { selectBlock, selectBlockIndex, selectWorkoutSession } from '../../src/store/player/selectors';
 import { resumeSession, suspendSession } from '../../src/store/player/sessionChanges';
@@ -31,7 +30,6 @@ const WorkoutPlayer = () => {
     const videoKey = useSelector(state => selectWorkoutSession(state).videoKey);
     const [isFollowingVideo, setIsFollowingVideo] = useState(false);
     const toggleVideo = useCallback(() => setIsFollowingVideo(wasFollowing => !wasFollowing), []);
-    useTimerCues();
 
     useEffect(() => {
         changeSession(resumeSession);

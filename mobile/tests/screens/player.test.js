@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { saveEntries } from '../../src/store/storage';
 import { setUpFakeApi } from '../support/fakeApi';
@@ -93,4 +93,19 @@ test('every row of a long block shows that block after another long one', async 
 
     const repsInputs = screen.getAllByLabelText(/^Set \d reps$/);
     expect(repsInputs.map(input => input.props.value)).toEqual(Array(7).fill('12'));
+});
+
+test('the player stays on screen while the end of its workout is being stored', async () => {
+    const services = await resumeWorkout([{ ...SQUAT, sets: 1 }]);
+    await pressButton('Log set 1');
+    const { setMany } = services.keyValueStore;
+    const holdsSession = entries => Object.keys(entries).some(key => key.endsWith('/workoutSession'));
+    const setManySpy = jest
+        .spyOn(services.keyValueStore, 'setMany')
+        .mockImplementation(entries => (holdsSession(entries) ? new Promise(() => {}) : setMany(entries)));
+
+    await pressButton('Finish workout');
+    await waitFor(() => expect(setManySpy.mock.calls.flat().some(holdsSession)).toBe(true));
+
+    expect(screen.getByRole('heading', { name: 'squat' })).toBeOnTheScreen();
 });
