@@ -1,3 +1,4 @@
+import { PALETTES } from '@matside/domain/figure/palettes';
 import { useIsFocused } from '@react-navigation/native';
 import { memo, startTransition, useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -5,7 +6,7 @@ import { useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import AnimatedPart from './AnimatedPart';
 import { getAnimatedScene } from './sceneCache';
 import ShapeDrawing from './ShapeDrawing';
-import useFigureColors from './useFigureColors';
+import usePaletteName from './usePaletteName';
 
 /** Returns a shared value that loops from 0 to 1 while `isRunning`, starting at the still frame. */
 const useLoopProgress = ({ duration, stillTime }, isRunning) => {
@@ -31,7 +32,7 @@ const fitViewBox = ([x, y, boxWidth, boxHeight], { width, height }) => {
 };
 
 const AnimatedScene = ({ demonstrationKey, palette, isPaused, size }) => {
-    const colors = useFigureColors(palette);
+    const colors = PALETTES[usePaletteName(palette)];
     const scene = getAnimatedScene(demonstrationKey);
     const isFocused = useIsFocused();
     const progress = useLoopProgress(scene, isFocused && !isPaused);

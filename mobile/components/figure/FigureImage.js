@@ -1,17 +1,17 @@
 import { memo, useDeferredValue } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import loadersByKey from '../../assets/figures';
-import { useAppTheme } from '../../src/theme';
+import usePaletteName from './usePaletteName';
 
 /** False also for a key that a newer server knows and this version of the app does not. */
 export const hasFigureImage = demonstrationKey => loadersByKey.has(demonstrationKey);
 
 const FittedImage = memo(({ demonstrationKey, palette }) => {
-    const { isDark } = useAppTheme();
+    const paletteName = usePaletteName(palette);
     const { aspectRatio, ...sourcesByPalette } = loadersByKey.get(demonstrationKey)();
     return (
         <Image
-            source={sourcesByPalette[palette ?? (isDark ? 'dark' : 'light')]}
+            source={sourcesByPalette[paletteName]}
             resizeMode="contain"
             fadeDuration={0}
             style={[styles.image, { aspectRatio }]}
