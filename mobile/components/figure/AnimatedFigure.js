@@ -31,8 +31,8 @@ const fitViewBox = ([x, y, boxWidth, boxHeight], { width, height }) => {
     };
 };
 
-const AnimatedScene = ({ demonstrationKey, palette, isPaused, size }) => {
-    const colors = PALETTES[usePaletteName(palette)];
+const AnimatedScene = ({ demonstrationKey, isPaused, size }) => {
+    const colors = PALETTES[usePaletteName()];
     const scene = getAnimatedScene(demonstrationKey);
     const isFocused = useIsFocused();
     const progress = useLoopProgress(scene, isFocused && !isPaused);

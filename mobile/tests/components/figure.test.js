@@ -35,7 +35,7 @@ const renderFigure = async figure => {
 };
 
 test('a playing figure moves without a React render', async () => {
-    const onRender = await renderFigure(<Figure isPlaying demonstrationKey="reverseLunge" />);
+    const onRender = await renderFigure(<AnimatedFigure demonstrationKey="reverseLunge" />);
     const transforms = listPartTransforms();
     onRender.mockClear();
 
@@ -56,7 +56,7 @@ test('a paused figure keeps its pose', async () => {
 });
 
 test('a demonstration key from a newer server draws nothing', async () => {
-    await renderFigure(<Figure isPlaying demonstrationKey="moonSquat" />);
+    await renderFigure(<Figure demonstrationKey="moonSquat" />);
 
     expect(screen.toJSON().children).toBeNull();
 });
