@@ -3,7 +3,7 @@ import { addDays } from '@matside/domain/dates';
 import { createCoachAndClient } from '../backend/tests/support/coaching.js';
 import { getBody, listItems } from '../backend/tests/support/responses.js';
 import { addLog, addPlan, listSchedule, startPlan } from '../backend/tests/support/training.js';
-import { dropNextResponse, openClientDetail } from './support/coaching.js';
+import { dropNextPostResponse, openClientDetail } from './support/coaching.js';
 import { expect, test } from './support/fixtures.js';
 
 /** Opens the form of an activity, "Hill walk", that is on the client's schedule. */
@@ -157,7 +157,7 @@ test('an activity edited after a lost response is stored once, with the edit', a
     await phone.tap('Schedule');
     await phone.tap('Schedule an activity');
     await phone.fill('Activity', 'Walk');
-    await dropNextResponse(phone, '**/scheduled-items');
+    await dropNextPostResponse(phone, '**/scheduled-items');
     await phone.tap('Save');
     await phone.getText(/We couldn’t reach Matside/).waitFor();
 
@@ -175,7 +175,7 @@ test('a habit edited after a lost response is assigned once, with the edit', asy
     const phone = await openClientDetail(openPhone, coach);
     await phone.tap('Assign habit');
     await phone.fill('Habit name', 'Walk');
-    await dropNextResponse(phone, '**/habit-assignments');
+    await dropNextPostResponse(phone, '**/habit-assignments');
     await phone.tap('Assign to 1 client');
     await phone.getText(/We couldn’t reach Matside/).waitFor();
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createCoachAndClient } from '../backend/tests/support/coaching.js';
 import { getBody, listItems } from '../backend/tests/support/responses.js';
 import { addLog } from '../backend/tests/support/training.js';
-import { dropNextResponse, openClientDetail } from './support/coaching.js';
+import { dropNextPostResponse, openClientDetail } from './support/coaching.js';
 import { expect, test } from './support/fixtures.js';
 
 const arrangeLog = async server => {
@@ -29,7 +29,7 @@ test('a comment whose response was lost stays typed and is stored once', async (
     const phone = await openClientDetail(openPhone, coach);
     await phone.tap(/^Morning run/);
     await phone.fill('Comment', 'Good pace');
-    await dropNextResponse(phone, `**${commentsPath}`);
+    await dropNextPostResponse(phone, `**${commentsPath}`);
     await phone.tap('Send comment');
     await phone.getText(/We couldn’t reach Matside/).waitFor();
 
