@@ -185,6 +185,8 @@ test.describe('a log that is not stored on the phone', () => {
 
     test('says so when it was deleted elsewhere', async ({ server, openPhone }) => {
         const { client, phone } = await openExerciseWithOldLogs(server, openPhone);
+        // The deletion triggers a refetch, whose response would remove the row before the tap.
+        await phone.page.route(/\/performances\?/, () => {});
         await client.delete(`/logs/${(await listItems(client, '/logs')).at(-1).id}`);
 
         await phone.tap(/12 kg × 10/);
